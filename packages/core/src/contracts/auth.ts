@@ -1,0 +1,60 @@
+import { z } from 'zod';
+
+import { email, id } from './common';
+import { endpoint } from './endpoint';
+import { user } from './me';
+
+export const CODE_DIGITS = 6;
+
+export const signInCode = z
+  .string()
+  .max(64)
+  .overwrite((typed) => typed.normalize('NFKC').replace(/[\s-]/g, ''))
+  .regex(/^\d{6}$/, 'The code has six digits.');
+
+export const tokenPair = z.object({ accessToken: z.string(), refreshToken: z.string() });
+export type TokenPair = z.infer<typeof tokenPair>;
+
+/** The `details` of a 409 `choose_account`. */
+export const accountChoice = z.object({
+  accounts: z.array(z.object({ userId: id, realName: z.string(), gymName: z.string() })),
+});
+export type AccountChoice = z.infer<typeof accountChoice>;
+
+const refreshBody = z.object({ refreshToken: z.string().max(512) });
+
+export const requestCode = endpoint({
+  method: 'POST',
+  path: '/auth/request-code',
+  summary: 'Mail a sign-in code. 404 `no_gym_account`, 429 `rate_limited`, 503 `mail_unavailable`',
+  access: 'open',
+  body: z.object({ email }),
+});
+
+export const verifyCode = endpoint({
+  method: 'POST',
+  path: '/auth/verify',
+  summary:
+    'Trade a code for tokens. 401 `wrong_code` or `code_expired`, 429 `too_many_tries`, ' +
+    '400 `age_not_confirmed`, 403 `under_age`, 409 `choose_account`',
+  access: 'open',
+  body: z.object({ email, code: signInCode, ageConfirmed: z.boolean(), userId: id.optional() }),
+  response: tokenPair.extend({ user }),
+});
+
+export const refreshTokens = endpoint({
+  method: 'POST',
+  path: '/auth/refresh',
+  summary: 'Rotate the tokens. 401 means that the sign-in has ended',
+  access: 'open',
+  body: refreshBody,
+  response: tokenPair,
+});
+
+export const signOut = endpoint({
+  method: 'POST',
+  path: '/auth/sign-out',
+  summary: 'End the sign-in that this refresh token belongs to',
+  access: 'open',
+  body: refreshBody,
+});

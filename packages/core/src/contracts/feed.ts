@@ -1,0 +1,109 @@
+import { z } from 'zod';
+
+import { canonicalEmail, classType, instant, localDate, text } from './common';
+import { endpoint } from './endpoint';
+import { features } from './gym';
+import { role } from './me';
+import { heartRateBatch, strikeBatch } from './readings';
+
+export const FEED_BODY_BYTES = 5 * 1024 * 1024;
+export const LONGEST_CLASS_SEC = 12 * 3600;
+
+/** The gym's own id for a record. */
+export const externalId = text(128).min(1);
+const bagNumber = z.int().min(0).max(9999);
+
+// An optional field left out stays as it was; null clears it, or returns it to its default.
+
+export const feedSettings = z.object({
+  features: z.partialRecord(features.keyof(), z.boolean().nullable()).nullish(),
+  waitlistHoldMin: z.int().min(1).max(1440).nullish(),
+  forceUnit: text(16).min(1).nullish(),
+});
+export type FeedSettings = z.infer<typeof feedSettings>;
+
+export const feedMember = z.object({
+  id: externalId,
+  name: text(200).min(1),
+  email: text(254).overwrite(canonicalEmail).nullish(),
+  birthDate: localDate.regex(/^[12]/, 'Use a date like 1996-05-01.').nullish(),
+  role: role.nullish(),
+  active: z.boolean().nullish(),
+  rejoinedAt: instant.nullish(),
+});
+export type FeedMember = z.infer<typeof feedMember>;
+
+export const feedBag = z.object({ number: bagNumber, tagId: text(128).nullish() });
+export type FeedBag = z.infer<typeof feedBag>;
+
+export const feedClass = z.object({
+  id: externalId,
+  type: classType,
+  startsAt: instant,
+  rounds: z.int().min(1).max(200),
+  roundSec: z.int().min(1).max(LONGEST_CLASS_SEC),
+  restSec: z.int().min(0).max(3600).nullish(),
+  capacity: z.int().min(0).max(10_000),
+  title: text(120).nullish(),
+  instructorId: externalId.nullish(),
+  cancelled: z.boolean().nullish(),
+});
+export type FeedClass = z.infer<typeof feedClass>;
+
+export const feedAttendance = z.object({
+  classId: externalId,
+  memberId: externalId,
+  bag: bagNumber.nullish(),
+  arrivedAt: instant.nullish(),
+  leftAt: instant.nullish(),
+  removed: z.boolean().nullish(),
+});
+export type FeedAttendance = z.infer<typeof feedAttendance>;
+
+export const feedHeartRate = heartRateBatch.extend({ classId: externalId, memberId: externalId });
+export type FeedHeartRate = z.infer<typeof feedHeartRate>;
+
+export const feedStrikes = strikeBatch.extend({ classId: externalId, bag: bagNumber });
+export type FeedStrikes = z.infer<typeof feedStrikes>;
+
+/** The list sections, in the order they are applied, each with the shape of one record. */
+export const FEED_RECORDS = {
+  members: feedMember,
+  bags: feedBag,
+  classes: feedClass,
+  attendance: feedAttendance,
+  heartRate: feedHeartRate,
+  strikes: feedStrikes,
+} as const;
+export type FeedSection = keyof typeof FEED_RECORDS;
+
+/** A well-formed feed body, as a gym's server builds it. */
+export type Feed = { settings?: FeedSettings } & {
+  [S in FeedSection]?: z.input<(typeof FEED_RECORDS)[S]>[];
+};
+
+const feedNote = z.object({
+  section: z.string(),
+  index: z.int(),
+  code: z.string(),
+  message: z.string(),
+});
+export type FeedNote = z.infer<typeof feedNote>;
+
+export const feedAnswer = z.object({
+  /** Records that were not applied. */
+  rejected: z.array(feedNote),
+  /** Present when records were applied but need the gym's attention. */
+  warnings: z.array(feedNote).optional(),
+});
+export type FeedAnswer = z.infer<typeof feedAnswer>;
+
+export const postFeed = endpoint({
+  method: 'POST',
+  path: '/feed',
+  summary: "Upsert the gym's records. A bad record is rejected alone",
+  access: 'feed',
+  // Records are checked one by one, so that a bad one does not fail the request.
+  body: z.record(z.string(), z.unknown()),
+  response: feedAnswer,
+});

@@ -1,0 +1,106 @@
+import { z } from 'zod';
+
+import { id, instant, text } from './common';
+import { endpoint } from './endpoint';
+
+export const role = z.enum(['member', 'staff']);
+export type Role = z.infer<typeof role>;
+
+export const sex = z.enum(['female', 'male']);
+export type Sex = z.infer<typeof sex>;
+
+export const GOAL_MIN = { lowest: 30, standard: 360, highest: 3000 } as const;
+export const NICKNAME_LENGTH = { shortest: 3, longest: 20 } as const;
+
+export const nickname = text(200)
+  .overwrite((typed) => typed.normalize('NFC').replace(/\s+/gu, ' '))
+  .refine((value) => {
+    const { length } = [...value];
+    return length >= NICKNAME_LENGTH.shortest && length <= NICKNAME_LENGTH.longest;
+  }, 'A nickname has 3 to 20 characters.')
+  .regex(/^[\p{L}\p{M}\p{N} .'’_-]*$/u, 'Use letters, digits, spaces and . _ - only.');
+
+export const monthlyGoalMin = z.int().min(GOAL_MIN.lowest).max(GOAL_MIN.highest);
+export const birthYear = z.int().min(1900).max(2199);
+export const weightKg = z.number().min(30).max(300);
+export const restingHr = z.int().min(30).max(120);
+
+/** The inputs and thresholds behind a member's zones. */
+export const heartProfile = z.object({
+  age: z.int(),
+  ageAssumed: z.boolean(),
+  restingHr: z.int(),
+  maxHr: z.int(),
+  /** The lowest bpm of zones 1 to 5. */
+  zoneStarts: z.array(z.int()).length(5),
+});
+export type HeartProfile = z.infer<typeof heartProfile>;
+
+export const user = z.object({
+  id,
+  email: z.string().nullable(),
+  gymId: id,
+  realName: z.string(),
+  nickname: z.string(),
+  showRealName: z.boolean(),
+  role,
+  /** False for a lapsed membership. */
+  active: z.boolean(),
+  birthYearConfirmed: z.boolean(),
+  /** When true the gym's date decides the age, and `birthYear` cannot be edited. */
+  gymHasBirthDate: z.boolean(),
+  birthYear: z.int().nullable(),
+  weightKg: z.number().nullable(),
+  sex: sex.nullable(),
+  monthlyGoalMin: z.int(),
+  restingHr: z.int().nullable(),
+  heartProfile,
+  healthSave: z.boolean(),
+  healthReadHr: z.boolean(),
+  blockedUserIds: z.array(id),
+  /** Whether the step after the first sign-in was finished or skipped. */
+  welcomed: z.boolean(),
+  createdAt: instant,
+});
+export type User = z.infer<typeof user>;
+
+export const profileChange = z
+  .object({
+    nickname,
+    showRealName: z.boolean(),
+    monthlyGoalMin,
+    birthYear: birthYear.nullable(),
+    weightKg: weightKg.nullable(),
+    sex: sex.nullable(),
+    restingHr: restingHr.nullable(),
+    healthSave: z.boolean(),
+    healthReadHr: z.boolean(),
+    welcomed: z.literal(true),
+  })
+  .partial();
+export type ProfileChange = z.infer<typeof profileChange>;
+
+export const getMe = endpoint({
+  method: 'GET',
+  path: '/me',
+  summary: 'The signed-in member',
+  access: 'member',
+  response: user,
+});
+
+export const changeMe = endpoint({
+  method: 'PATCH',
+  path: '/me',
+  summary: 'Change the profile. 409 `nickname_taken`, 400 `nickname_not_allowed`',
+  access: 'member',
+  body: profileChange,
+  response: user,
+});
+
+export const deleteMe = endpoint({
+  method: 'DELETE',
+  path: '/me',
+  summary: 'Delete the account, confirmed by its nickname',
+  access: 'member',
+  body: z.object({ nickname: text(200) }),
+});
