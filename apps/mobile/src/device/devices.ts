@@ -1,0 +1,25 @@
+import type { CrashReporter } from './crashes';
+import type { Haptics } from './haptics';
+import type { ScreenLock } from './screenLock';
+import type { SecretStore } from './secrets';
+import type { Sharing } from './sharing';
+
+/** Everything that the app asks of the phone. Nothing outside this folder imports a device library. */
+export type Devices = {
+  secrets: SecretStore;
+  crashes: CrashReporter;
+  haptics: Haptics;
+  sharing: Sharing;
+  screenLock: ScreenLock;
+};
+
+let installed: Devices | null = null;
+
+export function installDevices(chosen: Devices): void {
+  installed = chosen;
+}
+
+export function devices(): Devices {
+  if (!installed) throw new Error('The devices were used before start-up installed them.');
+  return installed;
+}
