@@ -1,0 +1,11 @@
+const withTargets = require('@bacons/apple-targets/app.plugin');
+const { withXcodeProject } = require('expo/config-plugins');
+
+/** Adds apps/watch/ClassControl to the iOS project, and gives its Info.plist the server's address. */
+module.exports = function withWatchApp(config, { serverUrl }) {
+  const withAddress = withXcodeProject(config, (mod) => {
+    mod.modResults.addBuildProperty('GYM_SERVER_URL', JSON.stringify(serverUrl ?? ''));
+    return mod;
+  });
+  return withTargets(withAddress, { root: '../watch' });
+};
