@@ -1,8 +1,12 @@
+import type { HeartRateBluetooth } from './bluetooth';
 import type { CrashReporter } from './crashes';
 import type { Haptics } from './haptics';
+import type { HealthStore } from './health';
+import type { PushService } from './push';
 import type { ScreenLock } from './screenLock';
 import type { SecretStore } from './secrets';
 import type { Sharing } from './sharing';
+import type { TagReader } from './tags';
 
 /** Everything that the app asks of the phone. Nothing outside this folder imports a device library. */
 export type Devices = {
@@ -11,6 +15,10 @@ export type Devices = {
   haptics: Haptics;
   sharing: Sharing;
   screenLock: ScreenLock;
+  bluetooth: HeartRateBluetooth;
+  tags: TagReader;
+  health: HealthStore;
+  push: PushService;
 };
 
 let installed: Devices | null = null;

@@ -1,7 +1,11 @@
 import type { Devices } from './devices';
+import { bleBluetooth } from './native/bleBluetooth';
 import { bugsnagReporter } from './native/bugsnagReporter';
 import { keychainSecrets } from './native/keychainSecrets';
+import { nfcTags } from './native/nfcTags';
+import { NotificationPush } from './native/notificationPush';
 import { phoneHaptics } from './native/phoneHaptics';
+import { phoneHealth } from './native/phoneHealth';
 import { shareSheet } from './native/shareSheet';
 import { wakeLock } from './native/wakeLock';
 
@@ -12,6 +16,10 @@ export function platformDevices(): Devices {
     haptics: phoneHaptics,
     sharing: shareSheet,
     screenLock: wakeLock,
+    bluetooth: bleBluetooth(),
+    tags: nfcTags(),
+    health: phoneHealth,
+    push: new NotificationPush(() => 'Classes'),
   };
 }
 

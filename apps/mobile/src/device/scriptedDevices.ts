@@ -5,6 +5,10 @@ import {
   ScriptedSecrets,
   ScriptedSharing,
 } from './scripted/scriptedBasics';
+import { ScriptedHealth } from './scripted/scriptedHealth';
+import { ScriptedPush } from './scripted/scriptedPush';
+import { ScriptedStrap } from './scripted/scriptedStrap';
+import { ScriptedTags } from './scripted/scriptedTags';
 
 /** `Devices` with the handles that a test uses to drive and inspect each one. */
 export type ScriptedDevices = {
@@ -13,6 +17,10 @@ export type ScriptedDevices = {
   haptics: ScriptedHaptics;
   sharing: ScriptedSharing;
   screenLock: ScriptedScreenLock;
+  bluetooth: ScriptedStrap;
+  tags: ScriptedTags;
+  health: ScriptedHealth;
+  push: ScriptedPush;
 };
 
 export function scriptedDevices(): ScriptedDevices {
@@ -22,5 +30,9 @@ export function scriptedDevices(): ScriptedDevices {
     haptics: new ScriptedHaptics(),
     sharing: new ScriptedSharing(),
     screenLock: new ScriptedScreenLock(),
+    bluetooth: new ScriptedStrap(),
+    tags: new ScriptedTags(),
+    health: new ScriptedHealth(),
+    push: new ScriptedPush(),
   };
 }

@@ -1,5 +1,8 @@
+import type { HeartRateBluetooth } from '../bluetooth';
 import type { CrashReporter } from '../crashes';
 import type { Haptics } from '../haptics';
+import type { HealthStore } from '../health';
+import type { TagReader } from '../tags';
 
 const nothing = (): void => undefined;
 
@@ -10,3 +13,31 @@ export const noCrashReporter: CrashReporter = {
 };
 
 export const noHaptics: Haptics = { play: nothing };
+
+export const noBluetooth: HeartRateBluetooth = {
+  watchState(listener) {
+    listener('unsupported');
+    return nothing;
+  },
+  requestPermission: async () => undefined,
+  openSettings: nothing,
+  scan: () => nothing,
+  follow: () => nothing,
+  stayAlive: () => nothing,
+};
+
+export const noTags: TagReader = {
+  readsSilently: false,
+  state: async () => 'unsupported',
+  read: async () => ({ outcome: 'unsupported' }),
+  cancel: nothing,
+  openSettings: nothing,
+};
+
+export const noHealthStore: HealthStore = {
+  kind: 'none',
+  isAvailable: async () => false,
+  requestAccess: async () => 'denied',
+  saveWorkout: async () => 'denied',
+  readRestingHr: async () => 'denied',
+};

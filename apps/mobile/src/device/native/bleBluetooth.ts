@@ -1,0 +1,115 @@
+import { AppState, Linking, PermissionsAndroid, Platform, type Permission } from 'react-native';
+import { BleErrorCode, BleManager, State, type Device } from 'react-native-ble-plx';
+
+import type { BluetoothState, HeartRateBluetooth } from '../bluetooth';
+import { HEART_RATE_SERVICE, holdLink } from './bleLink';
+import { runForegroundService } from './foregroundService';
+
+const ANDROID_12 = 31;
+
+// `Unknown` passes in a moment, and is not reported.
+const STATES: Partial<Record<State, BluetoothState>> = {
+  [State.PoweredOn]: 'ready',
+  [State.PoweredOff]: 'off',
+  [State.Resetting]: 'off',
+  [State.Unauthorized]: 'denied',
+  [State.Unsupported]: 'unsupported',
+};
+
+const ANDROID_SETTINGS = {
+  off: 'android.settings.BLUETOOTH_SETTINGS',
+  locationOff: 'android.settings.LOCATION_SOURCE_SETTINGS',
+};
+
+function neededPermissions(): Permission[] {
+  if (Platform.OS !== 'android') return [];
+  return Platform.Version >= ANDROID_12
+    ? ['android.permission.BLUETOOTH_SCAN', 'android.permission.BLUETOOTH_CONNECT']
+    : ['android.permission.ACCESS_FINE_LOCATION'];
+}
+
+const ignore = (): void => undefined;
+
+export function bleBluetooth(): HeartRateBluetooth {
+  let created: BleManager | undefined;
+  const stateWatchers = new Set<() => void>();
+
+  // Creating it shows the iOS permission prompt, so that waits until a monitor is wanted.
+  // With a restore identifier, iOS relaunches an app that it closed when the strap next reports.
+  const manager = (): BleManager =>
+    (created ??= new BleManager({
+      restoreStateIdentifier: 'heart-rate-monitor',
+      restoreStateFunction: ignore,
+    }));
+
+  async function currentState(): Promise<BluetoothState | undefined> {
+    const radio = STATES[await manager().state()];
+    if (radio === 'unsupported') return radio;
+    const granted = await Promise.all(neededPermissions().map((p) => PermissionsAndroid.check(p)));
+    return granted.every(Boolean) ? radio : 'denied';
+  }
+
+  return {
+    watchState(listener) {
+      let latest = 0;
+      function refresh(): void {
+        const mine = ++latest;
+        currentState().then((state) => state && mine === latest && listener(state), ignore);
+      }
+      // A permission granted in Settings raises no Bluetooth event.
+      const sources = [
+        manager().onStateChange(refresh),
+        AppState.addEventListener('change', refresh),
+      ];
+      stateWatchers.add(refresh);
+      refresh();
+      return () => {
+        latest += 1;
+        stateWatchers.delete(refresh);
+        for (const source of sources) source.remove();
+      };
+    },
+
+    async requestPermission() {
+      const needed = neededPermissions();
+      if (needed.length > 0) await PermissionsAndroid.requestMultiple(needed).catch(ignore);
+      for (const refresh of stateWatchers) refresh();
+    },
+
+    openSettings(problem) {
+      const opened =
+        Platform.OS === 'android' && problem !== 'denied'
+          ? Linking.sendIntent(ANDROID_SETTINGS[problem])
+          : Linking.openSettings();
+      opened.catch(ignore);
+    },
+
+    scan(onFound, onFailure) {
+      let scanning = true;
+      function found({ id, name, localName }: Device): void {
+        if (scanning) onFound({ id, name: localName ?? name });
+      }
+      function failed(error: { errorCode?: BleErrorCode }): void {
+        const locationOff = error.errorCode === BleErrorCode.LocationServicesDisabled;
+        if (scanning) onFailure(locationOff ? 'locationOff' : 'failed');
+      }
+      // A strap that another app on this phone holds has stopped advertising.
+      manager()
+        .connectedDevices([HEART_RATE_SERVICE])
+        .then((held) => held.forEach(found), ignore);
+      manager()
+        .startDeviceScan([HEART_RATE_SERVICE], null, (error, device) => {
+          if (error) failed(error);
+          else if (device) found(device);
+        })
+        .catch(failed);
+      return () => {
+        scanning = false;
+        manager().stopDeviceScan().catch(ignore);
+      };
+    },
+
+    follow: (monitorId, listener) => holdLink(manager(), monitorId, listener),
+    stayAlive: runForegroundService,
+  };
+}

@@ -1,0 +1,1 @@
+export { healthConnectStore as phoneHealth } from './healthConnectStore';
