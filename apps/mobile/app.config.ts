@@ -3,14 +3,83 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
 const PAGE_COLOUR = '#0B0D10';
+const ACCENT_COLOUR = '#F58A2A';
+
+const appId = process.env.APP_ID || 'com.example.gymclasstracking';
 
 const config: ExpoConfig = {
   name: 'Gym Class Tracking',
   slug: 'gym-class-tracking',
   version,
+  icon: './assets/icon.png',
   userInterfaceStyle: 'dark',
   backgroundColor: PAGE_COLOUR,
-  web: { output: 'single', bundler: 'metro', themeColor: PAGE_COLOUR, lang: 'en' },
+  // The navigator holds every screen upright except the coach view.
+  orientation: 'default',
+  ios: {
+    bundleIdentifier: appId,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: appId,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: PAGE_COLOUR,
+    },
+    // The offline cache and unsent readings are health data, and stay out of cloud backups.
+    allowBackup: false,
+    permissions: [
+      'android.permission.health.READ_RESTING_HEART_RATE',
+      'android.permission.health.WRITE_EXERCISE',
+      'android.permission.health.WRITE_TOTAL_CALORIES_BURNED',
+    ],
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  web: {
+    output: 'single',
+    bundler: 'metro',
+    favicon: './assets/favicon.png',
+    themeColor: PAGE_COLOUR,
+    lang: 'en',
+  },
+  plugins: [
+    // Changes to a file run in reverse order, so this one, listed first, sees the others' work.
+    './plugins/withoutRemotePush',
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT_COLOUR }],
+    [
+      'react-native-ble-plx',
+      {
+        // Its `isBackgroundEnabled` only marks Bluetooth LE as required hardware, so it stays off.
+        modes: ['central'],
+        neverForLocation: true,
+        bluetoothAlwaysPermission: 'Connects to your heart-rate monitor to record your classes.',
+      },
+    ],
+    './plugins/withRecordingService',
+    [
+      'react-native-nfc-manager',
+      { nfcPermission: 'Reads the tag on a bag to check you in.', includeNdefEntitlement: false },
+    ],
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        background: false,
+        NSHealthShareUsageDescription: 'Reads your resting heart rate to set your zones.',
+        NSHealthUpdateUsageDescription: 'Saves your finished classes as workouts.',
+      },
+    ],
+    'react-native-health-connect',
+    ['./plugins/withWatchApp', { serverUrl: process.env.EXPO_PUBLIC_API_URL }],
+  ],
 };
 
 export default config;

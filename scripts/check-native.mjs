@@ -1,0 +1,172 @@
+// Checks what can be checked without Xcode or the Android SDK: that both phone bundles build, and
+// that a clean prebuild declares what the app needs and no more. `--config-only` skips the bundles.
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import {
+  cpSync,
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readFileSync,
+  readdirSync,
+  rmSync,
+} from 'node:fs';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+const root = fileURLToPath(new URL('..', import.meta.url));
+const app = join(root, 'apps/mobile');
+const requireFromApp = createRequire(join(app, 'package.json'));
+const { AndroidConfig } = requireFromApp('expo/config-plugins');
+const plist = createRequire(requireFromApp.resolve('@expo/config-plugins'))('@expo/plist').default;
+
+const SERVER_URL = 'https://gym.example.com';
+const IOS_NAME = 'GymClassTracking';
+
+function expo(cwd, ...args) {
+  const env = {
+    ...process.env,
+    CI: '1',
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_PUBLIC_API_URL: SERVER_URL,
+  };
+  const cli = requireFromApp.resolve('expo/bin/cli');
+  execFileSync(process.execPath, [cli, ...args], {
+    cwd,
+    env,
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+}
+
+function checkBundle(work, platform, { holds, lacks }) {
+  const output = join(work, `${platform}-bundle`);
+  // Hermes' compiler ships for x86 only, and plain JavaScript can be searched.
+  expo(app, 'export', '--platform', platform, '--no-bytecode', '--output-dir', output);
+  const folder = join(output, '_expo/static/js', platform);
+  const code = readFileSync(join(folder, readdirSync(folder)[0]), 'utf8');
+  for (const text of holds) assert.ok(code.includes(text), `The ${platform} bundle lacks ${text}`);
+  for (const text of lacks) assert.ok(!code.includes(text), `The ${platform} bundle holds ${text}`);
+  console.log(`${platform} bundle: ok`);
+}
+
+// Prebuild rewrites package.json and writes into the watch's folder, so it runs on a copy.
+function prebuild(work) {
+  const copy = join(work, 'mobile');
+  for (const name of ['app.config.ts', 'package.json', 'assets', 'plugins']) {
+    cpSync(join(app, name), join(copy, name), { recursive: true });
+  }
+  const filter = (path) => !path.endsWith('.build');
+  cpSync(join(root, 'apps/watch'), join(work, 'watch'), { recursive: true, filter });
+  expo(copy, 'prebuild', '--no-install');
+  return copy;
+}
+
+function checkIos(ios) {
+  const read = (path) => readFileSync(join(ios, path), 'utf8');
+  const info = plist.parse(read(`${IOS_NAME}/Info.plist`));
+  assert.deepEqual(info.UIBackgroundModes, ['bluetooth-central']);
+  assert.deepEqual(
+    Object.keys(info)
+      .filter((key) => key.endsWith('UsageDescription'))
+      .sort(),
+    [
+      'NFCReaderUsageDescription',
+      'NSBluetoothAlwaysUsageDescription',
+      'NSHealthShareUsageDescription',
+      'NSHealthUpdateUsageDescription',
+      // The development client's; it removes this from release builds.
+      'NSLocalNetworkUsageDescription',
+    ],
+  );
+  assert.ok(info.UISupportedInterfaceOrientations.includes('UIInterfaceOrientationLandscapeLeft'));
+  assert.deepEqual(
+    { ...plist.parse(read(`${IOS_NAME}/${IOS_NAME}.entitlements`)) },
+    {
+      'com.apple.developer.healthkit': true,
+      'com.apple.developer.nfc.readersession.formats': ['TAG'],
+    },
+  );
+
+  const project = read(`${IOS_NAME}.xcodeproj/project.pbxproj`);
+  for (const text of ['ClassControl', 'SDKROOT = watchos', 'Embed Watch Content', SERVER_URL]) {
+    assert.ok(project.includes(text), `The Xcode project lacks ${text}`);
+  }
+  console.log('iOS project and watch target: ok');
+}
+
+async function checkAndroid(android) {
+  const main = join(android, 'app/src/main');
+  const { manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(
+    join(main, 'AndroidManifest.xml'),
+  );
+  const entries = (parent, tag) => (parent[tag] ?? []).map(({ $ }) => $);
+  const shortName = (entry) => entry['android:name'].replace('android.permission.', '');
+  const permissions = entries(manifest, 'uses-permission').filter(
+    (entry) => entry['tools:node'] !== 'remove',
+  );
+  assert.deepEqual(permissions.map(shortName).sort(), [
+    'BLUETOOTH',
+    'BLUETOOTH_ADMIN',
+    'BLUETOOTH_CONNECT',
+    'BLUETOOTH_SCAN',
+    'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_CONNECTED_DEVICE',
+    'INTERNET',
+    'NFC',
+    'VIBRATE',
+    'WAKE_LOCK',
+    'health.READ_RESTING_HEART_RATE',
+    'health.WRITE_EXERCISE',
+    'health.WRITE_TOTAL_CALORIES_BURNED',
+  ]);
+  const scan = permissions.find((entry) => shortName(entry) === 'BLUETOOTH_SCAN');
+  assert.equal(scan['android:usesPermissionFlags'], 'neverForLocation');
+  assert.deepEqual(
+    entries(manifest, 'uses-permission-sdk-23').map((entry) => [
+      shortName(entry),
+      entry['android:maxSdkVersion'],
+    ]),
+    [
+      ['ACCESS_COARSE_LOCATION', '30'],
+      ['ACCESS_FINE_LOCATION', '30'],
+    ],
+  );
+  assert.deepEqual(entries(manifest, 'uses-feature'), [], 'No hardware may be required');
+
+  const [application] = manifest.application;
+  assert.equal(application.$['android:allowBackup'], 'false');
+  assert.deepEqual(
+    entries(application, 'service').map((service) => service['android:foregroundServiceType']),
+    ['connectedDevice'],
+  );
+  assert.deepEqual(entries(application, 'activity-alias').map(shortName), [
+    'ViewPermissionUsageActivity',
+  ]);
+  assert.ok(
+    existsSync(join(main, 'res/drawable-xhdpi/notification_icon.png')),
+    'The recording service needs its icon',
+  );
+  assert.match(
+    readFileSync(join(android, 'gradle.properties'), 'utf8'),
+    /^android.minSdkVersion=26$/m,
+  );
+  console.log('Android project: ok');
+}
+
+// Inside the app's folder, so that the copy finds the installed packages.
+mkdirSync(join(app, '.cache'), { recursive: true });
+const work = mkdtempSync(join(app, '.cache/native-'));
+try {
+  if (!process.argv.includes('--config-only')) {
+    const [healthKit, healthConnect] = ['HKWorkoutTypeIdentifier', 'TotalCaloriesBurned'];
+    checkBundle(work, 'ios', { holds: [healthKit], lacks: [healthConnect, 'scripted-strap'] });
+    checkBundle(work, 'android', { holds: [healthConnect], lacks: [healthKit, 'scripted-strap'] });
+  }
+  const project = prebuild(work);
+  checkIos(join(project, 'ios'));
+  await checkAndroid(join(project, 'android'));
+} finally {
+  rmSync(work, { recursive: true, force: true });
+}
