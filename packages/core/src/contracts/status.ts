@@ -17,3 +17,11 @@ export const getReady = endpoint({
   access: 'open',
   response: z.object({ status: z.literal('ready') }),
 });
+
+export const getAppConfig = endpoint({
+  method: 'GET',
+  path: '/app-config',
+  summary: 'What the app needs to know before sign-in',
+  access: 'open',
+  response: z.object({ demo: z.boolean() }),
+});

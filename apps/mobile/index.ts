@@ -1,0 +1,10 @@
+import 'react-native-get-random-values';
+
+import { registerRootComponent } from 'expo';
+
+import { App } from './src/boot/App';
+import { installDevices } from './src/device/devices';
+import { platformDevices } from './src/device/platformDevices';
+
+installDevices(platformDevices());
+registerRootComponent(App);

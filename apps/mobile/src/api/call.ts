@@ -1,0 +1,36 @@
+import type { Endpoint, RequestOf, ResponseOf } from '@gym/core/contracts/endpoint';
+
+import { currentTokens, signInState } from '../auth/signIn';
+import { ownError } from './errors';
+import { isUnauthorized, renewAccess } from './refresh';
+import { send, type RequestParts } from './send';
+
+type Arguments<E extends Endpoint> = [keyof RequestOf<E>] extends [never]
+  ? []
+  : [request: RequestOf<E>];
+
+/** The app's one way to the backend. It rejects with a `ClientError`. */
+export async function call<E extends Endpoint>(
+  endpoint: E,
+  ...[request]: Arguments<E>
+): Promise<ResponseOf<E>> {
+  const parts = (request ?? {}) as RequestParts;
+  if (endpoint.access === 'open') return send(endpoint, parts);
+
+  // A call belongs to the sign-in that made it. It is never retried as, or shown to, the next one.
+  const owner = signInState.get();
+  const ownersToken = (): string => {
+    const tokens = currentTokens();
+    if (!tokens || signInState.get() !== owner) throw ownError('signed_out');
+    return tokens.accessToken;
+  };
+
+  const firstToken = ownersToken();
+  const answer = await send(endpoint, parts, firstToken).catch(async (error: unknown) => {
+    if (!isUnauthorized(error)) throw error;
+    await renewAccess(firstToken);
+    return send(endpoint, parts, ownersToken());
+  });
+  if (signInState.get() !== owner) throw ownError('signed_out');
+  return answer;
+}

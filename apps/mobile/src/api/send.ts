@@ -1,0 +1,77 @@
+import { errorEnvelope } from '@gym/core/contracts/common';
+import type { Endpoint, ResponseOf } from '@gym/core/contracts/endpoint';
+import axios, { type AxiosResponse } from 'axios';
+import { v4 as uuid } from 'uuid';
+
+import { ClientError, ownError } from './errors';
+import { online } from './online';
+import { serverAddress } from './serverAddress';
+import { noteServerTime } from './serverTime';
+
+const TIMEOUT_MS = 15_000;
+
+const http = axios.create({
+  timeout: TIMEOUT_MS,
+  validateStatus: null,
+  transitional: { clarifyTimeoutError: true },
+});
+
+export type RequestParts = { params?: unknown; query?: unknown; body?: unknown };
+
+/** One request and its checked answer, with no refresh and no retry. */
+export async function send<E extends Endpoint>(
+  endpoint: E,
+  parts: RequestParts,
+  accessToken?: string,
+): Promise<ResponseOf<E>> {
+  const requestId = uuid();
+  const startedMs = performance.now();
+  const response = await http
+    .request({
+      baseURL: serverAddress(),
+      method: endpoint.method,
+      url: fillPath(endpoint.path, parts.params),
+      params: parts.query,
+      data: parts.body,
+      headers: {
+        'x-request-id': requestId,
+        ...(accessToken && { authorization: `Bearer ${accessToken}` }),
+        ...(parts.body === undefined && { 'content-type': false }),
+      },
+    })
+    .catch((cause: unknown) => {
+      online.set(false);
+      const timedOut = axios.isAxiosError(cause) && cause.code === 'ETIMEDOUT';
+      throw ownError(timedOut ? 'timeout' : 'offline', requestId);
+    });
+  const roundTripMs = performance.now() - startedMs;
+
+  if (response.status >= 300 || isWebPage(response)) throw refusal(response, requestId);
+  online.set(true);
+  if (!endpoint.response) return undefined as ResponseOf<E>;
+
+  const parsed = endpoint.response.safeParse(response.data);
+  if (!parsed.success) throw ownError('bad_response', requestId);
+  const { serverTime } = Object(parsed.data) as { serverTime?: unknown };
+  if (typeof serverTime === 'string') noteServerTime(serverTime, roundTripMs);
+  return parsed.data as ResponseOf<E>;
+}
+
+function fillPath(path: string, params: unknown): string {
+  const values = Object(params) as Record<string, unknown>;
+  return path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(String(values[name])));
+}
+
+function isWebPage(response: AxiosResponse): boolean {
+  return String(response.headers['content-type']).startsWith('text/html');
+}
+
+function refusal(response: AxiosResponse, requestId: string): ClientError {
+  const envelope = errorEnvelope.safeParse(response.data);
+  // Anything but our envelope came from something in between: a proxy, or a Wi-Fi sign-in page.
+  online.set(envelope.success);
+  if (!envelope.success) return ownError('unreachable', requestId);
+  const { code, message, ...rest } = envelope.data;
+  const retryAfterSec = Number(response.headers['retry-after']) || undefined;
+  return new ClientError(code, message, { ...rest, status: response.status, retryAfterSec });
+}

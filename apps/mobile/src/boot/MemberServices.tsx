@@ -1,0 +1,9 @@
+import { useEffect } from 'react';
+
+import { keepQueriesFresh } from '../data/refreshing';
+
+/** What runs for as long as a member is signed in, whichever screen is open. */
+export function MemberServices(): null {
+  useEffect(keepQueriesFresh, []);
+  return null;
+}

@@ -1,0 +1,30 @@
+import { getGym, type Gym } from '@gym/core/contracts/gym';
+import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+
+import { call } from '../api/call';
+import { serverNow } from '../api/serverTime';
+import { wallClock } from '../utils/localDates';
+
+const MIDNIGHT_CHECK_MS = 15_000;
+
+export const gymQuery = queryOptions({
+  queryKey: ['gym'],
+  queryFn: () => call(getGym),
+  meta: { saved: 'first' },
+});
+
+export function useGym(): UseQueryResult<Gym> {
+  return useQuery(gymQuery);
+}
+
+function checkOften(check: () => void): () => void {
+  const timer = setInterval(check, MIDNIGHT_CHECK_MS);
+  return () => clearInterval(timer);
+}
+
+/** The gym's date now, as `2027-01-20`. It turns at the gym's midnight, offline too. */
+export function useToday(): string {
+  const utcOffsetMin = useGym().data?.utcOffsetMin ?? 0;
+  return useSyncExternalStore(checkOften, () => wallClock(serverNow(), utcOffsetMin).date);
+}

@@ -1,0 +1,1 @@
+export const compete = {} as const;

@@ -1,0 +1,70 @@
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { attendees } from './en/attendees';
+import { chat } from './en/chat';
+import { checkIn } from './en/checkIn';
+import { coach } from './en/coach';
+import { common } from './en/common';
+import { compete } from './en/compete';
+import { diagnostics } from './en/diagnostics';
+import { goal } from './en/goal';
+import { health } from './en/health';
+import { history } from './en/history';
+import { home } from './en/home';
+import { liveClass } from './en/liveClass';
+import { monitor } from './en/monitor';
+import { notices } from './en/notices';
+import { profile } from './en/profile';
+import { rewards } from './en/rewards';
+import { runClass } from './en/runClass';
+import { schedule } from './en/schedule';
+import { signIn } from './en/signIn';
+import { summary } from './en/summary';
+import { time } from './en/time';
+import { watch } from './en/watch';
+import { workouts } from './en/workouts';
+
+const en = {
+  attendees,
+  chat,
+  checkIn,
+  coach,
+  common,
+  compete,
+  diagnostics,
+  goal,
+  health,
+  history,
+  home,
+  liveClass,
+  monitor,
+  notices,
+  profile,
+  rewards,
+  runClass,
+  schedule,
+  signIn,
+  summary,
+  time,
+  watch,
+  workouts,
+};
+
+declare module 'i18next' {
+  // eslint-disable-next-line @typescript-eslint/consistent-type-definitions
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+void i18next.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation: en } },
+  initAsync: false,
+  // React escapes text itself. A member's own words are never read as markup or as further keys.
+  interpolation: { escapeValue: false, skipOnVariables: true },
+});
+
+/** For code outside components. Components use `useTranslation`. */
+export const t = i18next.t;

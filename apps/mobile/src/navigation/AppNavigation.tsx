@@ -1,0 +1,37 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { NavigationContainer } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { t } from '../i18n';
+import { CodeScreen } from '../screens/CodeScreen';
+import { SignInScreen } from '../screens/SignInScreen';
+import { navigationTheme } from '../theme';
+import { chromeFor } from './Chrome';
+import { linking } from './linking';
+import { MemberStack } from './MemberStack';
+import { navigationRef } from './navigationRef';
+import { Stack, STACK_OPTIONS } from './stack';
+
+export function AppNavigation({ signedIn }: { signedIn: boolean }): ReactElement {
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      linking={signedIn ? linking : undefined}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
+      <BottomSheetModalProvider>
+        {signedIn ? <MemberStack /> : <SignedOutStack />}
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}
+
+function SignedOutStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="SignIn" component={SignInScreen} layout={chromeFor('first')} />
+      <Stack.Screen name="Code" component={CodeScreen} layout={chromeFor('pushed')} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '../ui';
+
+export function CompeteScreen(): ReactElement {
+  return <Screen title="Compete">{null}</Screen>;
+}

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '../ui';
+
+export function ModerationScreen(): ReactElement {
+  return <Screen title="Moderation">{null}</Screen>;
+}

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '../ui';
+
+export function ScheduleScreen(): ReactElement {
+  return <Screen title="Schedule">{null}</Screen>;
+}

@@ -1,0 +1,127 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radius, sizes, space } from '../theme';
+import { IconButton } from './IconButton';
+import { Column, Inline } from './Layout';
+import { Text } from './Text';
+
+type Props = { visible: boolean; title: string; onClose: () => void; children: ReactNode };
+
+/** For choices and explanations. Text fields belong on a screen or in a dialog. */
+export function Sheet({ visible, ...rest }: Props): ReactElement | null {
+  return visible ? <OpenSheet {...rest} /> : null;
+}
+
+function OpenSheet({ title, onClose, children }: Omit<Props, 'visible'>): ReactElement {
+  const { t } = useTranslation();
+  const sheet = useRef<BottomSheetModal>(null);
+  const shown = useRef(false);
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+
+  useEffect(() => {
+    const modal = sheet.current;
+    shown.current = true;
+    modal?.present();
+    return () => {
+      shown.current = false;
+      modal?.dismiss();
+    };
+  }, []);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => back.remove();
+  }, [onClose]);
+
+  return (
+    <BottomSheetModal
+      ref={sheet}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      topInset={insets.top + space.xxl}
+      onDismiss={() => shown.current && onClose()}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      style={{ marginHorizontal: Math.max(0, (width - sizes.column) / 2) }}
+    >
+      <BottomSheetScrollView>
+        <Column
+          gap="md"
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={[styles.content, { paddingBottom: insets.bottom + space.xxl }]}
+        >
+          <Inline style={styles.header}>
+            <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </Inline>
+          {children}
+        </Column>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.7}
+      accessibilityLabel={t('common.dismiss')}
+    />
+  );
+}
+
+// The library's own background and handle announce themselves as sliders.
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, styles.background]} />;
+}
+
+function Handle(): ReactElement {
+  return <View style={styles.handle} />;
+}
+
+const styles = StyleSheet.create({
+  background: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.raised,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginVertical: space.sm,
+    borderRadius: radius.round,
+    backgroundColor: colors.quiet,
+  },
+  content: { paddingHorizontal: space.lg },
+  header: { marginRight: -space.sm },
+  title: { flex: 1 },
+});

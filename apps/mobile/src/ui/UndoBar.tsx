@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Portal, Snackbar } from 'react-native-paper';
+
+import { radius, sizes, space } from '../theme';
+
+const UNDO_MS = 5000;
+
+type Props = {
+  /** Null hides the bar. */
+  message: string | null;
+  onUndo: () => void;
+  /** Called after five seconds, and after Undo. */
+  onDismiss: () => void;
+};
+
+export function UndoBar({ message, onUndo, onDismiss }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  if (message === null) return null;
+  return (
+    <Portal>
+      <Snackbar
+        key={message}
+        visible
+        elevation={0}
+        duration={UNDO_MS}
+        onDismiss={onDismiss}
+        action={{ label: t('common.undo'), onPress: onUndo, contentStyle: styles.action }}
+        wrapperStyle={styles.wrapper}
+        style={styles.bar}
+      >
+        {message}
+      </Snackbar>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Clear of a tab bar or a pinned footer.
+  wrapper: { bottom: sizes.tabBar + space.lg, maxWidth: sizes.column, alignSelf: 'center' },
+  bar: { marginHorizontal: space.lg, borderRadius: radius.control },
+  action: { minHeight: sizes.touch },
+});

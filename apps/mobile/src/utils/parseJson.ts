@@ -1,0 +1,14 @@
+import type { z } from 'zod';
+
+/** Null when the text is missing, is not JSON or does not fit the schema. */
+export function parseJson<Schema extends z.ZodType>(
+  schema: Schema,
+  text: string | null,
+): z.output<Schema> | null {
+  if (text === null) return null;
+  try {
+    return schema.parse(JSON.parse(text));
+  } catch {
+    return null;
+  }
+}
