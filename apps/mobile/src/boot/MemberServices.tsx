@@ -1,9 +1,11 @@
 import { useEffect } from 'react';
 
 import { keepQueriesFresh } from '../data/refreshing';
+import { useRecentSummariesSaved } from '../data/workouts';
 
 /** What runs for as long as a member is signed in, whichever screen is open. */
 export function MemberServices(): null {
   useEffect(keepQueriesFresh, []);
+  useRecentSummariesSaved();
   return null;
 }

@@ -14,8 +14,8 @@ export const gymQuery = queryOptions({
   meta: { saved: 'first' },
 });
 
-export function useGym(): UseQueryResult<Gym> {
-  return useQuery(gymQuery);
+export function useGym(options?: { refetchInterval: number }): UseQueryResult<Gym> {
+  return useQuery({ ...gymQuery, ...options });
 }
 
 function checkOften(check: () => void): () => void {

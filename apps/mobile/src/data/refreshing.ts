@@ -4,7 +4,7 @@ import { onMemberFrame, onStreamConnected, openMemberStream } from '../live/memb
 import { onForeground } from '../utils/foreground';
 import { queryClient } from './queryClient';
 
-const WORKOUT_TOPICS: Topic[] = ['workouts', 'rewards', 'compete', 'classes'];
+const WORKOUT_TOPICS: Topic[] = ['workouts', 'rewards', 'compete', 'classes', 'gym'];
 
 const waiting = new Map<Topic, Promise<void>>();
 

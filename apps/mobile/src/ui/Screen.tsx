@@ -1,9 +1,8 @@
-import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
   Platform,
-  RefreshControl,
   ScrollView,
   StyleSheet,
   View,
@@ -14,6 +13,7 @@ import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '../theme';
 import { Banner } from './Banner';
 import { Text } from './Text';
+import { usePullToRefresh } from './usePullToRefresh';
 
 /** What the navigator adds around a screen, so that the screen need not know how it was opened. */
 export type ScreenChrome = {
@@ -108,22 +108,14 @@ function Scroller({
   onRefresh,
   width,
 }: Pick<Props, 'children' | 'onRefresh'> & { width: ViewStyle }): ReactElement {
-  const [refreshing, setRefreshing] = useState(false);
-  const refresh = (): void => {
-    setRefreshing(true);
-    void onRefresh?.().finally(() => setRefreshing(false));
-  };
+  const refreshControl = usePullToRefresh(onRefresh);
   return (
     <ScrollView
       // Lets a keyboard scroll a page that holds nothing else to focus.
       tabIndex={Platform.OS === 'web' ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, width]}
-      refreshControl={
-        onRefresh && (
-          <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={colors.quiet} />
-        )
-      }
+      refreshControl={refreshControl}
     >
       {children}
     </ScrollView>

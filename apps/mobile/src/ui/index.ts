@@ -24,3 +24,4 @@ export { FieldError, TextField } from './TextField';
 export { TextLink } from './TextLink';
 export { toast, ToastHost } from './toast';
 export { UndoBar } from './UndoBar';
+export { usePullToRefresh } from './usePullToRefresh';

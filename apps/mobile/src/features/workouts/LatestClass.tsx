@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useToday } from '../../data/gym';
+import { useWorkoutHistory } from '../../data/workouts';
+import { Section, Skeleton } from '../../ui';
+import { QueryView } from '../query/QueryView';
+import { NoWorkoutsYet } from './NoWorkoutsYet';
+import { WorkoutRow } from './WorkoutRow';
+
+type Props = { onOpen: (workoutId: string) => void; onViewAll: () => void };
+
+export function LatestClass({ onOpen, onViewAll }: Props): ReactElement {
+  const { t } = useTranslation();
+  const history = useWorkoutHistory();
+  const today = useToday();
+  const link = history.data?.length
+    ? { label: t('common.viewAll'), onPress: onViewAll }
+    : undefined;
+  return (
+    <Section label={t('workouts.latest')} link={link}>
+      <QueryView query={history} skeleton={<Skeleton />}>
+        {([latest]) =>
+          latest ? <WorkoutRow workout={latest} today={today} onOpen={onOpen} /> : <NoWorkoutsYet />
+        }
+      </QueryView>
+    </Section>
+  );
+}
