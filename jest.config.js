@@ -5,6 +5,5 @@ module.exports = {
   transform: { '\\.[jt]s$': ['@swc/jest', { module: { type: 'commonjs' } }] },
   // These packages ship as ES modules only.
   transformIgnorePatterns: ['/node_modules/(?!(jose|uuid|fastify-type-provider-zod)/)'],
-  globalSetup: '<rootDir>/apps/backend/src/__tests__/support/globalSetup.js',
   testTimeout: 60_000,
 };

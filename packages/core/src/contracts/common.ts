@@ -3,10 +3,10 @@ import { z } from 'zod';
 export const id = z.uuid();
 export const idParams = z.object({ id });
 
-/** ISO 8601 with an offset, between 1970 and 2199. */
+/** ISO 8601 with an offset, between 1971 and 2099. */
 export const instant = z.iso
   .datetime({ offset: true, error: 'Use ISO 8601 with an offset, like 2027-01-04T18:00:00-05:00.' })
-  .regex(/^(19[7-9]|2[01]\d)\d/, 'Use a year from 1970 to 2199.');
+  .regex(/^(197[1-9]|19[89]\d|20\d\d)/, 'Use a year from 1971 to 2099.');
 
 /** On the gym's own calendar and wall clock, so that the app needs no time-zone data. */
 export const localDate = z.iso.date();

@@ -18,6 +18,8 @@ export type Endpoint = {
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
+  /** The largest body, where the usual 64 KB is too small. More gets 413. */
+  bodyBytes?: number;
   /** Without one, the route answers 204. */
   response?: z.ZodType;
   status?: 201 | 202;

@@ -105,5 +105,6 @@ export const postFeed = endpoint({
   access: 'feed',
   // Records are checked one by one, so that a bad one does not fail the request.
   body: z.record(z.string(), z.unknown()),
+  bodyBytes: FEED_BODY_BYTES,
   response: feedAnswer,
 });

@@ -37,4 +37,5 @@ export const sendHeartRate = endpoint({
   access: 'member',
   params: idParams,
   body: heartRateBatch,
+  bodyBytes: 1024 * 1024,
 });

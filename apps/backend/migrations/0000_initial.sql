@@ -1,0 +1,201 @@
+CREATE TABLE "attendances" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"class_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"checked_in_at" timestamp with time zone,
+	"check_in_method" text,
+	"left_at" timestamp with time zone,
+	"bag_moves" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"gym_listed" boolean DEFAULT false NOT NULL,
+	"gym_bag" integer,
+	"gym_arrived_at" timestamp with time zone,
+	"gym_left_at" timestamp with time zone,
+	"gym_removed_at" timestamp with time zone,
+	"staff_ruling" text,
+	"staff_ruled_at" timestamp with time zone,
+	"staff_ruled_by" uuid,
+	"attended" boolean GENERATED ALWAYS AS (case when staff_ruling is not null then staff_ruling = 'added' when gym_removed_at is not null then coalesce(checked_in_at > gym_removed_at, false) else gym_listed or checked_in_at is not null end) STORED NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "classes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"gym_id" uuid NOT NULL,
+	"external_id" text NOT NULL,
+	"type" text NOT NULL,
+	"title" text,
+	"starts_at" timestamp with time zone NOT NULL,
+	"local_date" date NOT NULL,
+	"local_time" text NOT NULL,
+	"rounds" integer NOT NULL,
+	"round_sec" integer NOT NULL,
+	"rest_sec" integer NOT NULL,
+	"capacity" integer NOT NULL,
+	"instructor_id" uuid,
+	"cancelled" boolean NOT NULL,
+	"clock" jsonb,
+	"correction" jsonb,
+	"state" text NOT NULL,
+	"due_at" timestamp with time zone,
+	"runs_from" timestamp with time zone NOT NULL,
+	"runs_to" timestamp with time zone NOT NULL,
+	"stale_at" timestamp with time zone,
+	"live_seq" integer DEFAULT 0 NOT NULL,
+	"folded_seq" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "bags" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"gym_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"tag_id" text,
+	"tag_key" text
+);
+--> statement-breakpoint
+CREATE TABLE "gyms" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"timezone" text NOT NULL,
+	"feed_key_hash" text NOT NULL,
+	"features" jsonb NOT NULL,
+	"waitlist_hold_min" integer NOT NULL,
+	"force_unit" text NOT NULL,
+	"last_sync_at" timestamp with time zone,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "gyms_feed_key_hash_unique" UNIQUE("feed_key_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "members" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"gym_id" uuid NOT NULL,
+	"external_id" text NOT NULL,
+	"email" text,
+	"real_name" text NOT NULL,
+	"birth_date" date,
+	"role" text NOT NULL,
+	"active" boolean NOT NULL,
+	"nickname" text NOT NULL,
+	"nickname_key" text NOT NULL,
+	"show_real_name" boolean DEFAULT false NOT NULL,
+	"age_confirmed" boolean DEFAULT false NOT NULL,
+	"welcomed" boolean DEFAULT false NOT NULL,
+	"birth_year" integer,
+	"weight_kg" double precision,
+	"sex" text,
+	"resting_hr" integer,
+	"goal_changes" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"health_save" boolean DEFAULT false NOT NULL,
+	"health_read_hr" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"history_from" timestamp with time zone,
+	"deleted_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "rate_counters" (
+	"key" text PRIMARY KEY NOT NULL,
+	"used" integer NOT NULL,
+	"resets_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "heart_traces" (
+	"class_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"source" text NOT NULL,
+	"packed" "bytea" NOT NULL,
+	CONSTRAINT "heart_traces_class_id_member_id_source_pk" PRIMARY KEY("class_id","member_id","source")
+);
+--> statement-breakpoint
+CREATE TABLE "strike_logs" (
+	"class_id" uuid NOT NULL,
+	"bag" integer NOT NULL,
+	"packed" "bytea" NOT NULL,
+	CONSTRAINT "strike_logs_class_id_bag_pk" PRIMARY KEY("class_id","bag")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"member_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"token_hash" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "stream_counters" (
+	"gym_id" uuid PRIMARY KEY NOT NULL,
+	"seq" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "stream_events" (
+	"gym_id" uuid NOT NULL,
+	"seq" bigint NOT NULL,
+	"member_id" uuid,
+	"type" text NOT NULL,
+	"data" json NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	CONSTRAINT "stream_events_gym_id_seq_pk" PRIMARY KEY("gym_id","seq")
+);
+--> statement-breakpoint
+CREATE TABLE "workouts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"gym_id" uuid NOT NULL,
+	"class_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"starts_at" timestamp with time zone NOT NULL,
+	"local_date" date NOT NULL,
+	"local_time" text NOT NULL,
+	"duration_sec" integer NOT NULL,
+	"power_pts" integer NOT NULL,
+	"cardio_pts" integer NOT NULL,
+	"active_min" integer NOT NULL,
+	"estimated_min" integer NOT NULL,
+	"calories" integer,
+	"avg_hr" integer,
+	"max_hr" integer,
+	"impacts" integer,
+	"avg_force" double precision,
+	"placement" integer,
+	"room_size" integer NOT NULL,
+	"tap_only" boolean NOT NULL,
+	"age" integer,
+	"resting_hr" integer,
+	"weight_kg" double precision,
+	"sex" text,
+	"breakdown" json,
+	"revision" integer NOT NULL,
+	"health_revision" integer
+);
+--> statement-breakpoint
+ALTER TABLE "attendances" ADD CONSTRAINT "attendances_class_id_classes_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."classes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendances" ADD CONSTRAINT "attendances_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendances" ADD CONSTRAINT "attendances_staff_ruled_by_members_id_fk" FOREIGN KEY ("staff_ruled_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "classes" ADD CONSTRAINT "classes_gym_id_gyms_id_fk" FOREIGN KEY ("gym_id") REFERENCES "public"."gyms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "classes" ADD CONSTRAINT "classes_instructor_id_members_id_fk" FOREIGN KEY ("instructor_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bags" ADD CONSTRAINT "bags_gym_id_gyms_id_fk" FOREIGN KEY ("gym_id") REFERENCES "public"."gyms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_gym_id_gyms_id_fk" FOREIGN KEY ("gym_id") REFERENCES "public"."gyms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "heart_traces" ADD CONSTRAINT "heart_traces_class_id_classes_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."classes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "heart_traces" ADD CONSTRAINT "heart_traces_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "strike_logs" ADD CONSTRAINT "strike_logs_class_id_classes_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."classes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "workouts" ADD CONSTRAINT "workouts_class_id_classes_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."classes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "workouts" ADD CONSTRAINT "workouts_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "attendances_one_each" ON "attendances" USING btree ("class_id","member_id");--> statement-breakpoint
+CREATE INDEX "attendances_by_member" ON "attendances" USING btree ("member_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "classes_by_external_id" ON "classes" USING btree ("gym_id","external_id");--> statement-breakpoint
+CREATE INDEX "classes_by_start" ON "classes" USING btree ("gym_id","starts_at");--> statement-breakpoint
+CREATE INDEX "classes_by_run" ON "classes" USING btree ("gym_id","runs_from");--> statement-breakpoint
+CREATE INDEX "classes_due" ON "classes" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
+CREATE INDEX "classes_stale" ON "classes" USING btree ("stale_at") WHERE stale_at is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "bags_by_number" ON "bags" USING btree ("gym_id","number");--> statement-breakpoint
+CREATE INDEX "bags_by_tag" ON "bags" USING btree ("tag_key");--> statement-breakpoint
+CREATE INDEX "members_by_external_id" ON "members" USING btree ("gym_id","external_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "members_one_account" ON "members" USING btree ("gym_id","external_id") WHERE deleted_at is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "members_one_nickname" ON "members" USING btree ("gym_id","nickname_key") WHERE deleted_at is null;--> statement-breakpoint
+CREATE INDEX "members_by_email" ON "members" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "heart_traces_by_member" ON "heart_traces" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "sessions_by_member" ON "sessions" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "stream_events_by_age" ON "stream_events" USING btree ("at");--> statement-breakpoint
+CREATE INDEX "workouts_by_class" ON "workouts" USING btree ("class_id");--> statement-breakpoint
+CREATE INDEX "workouts_by_member" ON "workouts" USING btree ("member_id","starts_at","id");--> statement-breakpoint
+CREATE INDEX "workouts_by_gym_day" ON "workouts" USING btree ("gym_id","local_date","member_id","power_pts","cardio_pts","active_min","calories","avg_hr");

@@ -1,0 +1,20 @@
+import { once } from 'node:events';
+
+import { createLog } from '../config/log';
+import { readSettings } from '../config/settings';
+import { openInFolder } from '../db/embedded';
+import { openPostgres } from '../db/postgres';
+import { createSmtpMailer } from '../gateway/mailer';
+import { startBackend } from './backend';
+
+export async function serve(): Promise<void> {
+  const settings = readSettings(process.env);
+  const log = createLog(settings.LOG_LEVEL);
+  const database = settings.DATABASE_URL ? await openPostgres(settings.DATABASE_URL, log) : await openInFolder(settings.DATA_DIR);
+  const mailer = createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM);
+  const backend = await startBackend({ settings, database, mailer, log });
+
+  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  log.info('stopping');
+  await backend.stop();
+}

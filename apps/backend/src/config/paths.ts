@@ -1,0 +1,4 @@
+import { fileURLToPath } from 'node:url';
+
+export const MIGRATIONS_DIR = fileURLToPath(new URL('../../migrations', import.meta.url));
+export const WEB_BUILD_DIR = fileURLToPath(new URL('../../../mobile/dist', import.meta.url));

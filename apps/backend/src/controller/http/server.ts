@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto';
+
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
+import Fastify from 'fastify';
+import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+
+import { notFound } from '../../model/refusal';
+import type { Context } from '../../service/context';
+import { answerError } from './errors';
+import { guardRoutes, OPEN_ROUTE } from './guard';
+
+const USUAL_BODY_BYTES = 64 * 1024;
+const REQUEST_TIMEOUT_MS = 120_000;
+
+function requestIdFrom(header: unknown): string {
+  return typeof header === 'string' && /^[\w-]{8,64}$/.test(header) ? header : randomUUID();
+}
+
+function acceptEmptyJson(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
+}
+
+function logRequests(app: FastifyInstance): void {
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header('x-request-id', request.id).header('cache-control', 'no-store');
+    done();
+  });
+  // The route's pattern stands in for the URL, which for an export is a secret.
+  app.addHook('onResponse', (request, reply, done) => {
+    const entry = { method: request.method, route: request.routeOptions.url, status: reply.statusCode, ms: Math.round(reply.elapsedTime) };
+    request.log.info(entry, 'request');
+    done();
+  });
+}
+
+/** A server with everything that routes share, and no routes of the product yet. */
+export async function createHttpServer(ctx: Context): Promise<FastifyInstance> {
+  const { TRUST_PROXY, CORS_ORIGINS } = ctx.settings;
+  const app = Fastify({
+    loggerInstance: ctx.log as FastifyBaseLogger,
+    disableRequestLogging: true,
+    genReqId: (request) => requestIdFrom(request.headers['x-request-id']),
+    trustProxy: TRUST_PROXY.length > 0 && TRUST_PROXY,
+    bodyLimit: USUAL_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    routerOptions: { maxParamLength: 512 },
+    frameworkErrors: answerError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler((request, reply) => answerError(notFound('page'), request, reply));
+  acceptEmptyJson(app);
+  logRequests(app);
+
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: { imgSrc: ["'self'", 'data:', 'blob:'], upgradeInsecureRequests: null },
+    },
+  });
+  if (CORS_ORIGINS.length > 0) {
+    const methods = ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'];
+    await app.register(cors, { origin: CORS_ORIGINS, methods, exposedHeaders: ['retry-after', 'x-request-id', 'date'] });
+  }
+  guardRoutes(app, ctx);
+
+  await app.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Gym Class Tracking', version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+  });
+  app.get('/openapi.json', { config: OPEN_ROUTE, schema: { hide: true } }, () => app.swagger());
+  return app;
+}

@@ -1,0 +1,50 @@
+import type { Role, Sex } from '@gym/core/contracts/me';
+import type { GoalChange } from '@gym/core/rules/goalHistory';
+import { sql } from 'drizzle-orm';
+import { boolean, date, doublePrecision, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+
+import { instant, primaryId } from '../columns';
+import { gyms } from './gyms';
+
+/** A deleted member's row stays, emptied, so that boards keep their place and the feed skips them. */
+export const members = pgTable(
+  'members',
+  {
+    id: primaryId(),
+    gymId: uuid('gym_id').notNull().references(() => gyms.id),
+    externalId: text('external_id').notNull(),
+
+    // The gym's word.
+    email: text('email'),
+    realName: text('real_name').notNull(),
+    birthDate: date('birth_date'),
+    role: text('role').$type<Role>().notNull(),
+    active: boolean('active').notNull(),
+
+    // The member's own.
+    nickname: text('nickname').notNull(),
+    nicknameKey: text('nickname_key').notNull(),
+    showRealName: boolean('show_real_name').notNull().default(false),
+    ageConfirmed: boolean('age_confirmed').notNull().default(false),
+    welcomed: boolean('welcomed').notNull().default(false),
+    birthYear: integer('birth_year'),
+    weightKg: doublePrecision('weight_kg'),
+    sex: text('sex').$type<Sex>(),
+    restingHr: integer('resting_hr'),
+    goalChanges: jsonb('goal_changes').$type<GoalChange[]>().notNull().default([]),
+    healthSave: boolean('health_save').notNull().default(false),
+    healthReadHr: boolean('health_read_hr').notNull().default(false),
+
+    createdAt: instant('created_at').notNull(),
+    /** For someone who deleted an account and rejoined: earlier classes belonged to that account. */
+    historyFrom: instant('history_from'),
+    deletedAt: instant('deleted_at'),
+  },
+  (table) => [
+    index('members_by_external_id').on(table.gymId, table.externalId),
+    uniqueIndex('members_one_account').on(table.gymId, table.externalId).where(sql`deleted_at is null`),
+    uniqueIndex('members_one_nickname').on(table.gymId, table.nicknameKey).where(sql`deleted_at is null`),
+    index('members_by_email').on(table.email),
+  ],
+);
+export type MemberRow = typeof members.$inferSelect;

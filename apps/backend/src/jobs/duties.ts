@@ -1,0 +1,18 @@
+import { dropExpiredRows } from '../service/upkeep';
+import { accountDuties } from './account';
+import { bookingDuties } from './booking';
+import { communityDuties } from './community';
+import type { Duty } from './duty';
+import { EVERY_HOUR } from './duty';
+import { liveDuties } from './live';
+
+export const DUTIES: Duty[] = [
+  ...liveDuties,
+  ...bookingDuties,
+  ...accountDuties,
+  ...communityDuties,
+  { name: 'drop-expired-rows', cron: EVERY_HOUR, run: dropExpiredRows },
+];
+
+/** Apart from `DUTIES`, which are about the product's own records. */
+export const TIDY_DUTY: Duty = { name: 'tidy-database', cron: '*/10 * * * *', run: (ctx) => ctx.database.tidy() };

@@ -1,0 +1,86 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import PgBoss from 'pg-boss';
+
+import type { JobQueue } from '../model/jobQueue';
+import type { Context } from '../service/context';
+import type { Duty } from './duty';
+
+export type Scheduler = JobQueue & {
+  start: (ctx: Context) => Promise<void>;
+  stop: () => Promise<void>;
+};
+
+const QUEUE = { retryLimit: 3, retryDelay: 5, retryBackoff: true, expireInMinutes: 15, retentionMinutes: 60 };
+const STOP_WAIT_MS = 10_000;
+
+async function repeat(duty: Duty, everyMs: number, ctx: Context, signal: AbortSignal): Promise<void> {
+  let failing = false;
+  while (!signal.aborted) {
+    try {
+      await duty.run(ctx);
+      failing = false;
+    } catch (err) {
+      // Once for each outage, not once for each tick.
+      if (!failing) ctx.log.error({ err, duty: duty.name }, 'duty failed');
+      failing = true;
+    }
+    await sleep(everyMs, undefined, { signal }).catch(() => undefined);
+  }
+}
+
+async function enlist(boss: PgBoss, duty: Duty, cron: string, ctx: Context): Promise<string> {
+  await boss.createQueue(duty.name, { name: duty.name, ...QUEUE });
+  await boss.schedule(duty.name, cron);
+  // One run answers every wake that is waiting.
+  return boss.work(duty.name, { batchSize: 1000, pollingIntervalSeconds: 1 }, async () => {
+    try {
+      await duty.run(ctx);
+    } catch (err) {
+      ctx.log.error({ err, duty: duty.name }, 'duty failed');
+      // pg-boss stores what is thrown, and the error itself may quote a member's data.
+      throw new Error('failed; see the log');
+    }
+  });
+}
+
+export function createScheduler(duties: Duty[]): Scheduler {
+  const stopping = new AbortController();
+  const workerIds = new Map<string, string>();
+  const loops: Promise<void>[] = [];
+  let running: { boss: PgBoss; ctx: Context } | undefined;
+
+  return {
+    start: async (ctx) => {
+      const db = { executeSql: ctx.database.executeSql } as PgBoss.Db;
+      const boss = new PgBoss({ db, archiveCompletedAfterSeconds: 3600, deleteAfterHours: 1 });
+      boss.on('error', (err) => ctx.log.warn({ err }, 'the job queue reported a failure'));
+      await boss.start();
+      running = { boss, ctx };
+      for (const duty of duties) {
+        if ('cron' in duty) workerIds.set(duty.name, await enlist(boss, duty, duty.cron, ctx));
+      }
+      for (const duty of duties) {
+        if ('everyMs' in duty) loops.push(repeat(duty, duty.everyMs, ctx, stopping.signal));
+      }
+    },
+
+    wake: (dutyName, at) => {
+      const workerId = workerIds.get(dutyName);
+      if (!running || !workerId) return;
+      const { boss, ctx } = running;
+      // As a delay, since pg-boss goes by the database's clock.
+      const startAfter = Math.max(0, Math.ceil(((at ?? 0) - ctx.clock.now()) / 1000));
+      boss.send(dutyName, {}, { startAfter }).then(
+        () => boss.notifyWorker(workerId),
+        (err: unknown) => ctx.log.warn({ err, duty: dutyName }, 'duty left to its schedule'),
+      );
+    },
+
+    stop: async () => {
+      stopping.abort();
+      workerIds.clear();
+      await Promise.all([...loops, running?.boss.stop({ timeout: STOP_WAIT_MS })]);
+    },
+  };
+}

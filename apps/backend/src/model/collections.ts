@@ -1,0 +1,41 @@
+import { setImmediate as yieldToOthers } from 'node:timers/promises';
+
+export function indexBy<T, K>(items: Iterable<T>, keyOf: (item: T) => K): Map<K, T> {
+  return new Map(Array.from(items, (item) => [keyOf(item), item]));
+}
+
+export function groupBy<T, K>(items: Iterable<T>, keyOf: (item: T) => K): Map<K, T[]> {
+  const groups = new Map<K, T[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+export function distinct<T>(items: Iterable<T>): T[] {
+  return [...new Set(items)];
+}
+
+/** Works through a long list in slices, letting live classes have the event loop between them. */
+export async function inSlices<T>(
+  items: readonly T[],
+  size: number,
+  work: (slice: T[], offset: number) => Promise<void> | void,
+): Promise<void> {
+  for (let offset = 0; offset < items.length; offset += size) {
+    if (offset > 0) await yieldToOthers();
+    await work(items.slice(offset, offset + size), offset);
+  }
+}
+
+/** One value for each owner, made on first use and dropped with the owner. */
+export function oncePer<Owner extends object, T>(make: (owner: Owner) => T): (owner: Owner) => T {
+  const made = new WeakMap<Owner, T>();
+  return (owner) => {
+    if (!made.has(owner)) made.set(owner, make(owner));
+    return made.get(owner) as T;
+  };
+}

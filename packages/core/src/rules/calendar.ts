@@ -1,0 +1,58 @@
+import type { Range } from '../contracts/common';
+import { DAY_MS, toIso } from './time';
+
+// Arithmetic on `YYYY-MM-DD` and `YYYY-MM` text. It runs in UTC, so no device's zone can shift it.
+
+export function addDays(date: string, days: number): string {
+  return toIso(Date.parse(date) + days * DAY_MS).slice(0, 10);
+}
+
+export function daysBetween(earlier: string, later: string): number {
+  return (Date.parse(later) - Date.parse(earlier)) / DAY_MS;
+}
+
+export function monthOf(date: string): string {
+  return date.slice(0, 7);
+}
+
+export function addMonths(month: string, months: number): string {
+  const first = new Date(`${month}-01`);
+  first.setUTCMonth(first.getUTCMonth() + months);
+  return monthOf(first.toISOString());
+}
+
+/** 0 for Monday to 6 for Sunday. */
+export function weekdayOf(date: string): number {
+  return (new Date(date).getUTCDay() + 6) % 7;
+}
+
+export function mondayOf(date: string): string {
+  return addDays(date, -weekdayOf(date));
+}
+
+/** Both ends are included. */
+export type Period = { first: string; last: string };
+
+export function monthPeriod(month: string): Period {
+  return { first: `${month}-01`, last: addDays(`${addMonths(month, 1)}-01`, -1) };
+}
+
+export function weekPeriod(date: string): Period {
+  const first = mondayOf(date);
+  return { first, last: addDays(first, 6) };
+}
+
+export const ALL_TIME: Period = { first: '1970-01-01', last: '2100-12-31' };
+
+export function rangePeriod(range: Range, today: string): Period {
+  switch (range) {
+    case '7d':
+      return { first: addDays(today, -6), last: today };
+    case '30d':
+      return { first: addDays(today, -29), last: today };
+    case '1y':
+      return { first: `${addMonths(monthOf(today), -11)}-01`, last: monthPeriod(monthOf(today)).last };
+    case 'all':
+      return ALL_TIME;
+  }
+}

@@ -1,0 +1,14 @@
+// Instants are epoch milliseconds everywhere but on the wire.
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export function toIso(at: number): string {
+  return new Date(at).toISOString();
+}
+
+export function wholeSecond(at: number): number {
+  return Math.floor(at / SECOND_MS);
+}
