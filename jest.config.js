@@ -2,8 +2,7 @@
 module.exports = {
   roots: ['<rootDir>/packages', '<rootDir>/apps/backend', '<rootDir>/apps/gym-simulator'],
   testMatch: ['**/__tests__/**/*.test.ts'],
-  transform: { '\\.[jt]s$': ['@swc/jest', { module: { type: 'commonjs' } }] },
-  // These packages ship as ES modules only.
-  transformIgnorePatterns: ['/node_modules/(?!(jose|uuid|fastify-type-provider-zod)/)'],
+  extensionsToTreatAsEsm: ['.ts'],
+  transform: { '\\.ts$': '@swc/jest' },
   testTimeout: 60_000,
 };

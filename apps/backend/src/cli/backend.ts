@@ -29,7 +29,12 @@ export type BackendParts = {
   demo?: boolean;
 };
 
-export type Backend = { url: string; ctx: Context; app: FastifyInstance; stop: () => Promise<void> };
+export type Backend = {
+  url: string;
+  ctx: Context;
+  app: FastifyInstance;
+  stop: () => Promise<void>;
+};
 
 /** Wires the layers together and listens. Stopping also closes the database and the mailer. */
 export async function startBackend(parts: BackendParts): Promise<Backend> {

@@ -10,7 +10,9 @@ import { startBackend } from './backend';
 export async function serve(): Promise<void> {
   const settings = readSettings(process.env);
   const log = createLog(settings.LOG_LEVEL);
-  const database = settings.DATABASE_URL ? await openPostgres(settings.DATABASE_URL, log) : await openInFolder(settings.DATA_DIR);
+  const database = settings.DATABASE_URL
+    ? await openPostgres(settings.DATABASE_URL, log)
+    : await openInFolder(settings.DATA_DIR);
   const mailer = createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM);
   const backend = await startBackend({ settings, database, mailer, log });
 

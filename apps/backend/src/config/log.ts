@@ -28,7 +28,10 @@ export function createLog(level: Settings['LOG_LEVEL'], destination?: Destinatio
       // Without a message of its own, pino would log the error's.
       hooks: {
         logMethod(args, write) {
-          write.apply(this, args.length > 1 || typeof args[0] === 'string' ? args : [args[0], 'failure']);
+          write.apply(
+            this,
+            args.length > 1 || typeof args[0] === 'string' ? args : [args[0], 'failure'],
+          );
         },
       },
     },

@@ -7,7 +7,10 @@ const commaList = z.string().transform((list) => list.split(',').map((item) => i
 const environment = z.object({
   PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(8080),
   HOST: z.string().default('127.0.0.1'),
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://').optional(),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+    .optional(),
   DATA_DIR: z.string().default('data'),
   SMTP_URL: required.regex(/^smtps?:\/\/./, 'must start with smtp:// or smtps://'),
   MAIL_FROM: required.includes('@', 'must hold an email address'),
@@ -23,7 +26,9 @@ export type Settings = z.output<typeof environment>;
 
 /** Throws an error that names every missing or unsafe setting. An empty value counts as missing. */
 export function readSettings(env: Record<string, string | undefined>): Settings {
-  const parsed = environment.safeParse(Object.fromEntries(Object.entries(env).filter(([, value]) => value)));
+  const parsed = environment.safeParse(
+    Object.fromEntries(Object.entries(env).filter(([, value]) => value)),
+  );
   if (parsed.success) return parsed.data;
   const problems = parsed.error.issues.map((issue) => `  ${issue.path.join('.')} ${issue.message}`);
   throw new Error(['Cannot start with these settings:', ...problems].join('\n'));

@@ -24,7 +24,11 @@ async function migrateOnce(pool: pg.Pool): Promise<void> {
   }
 }
 
-function openPeerChannel(url: string, pool: pg.Pool, log: Log): PeerChannel & { close: () => Promise<void> } {
+function openPeerChannel(
+  url: string,
+  pool: pg.Pool,
+  log: Log,
+): PeerChannel & { close: () => Promise<void> } {
   let listener: pg.Client | undefined;
   let closed = false;
 
@@ -46,7 +50,11 @@ function openPeerChannel(url: string, pool: pg.Pool, log: Log): PeerChannel & { 
   return {
     listen,
     send: async (text) => {
-      await pool.query({ name: 'notify_peers', text: 'select pg_notify($1, $2)', values: [CHANNEL, text] });
+      await pool.query({
+        name: 'notify_peers',
+        text: 'select pg_notify($1, $2)',
+        values: [CHANNEL, text],
+      });
     },
     close: async () => {
       closed = true;

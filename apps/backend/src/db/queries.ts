@@ -45,7 +45,9 @@ export async function writeRows<T extends PgTable>(
   });
   const list = sql.raw(namesOf().join());
   const replaced = namesOf(clash?.update).map((name) => `${name} = excluded.${name}`);
-  const onClash = clash ? `on conflict (${namesOf(clash.unique).join()}) do update set ${replaced.join()}` : '';
+  const onClash = clash
+    ? `on conflict (${namesOf(clash.unique).join()}) do update set ${replaced.join()}`
+    : '';
   await db.execute(sql`
     insert into ${table} (${list})
     select ${list} from json_populate_recordset(null::${table}, ${JSON.stringify(records)}::text::json)

@@ -5,7 +5,10 @@ type Hooks = { before: (() => Promise<void>)[]; after: (() => void)[] };
 /** A transaction's handle. Services that must run inside one take this type. */
 export type Tx = Db & { hooks: Hooks };
 
-export async function transact<T>(db: Db, work: (tx: Tx) => Promise<T>): Promise<T> {
+const DEADLOCK = '40P01';
+const ATTEMPTS = 3;
+
+async function attempt<T>(db: Db, work: (tx: Tx) => Promise<T>): Promise<T> {
   const hooks: Hooks = { before: [], after: [] };
   const result = await db.transaction(async (handle) => {
     const outcome = await work(Object.assign(handle, { hooks }));
@@ -14,6 +17,18 @@ export async function transact<T>(db: Db, work: (tx: Tx) => Promise<T>): Promise
   });
   for (const hook of hooks.after) hook();
   return result;
+}
+
+/** The loser of a deadlock runs again, so `work` must change nothing outside the transaction. */
+export async function transact<T>(db: Db, work: (tx: Tx) => Promise<T>): Promise<T> {
+  for (let attempts = 1; ; attempts += 1) {
+    try {
+      return await attempt(db, work);
+    } catch (error) {
+      const code = (error as { cause?: { code?: string } }).cause?.code;
+      if (code !== DEADLOCK || attempts === ATTEMPTS) throw error;
+    }
+  }
 }
 
 /** For writes that take a much-wanted lock, so that it is taken last and held briefly. */

@@ -13,7 +13,13 @@ const TIMEOUT_MS = 5000;
 
 export function createSmtpMailer(url: string, from: string): Mailer {
   const transport = createTransport(
-    { url, pool: true, connectionTimeout: TIMEOUT_MS, greetingTimeout: TIMEOUT_MS, socketTimeout: 2 * TIMEOUT_MS },
+    {
+      url,
+      pool: true,
+      connectionTimeout: TIMEOUT_MS,
+      greetingTimeout: TIMEOUT_MS,
+      socketTimeout: 2 * TIMEOUT_MS,
+    },
     { from },
   );
   return {

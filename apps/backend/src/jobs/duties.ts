@@ -15,4 +15,8 @@ export const DUTIES: Duty[] = [
 ];
 
 /** Apart from `DUTIES`, which are about the product's own records. */
-export const TIDY_DUTY: Duty = { name: 'tidy-database', cron: '*/10 * * * *', run: (ctx) => ctx.database.tidy() };
+export const TIDY_DUTY: Duty = {
+  name: 'tidy-database',
+  cron: '*/10 * * * *',
+  run: (ctx) => ctx.database.tidy(),
+};

@@ -6,7 +6,9 @@ import type { Context } from '../service/context';
  */
 export type Duty = { name: string; run: (ctx: Context) => Promise<void> } & (
   | { /** Runs on pg-boss, on this schedule and when woken. */ cron: string }
-  | { /** Runs on a timer in every instance, for work that cannot wait for a queue's poll. */ everyMs: number }
+  | {
+      /** Runs on a timer in every instance, for work that cannot wait for a queue's poll. */ everyMs: number;
+    }
 );
 
 export const EVERY_MINUTE = '* * * * *';

@@ -11,10 +11,21 @@ export type Scheduler = JobQueue & {
   stop: () => Promise<void>;
 };
 
-const QUEUE = { retryLimit: 3, retryDelay: 5, retryBackoff: true, expireInMinutes: 15, retentionMinutes: 60 };
+const QUEUE = {
+  retryLimit: 3,
+  retryDelay: 5,
+  retryBackoff: true,
+  expireInMinutes: 15,
+  retentionMinutes: 60,
+};
 const STOP_WAIT_MS = 10_000;
 
-async function repeat(duty: Duty, everyMs: number, ctx: Context, signal: AbortSignal): Promise<void> {
+async function repeat(
+  duty: Duty,
+  everyMs: number,
+  ctx: Context,
+  signal: AbortSignal,
+): Promise<void> {
   let failing = false;
   while (!signal.aborted) {
     try {

@@ -25,11 +25,19 @@ export function lockStaleClasses(tx: Tx, ids: string[]): Promise<ClassRow[]> {
   return lockWhere(tx, and(isAnyOf(classes.id, ids), isNotNull(classes.staleAt)));
 }
 
-export function lockClassesByExternalId(tx: Tx, gymId: string, externalIds: string[]): Promise<ClassRow[]> {
+export function lockClassesByExternalId(
+  tx: Tx,
+  gymId: string,
+  externalIds: string[],
+): Promise<ClassRow[]> {
   return lockWhere(tx, inGym(gymId, externalIds));
 }
 
-export function findClassesByExternalId(db: Db, gymId: string, externalIds: string[]): Promise<ClassRow[]> {
+export function findClassesByExternalId(
+  db: Db,
+  gymId: string,
+  externalIds: string[],
+): Promise<ClassRow[]> {
   return db.select().from(classes).where(inGym(gymId, externalIds));
 }
 
@@ -37,7 +45,11 @@ export function findClasses(db: Db, ids: string[]): Promise<ClassRow[]> {
   return db.select().from(classes).where(isAnyOf(classes.id, ids));
 }
 
-export async function updateClasses(db: Db, ids: string[], change: Partial<ClassRow>): Promise<void> {
+export async function updateClasses(
+  db: Db,
+  ids: string[],
+  change: Partial<ClassRow>,
+): Promise<void> {
   await db.update(classes).set(change).where(isAnyOf(classes.id, ids));
 }
 
@@ -52,7 +64,10 @@ export async function findDueClassIds(db: Db, now: number): Promise<string[]> {
 }
 
 export async function findStaleClassIds(db: Db, staleBy: number): Promise<string[]> {
-  const rows = await db.select({ id: classes.id }).from(classes).where(lte(classes.staleAt, staleBy));
+  const rows = await db
+    .select({ id: classes.id })
+    .from(classes)
+    .where(lte(classes.staleAt, staleBy));
   return rows.map((row) => row.id);
 }
 

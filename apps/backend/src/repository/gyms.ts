@@ -12,7 +12,11 @@ export async function insertGym(db: Db, gym: GymRow): Promise<void> {
 }
 
 export async function updateGym(db: Db, gymId: string, change: Partial<GymRow>): Promise<boolean> {
-  const updated = await db.update(gyms).set(change).where(eq(gyms.id, gymId)).returning({ id: gyms.id });
+  const updated = await db
+    .update(gyms)
+    .set(change)
+    .where(eq(gyms.id, gymId))
+    .returning({ id: gyms.id });
   return updated.length > 0;
 }
 
@@ -21,7 +25,11 @@ export async function findGym(db: Db, gymId: string): Promise<GymRow | undefined
 }
 
 const gymByKeyQuery = oncePer((db: Db) =>
-  db.select().from(gyms).where(eq(gyms.feedKeyHash, sql.placeholder('hash'))).prepare('gym_by_feed_key'),
+  db
+    .select()
+    .from(gyms)
+    .where(eq(gyms.feedKeyHash, sql.placeholder('hash')))
+    .prepare('gym_by_feed_key'),
 );
 
 export async function findGymByFeedKey(db: Db, hash: string): Promise<GymRow | undefined> {

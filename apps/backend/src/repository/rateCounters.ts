@@ -7,7 +7,12 @@ import { rateCounters } from '../db/schema/rateCounters';
 export type RateCount = { used: number; resetsAt: number };
 
 /** Adds one use, opening a new window if the last has passed. */
-export async function countUse(db: Db, key: string, now: number, windowMs: number): Promise<RateCount | undefined> {
+export async function countUse(
+  db: Db,
+  key: string,
+  now: number,
+  windowMs: number,
+): Promise<RateCount | undefined> {
   const lapsed = sql`${rateCounters.resetsAt} <= ${toIso(now)}`;
   const [counter] = await db
     .insert(rateCounters)
@@ -24,7 +29,12 @@ export async function countUse(db: Db, key: string, now: number, windowMs: numbe
 }
 
 export async function findUses(db: Db, key: string, now: number): Promise<RateCount | undefined> {
-  return (await db.select().from(rateCounters).where(and(eq(rateCounters.key, key), gt(rateCounters.resetsAt, now))))[0];
+  return (
+    await db
+      .select()
+      .from(rateCounters)
+      .where(and(eq(rateCounters.key, key), gt(rateCounters.resetsAt, now)))
+  )[0];
 }
 
 export async function deleteLapsedCounters(db: Db, now: number): Promise<void> {

@@ -12,6 +12,9 @@ export async function deleteSessionsOf(db: Db, memberIds: string[]): Promise<voi
 
 /** Those of the members who are signed in somewhere. */
 export async function keepSignedIn(db: Db, memberIds: string[]): Promise<Set<string>> {
-  const rows = await db.selectDistinct({ id: sessions.memberId }).from(sessions).where(isAnyOf(sessions.memberId, memberIds));
+  const rows = await db
+    .selectDistinct({ id: sessions.memberId })
+    .from(sessions)
+    .where(isAnyOf(sessions.memberId, memberIds));
   return new Set(rows.map((row) => row.id));
 }

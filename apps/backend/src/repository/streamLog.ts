@@ -9,15 +9,27 @@ import type { Tx } from '../db/transaction';
 export type StreamEvent = Pick<StreamEventRow, 'memberId' | 'type' | 'data'>;
 
 /** Gives the number of the last event. */
-export async function appendStreamEvents(tx: Tx, gymId: string, events: StreamEvent[], at: number): Promise<number> {
+export async function appendStreamEvents(
+  tx: Tx,
+  gymId: string,
+  events: StreamEvent[],
+  at: number,
+): Promise<number> {
   const [counter] = await tx
     .insert(streamCounters)
     .values({ gymId, seq: events.length })
-    .onConflictDoUpdate({ target: streamCounters.gymId, set: { seq: sql`${streamCounters.seq} + excluded.seq` } })
+    .onConflictDoUpdate({
+      target: streamCounters.gymId,
+      set: { seq: sql`${streamCounters.seq} + excluded.seq` },
+    })
     .returning();
   const last = counter?.seq ?? 0;
   const first = last - events.length + 1;
-  await writeRows(tx, streamEvents, events.map((event, index) => ({ ...event, gymId, at, seq: first + index })));
+  await writeRows(
+    tx,
+    streamEvents,
+    events.map((event, index) => ({ ...event, gymId, at, seq: first + index })),
+  );
   return last;
 }
 

@@ -23,7 +23,9 @@ function viewerBy(column: Column): ViewerLookup {
       .from(sessions)
       .innerJoin(members, and(eq(members.id, sessions.memberId), isNull(members.deletedAt)))
       .innerJoin(gyms, eq(gyms.id, members.gymId))
-      .where(sql`${column} = ${sql.placeholder('value')} and ${sessions.expiresAt} > ${sql.placeholder('now')}`)
+      .where(
+        sql`${column} = ${sql.placeholder('value')} and ${sessions.expiresAt} > ${sql.placeholder('now')}`,
+      )
       .prepare(`viewer_by_${column.name}`),
   );
   return async (db, value, now) => (await query(db).execute({ value, now: toIso(now) }))[0];

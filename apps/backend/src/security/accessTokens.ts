@@ -15,7 +15,13 @@ export type AccessTokens = {
 };
 
 export async function createAccessTokens(secret: string, clock: Clock): Promise<AccessTokens> {
-  const key = await webcrypto.subtle.importKey('raw', Buffer.from(secret), { name: 'HMAC', hash: 'SHA-256' }, false, ['sign', 'verify']);
+  const key = await webcrypto.subtle.importKey(
+    'raw',
+    Buffer.from(secret),
+    { name: 'HMAC', hash: 'SHA-256' },
+    false,
+    ['sign', 'verify'],
+  );
   return {
     issue: (sessionId) =>
       new SignJWT({ sub: sessionId })
@@ -24,7 +30,10 @@ export async function createAccessTokens(secret: string, clock: Clock): Promise<
         .sign(key),
     sessionIdOf: async (token) => {
       try {
-        const { payload } = await jwtVerify(token, key, { algorithms: ['HS256'], currentDate: new Date(clock.now()) });
+        const { payload } = await jwtVerify(token, key, {
+          algorithms: ['HS256'],
+          currentDate: new Date(clock.now()),
+        });
         return payload.sub ?? null;
       } catch (error) {
         if (error instanceof errors.JOSEError) return null;

@@ -47,17 +47,29 @@ export function requireAccess({ member, gym, session }: Viewer, needs: Requireme
     throw new Refusal(403, 'watch_not_allowed', 'A watch cannot do this. Use the phone app.');
   }
   if (needs.feature && !gym.features[needs.feature]) {
-    throw new Refusal(403, 'feature_disabled', `Your gym has ${FEATURE_NAMES[needs.feature]} turned off.`);
+    throw new Refusal(
+      403,
+      'feature_disabled',
+      `Your gym has ${FEATURE_NAMES[needs.feature]} turned off.`,
+    );
   }
   if (needs.access === 'staff' && member.role !== 'staff') {
     throw new Refusal(403, 'staff_only', 'This is for staff.');
   }
   if (needs.access !== 'member' && !member.active) {
-    throw new Refusal(403, 'membership_lapsed', 'Your membership has lapsed. Ask your front desk to renew it.');
+    throw new Refusal(
+      403,
+      'membership_lapsed',
+      'Your membership has lapsed. Ask your front desk to renew it.',
+    );
   }
 }
 
-export async function admitMember(ctx: Context, token: string, needs: Requirement): Promise<Viewer> {
+export async function admitMember(
+  ctx: Context,
+  token: string,
+  needs: Requirement,
+): Promise<Viewer> {
   const viewer = await viewerOfToken(ctx, token);
   if (!viewer) throw unauthorized();
   requireAccess(viewer, needs);

@@ -37,6 +37,12 @@ export function announce(ctx: Context, tx: Tx, gymId: string, event: StreamEvent
 }
 
 /** Tells open apps what to refetch. */
-export function announceChange(ctx: Context, tx: Tx, gymId: string, topics: Topic[], memberId: string | null = null): void {
+export function announceChange(
+  ctx: Context,
+  tx: Tx,
+  gymId: string,
+  topics: Topic[],
+  memberId: string | null = null,
+): void {
   announce(ctx, tx, gymId, { type: 'changed', memberId, data: { topics } });
 }

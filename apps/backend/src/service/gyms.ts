@@ -20,9 +20,16 @@ export const GYM_DEFAULTS = {
 
 type IssuedKey = { id: string; feedKey: string };
 
-export async function createGym(ctx: Context, { name, timezone }: Pick<GymRow, 'name' | 'timezone'>): Promise<IssuedKey> {
+export async function createGym(
+  ctx: Context,
+  { name, timezone }: Pick<GymRow, 'name' | 'timezone'>,
+): Promise<IssuedKey> {
   if (!isTimezone(timezone)) {
-    throw new Refusal(400, 'invalid_request', 'timezone: Use an IANA name such as America/New_York.');
+    throw new Refusal(
+      400,
+      'invalid_request',
+      'timezone: Use an IANA name such as America/New_York.',
+    );
   }
   const issued = { id: randomUUID(), feedKey: drawSecret('feed') };
   await insertGym(ctx.db, {
@@ -49,7 +56,9 @@ function lastSyncOf(gym: GymRow): string | null {
 
 export async function describeGyms(ctx: Context): Promise<ResponseOf<typeof listGyms>> {
   const rows = await listGymsWithSizes(ctx.db);
-  return { items: rows.map(({ gym, members }) => ({ ...gym, members, lastSyncAt: lastSyncOf(gym) })) };
+  return {
+    items: rows.map(({ gym, members }) => ({ ...gym, members, lastSyncAt: lastSyncOf(gym) })),
+  };
 }
 
 /** The date on the gym's own calendar. */
@@ -60,5 +69,11 @@ export function todayAt(ctx: Context, gym: GymRow): string {
 export function describeGym(ctx: Context, gym: GymRow): Gym {
   const now = ctx.clock.now();
   const { localDate, utcOffsetMin } = gymTime(now, gym.timezone);
-  return { ...gym, lastSyncAt: lastSyncOf(gym), today: localDate, utcOffsetMin, serverTime: toIso(now) };
+  return {
+    ...gym,
+    lastSyncAt: lastSyncOf(gym),
+    today: localDate,
+    utcOffsetMin,
+    serverTime: toIso(now),
+  };
 }

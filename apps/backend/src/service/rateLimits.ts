@@ -6,7 +6,13 @@ import { countUse, findUses } from '../repository/rateCounters';
 import { keyedHash } from '../security/secrets';
 import type { Context } from './context';
 
-export type RateLimit = { name: string; uses: number; windowMs: number; message: string; code?: string };
+export type RateLimit = {
+  name: string;
+  uses: number;
+  windowMs: number;
+  message: string;
+  code?: string;
+};
 
 function keyOf(ctx: Context, limit: RateLimit, subject: string): string {
   return keyedHash(ctx.settings.TOKEN_SECRET, 'rate', limit.name, subject);
@@ -18,13 +24,21 @@ function tooMany(ctx: Context, limit: RateLimit, { resetsAt }: RateCount): Refus
 }
 
 /** Counts one use and refuses it if it is over the limit. Call outside any transaction. */
-export async function spendAllowance(ctx: Context, limit: RateLimit, subject: string): Promise<void> {
+export async function spendAllowance(
+  ctx: Context,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
   const count = await countUse(ctx.db, keyOf(ctx, limit, subject), ctx.clock.now(), limit.windowMs);
   if (count && count.used > limit.uses) throw tooMany(ctx, limit, count);
 }
 
 /** Refuses if the limit is used up, without counting a use. */
-export async function requireAllowance(ctx: Context, limit: RateLimit, subject: string): Promise<void> {
+export async function requireAllowance(
+  ctx: Context,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
   const count = await findUses(ctx.db, keyOf(ctx, limit, subject), ctx.clock.now());
   if (count && count.used >= limit.uses) throw tooMany(ctx, limit, count);
 }

@@ -51,7 +51,10 @@ export function rangePeriod(range: Range, today: string): Period {
     case '30d':
       return { first: addDays(today, -29), last: today };
     case '1y':
-      return { first: `${addMonths(monthOf(today), -11)}-01`, last: monthPeriod(monthOf(today)).last };
+      return {
+        first: `${addMonths(monthOf(today), -11)}-01`,
+        last: monthPeriod(monthOf(today)).last,
+      };
     case 'all':
       return ALL_TIME;
   }

@@ -46,7 +46,14 @@ function phaseMs(plan: ClassPlan, phase: Stretch['phase']): number {
 }
 
 export function startedClock(plan: ClassPlan, at: number): ClassClock {
-  return { state: 'live', phase: 'round', round: 1, since: at, remainingMs: phaseMs(plan, 'round'), done: [] };
+  return {
+    state: 'live',
+    phase: 'round',
+    round: 1,
+    since: at,
+    remainingMs: phaseMs(plan, 'round'),
+    done: [],
+  };
 }
 
 /** Moves the open stretch into `done`, leaving the clock as it stands at `at`. */
@@ -61,7 +68,12 @@ export function closeStretch(clock: ClassClock, at: number): ClassClock {
   };
 }
 
-function enter(plan: ClassPlan, clock: ClassClock, phase: Stretch['phase'], round: number): ClassClock {
+function enter(
+  plan: ClassPlan,
+  clock: ClassClock,
+  phase: Stretch['phase'],
+  round: number,
+): ClassClock {
   return { ...clock, phase, round, remainingMs: phaseMs(plan, phase) };
 }
 
@@ -85,7 +97,9 @@ export function advanceClock(plan: ClassPlan, clock: ClassClock, now: number): C
     const closed = closeStretch(current, at);
     if (current.state === 'paused' || current.round >= plan.rounds) return finish(closed, at);
     const rests = current.phase === 'round' && plan.restSec > 0;
-    current = rests ? enter(plan, closed, 'rest', closed.round) : enter(plan, closed, 'round', closed.round + 1);
+    current = rests
+      ? enter(plan, closed, 'rest', closed.round)
+      : enter(plan, closed, 'round', closed.round + 1);
   }
 }
 
@@ -114,9 +128,13 @@ export function applyControl(
     case 'pause':
       return clock.state === 'paused' ? 'already_paused' : { ...clock, state: 'paused' };
     case 'resume':
-      return clock.state === 'paused' ? { ...clock, state: 'live', since: Math.max(now, clock.since) } : 'not_paused';
+      return clock.state === 'paused'
+        ? { ...clock, state: 'live', since: Math.max(now, clock.since) }
+        : 'not_paused';
     case 'skip':
-      return clock.round >= plan.rounds ? 'last_round' : enter(plan, clock, 'round', clock.round + 1);
+      return clock.round >= plan.rounds
+        ? 'last_round'
+        : enter(plan, clock, 'round', clock.round + 1);
     case 'prev':
       return clock.round <= 1 ? 'first_round' : enter(plan, clock, 'round', clock.round - 1);
     case 'end':
@@ -129,7 +147,14 @@ export function viewClock(plan: ClassPlan, stored: ClassClock | null, now: numbe
   const clock = stored && advanceClock(plan, stored, now);
   const state = stateAt(plan, clock, now);
   if (state === 'ended') {
-    return { ...common, state, phase: 'ended', round: clock?.round ?? plan.rounds, phaseMs: 0, remainingMs: 0 };
+    return {
+      ...common,
+      state,
+      phase: 'ended',
+      round: clock?.round ?? plan.rounds,
+      phaseMs: 0,
+      remainingMs: 0,
+    };
   }
   if (!clock) {
     const roundMs = phaseMs(plan, 'round');

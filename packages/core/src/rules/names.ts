@@ -1,6 +1,11 @@
 export const ANONYMOUS = 'Anonymous';
 
-type Named = { nickname: string; realName: string; showRealName: boolean; deletedAt: number | null };
+type Named = {
+  nickname: string;
+  realName: string;
+  showRealName: boolean;
+  deletedAt: number | null;
+};
 
 /** The only name that other members and the gym's screens may see. */
 export function displayName(member: Named): string {
@@ -14,12 +19,48 @@ export function nicknameKey(nickname: string): string {
 }
 
 const MANNERS = [
-  'Swift', 'Steady', 'Sharp', 'Quiet', 'Rapid', 'Mighty', 'Nimble', 'Solid', 'Fierce', 'Smooth',
-  'Atomic', 'Cosmic', 'Turbo', 'Gritty', 'Plucky', 'Sneaky', 'Lively', 'Heavy', 'Snappy', 'Bold',
+  'Swift',
+  'Steady',
+  'Sharp',
+  'Quiet',
+  'Rapid',
+  'Mighty',
+  'Nimble',
+  'Solid',
+  'Fierce',
+  'Smooth',
+  'Atomic',
+  'Cosmic',
+  'Turbo',
+  'Gritty',
+  'Plucky',
+  'Sneaky',
+  'Lively',
+  'Heavy',
+  'Snappy',
+  'Bold',
 ];
 const MOVES = [
-  'Jab', 'Hook', 'Uppercut', 'Counter', 'Feint', 'Pivot', 'Southpaw', 'Combo', 'Slugger', 'Glove',
-  'Haymaker', 'Shuffle', 'Clinch', 'Flurry', 'Bolo', 'Weave', 'Boxer', 'Corner', 'Knockout', 'Dodge',
+  'Jab',
+  'Hook',
+  'Uppercut',
+  'Counter',
+  'Feint',
+  'Pivot',
+  'Southpaw',
+  'Combo',
+  'Slugger',
+  'Glove',
+  'Haymaker',
+  'Shuffle',
+  'Clinch',
+  'Flurry',
+  'Bolo',
+  'Weave',
+  'Boxer',
+  'Corner',
+  'Knockout',
+  'Dodge',
 ];
 
 function withoutNameParts(words: string[], realName: string): string[] {

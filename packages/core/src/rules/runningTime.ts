@@ -41,5 +41,10 @@ export function expectedSpan(timing: ClassTiming, now: number): Span {
   const current = advanceClock(timing, clock, now);
   const resumed: ClassClock =
     current.state === 'paused' ? { ...current, state: 'live', since: now } : current;
-  return outerSpan(advanceClock(timing, resumed, Infinity).done) ?? { from: clock.since, to: clock.since };
+  return (
+    outerSpan(advanceClock(timing, resumed, Infinity).done) ?? {
+      from: clock.since,
+      to: clock.since,
+    }
+  );
 }

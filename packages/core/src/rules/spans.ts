@@ -8,7 +8,11 @@ export function totalLength(spans: readonly Span[]): number {
 /** The parts of the spans that lie inside the window. */
 export function clipSpans<S extends Span>(spans: readonly S[], window: Span): S[] {
   return spans
-    .map((span) => ({ ...span, from: Math.max(span.from, window.from), to: Math.min(span.to, window.to) }))
+    .map((span) => ({
+      ...span,
+      from: Math.max(span.from, window.from),
+      to: Math.min(span.to, window.to),
+    }))
     .filter((span) => span.to > span.from);
 }
 

@@ -17,12 +17,17 @@ export function ageOn({ birthDate, birthYear }: Birth, localDate: string): numbe
   const year = Number(localDate.slice(0, 4));
   const byDate =
     birthDate &&
-    believable(year - Number(birthDate.slice(0, 4)) - (localDate.slice(5) < birthDate.slice(5) ? 1 : 0));
+    believable(
+      year - Number(birthDate.slice(0, 4)) - (localDate.slice(5) < birthDate.slice(5) ? 1 : 0),
+    );
   if (typeof byDate === 'number') return byDate;
   return birthYear === null ? null : believable(year - birthYear);
 }
 
-export function heartProfileFor(knownAge: number | null, knownRestingHr: number | null): HeartProfile {
+export function heartProfileFor(
+  knownAge: number | null,
+  knownRestingHr: number | null,
+): HeartProfile {
   const age = knownAge ?? ASSUMED_AGE;
   const restingHr = knownRestingHr ?? STANDARD_RESTING_HR;
   const maxHr = 220 - age;

@@ -32,7 +32,10 @@ export async function openEmptyEmbedded() {
     hash.update(fs.readFileSync(path.join(MIGRATIONS_DIR, file)));
   }
   hash.update(fs.readFileSync(path.join(MIGRATIONS_DIR, 'meta/_journal.json')));
-  const dumpFile = path.join(os.tmpdir(), `gym-class-tracking-${hash.digest('hex').slice(0, 16)}.tar`);
+  const dumpFile = path.join(
+    os.tmpdir(),
+    `gym-class-tracking-${hash.digest('hex').slice(0, 16)}.tar`,
+  );
   if (fs.existsSync(dumpFile)) return openInMemory(new Blob([fs.readFileSync(dumpFile)]));
 
   const database = await openInMemory();

@@ -15,11 +15,17 @@ export async function startMailSink() {
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 50,
-    onRcptTo: (_address, _session, done) => done(refusing ? new Error('Mailbox unavailable') : null),
+    onRcptTo: (_address, _session, done) =>
+      done(refusing ? new Error('Mailbox unavailable') : null),
     onData: (stream, session, done) => {
       simpleParser(stream).then((mail) => {
         const to = session.envelope.rcptTo.map(({ address }) => address);
-        received.push({ to, subject: mail.subject ?? '', text: mail.text ?? '', html: mail.html || '' });
+        received.push({
+          to,
+          subject: mail.subject ?? '',
+          text: mail.text ?? '',
+          html: mail.html || '',
+        });
         done();
       }, done);
     },
@@ -33,7 +39,10 @@ export async function startMailSink() {
     url: `smtp://127.0.0.1:${(server.server.address() as AddressInfo).port}`,
     received,
     mailTo,
-    latestCode: (email: string) => mailTo(email).flatMap(({ subject }) => subject.match(/\d{6}/) ?? []).at(-1),
+    latestCode: (email: string) =>
+      mailTo(email)
+        .flatMap(({ subject }) => subject.match(/\d{6}/) ?? [])
+        .at(-1),
     refuse: (on: boolean) => void (refusing = on),
     stop: () => new Promise<void>((resolve) => server.close(resolve)),
   };

@@ -77,7 +77,8 @@ export async function startTestBackend({ now = TEST_NOW, ticking = false, env }:
     logLines,
     anonymous: httpClient(first.url),
     admin: httpClient(first.url, settings.ADMIN_KEY),
-    addGym: (details?: Parameters<typeof addTestGym>[2]) => addTestGym(first.ctx, first.url, details),
+    addGym: (details?: Parameters<typeof addTestGym>[2]) =>
+      addTestGym(first.ctx, first.url, details),
     runDuties,
     /** Moves the clock, then does all the timed work that is due. */
     setTime,

@@ -9,9 +9,19 @@ import { bodyOf, httpClient } from './client';
 
 const TOKEN_REUSE_MS = 10 * 60_000;
 
-export async function addTestGym(ctx: Context, url: string, details: { name?: string; timezone?: string } = {}) {
+export async function addTestGym(
+  ctx: Context,
+  url: string,
+  details: { name?: string; timezone?: string } = {},
+) {
   const admin = httpClient(url, ctx.settings.ADMIN_KEY);
-  const { id, feedKey } = bodyOf(await admin.post('/admin/gyms', { name: 'Northside', timezone: 'America/New_York', ...details }));
+  const { id, feedKey } = bodyOf(
+    await admin.post('/admin/gyms', {
+      name: 'Northside',
+      timezone: 'America/New_York',
+      ...details,
+    }),
+  );
   const server = httpClient(url, feedKey);
 
   return {
@@ -23,7 +33,8 @@ export async function addTestGym(ctx: Context, url: string, details: { name?: st
     /** Sends records that must all be accepted. */
     feed: async (body: Feed & Record<string, unknown>) => {
       const answer = bodyOf(await server.post('/feed', body));
-      if (answer.rejected.length > 0) throw new Error(`Rejected: ${JSON.stringify(answer.rejected)}`);
+      if (answer.rejected.length > 0)
+        throw new Error(`Rejected: ${JSON.stringify(answer.rejected)}`);
       return answer;
     },
 
@@ -32,7 +43,9 @@ export async function addTestGym(ctx: Context, url: string, details: { name?: st
       const [member] = await ctx.db
         .select({ id: members.id })
         .from(members)
-        .where(and(eq(members.gymId, id), eq(members.externalId, externalId), isNull(members.deletedAt)));
+        .where(
+          and(eq(members.gymId, id), eq(members.externalId, externalId), isNull(members.deletedAt)),
+        );
       if (!member) throw new Error(`The gym has no member ${externalId}`);
       const signIn = () => ({ at: ctx.clock.now(), tokens: openSession(ctx, ctx.db, member.id) });
       let session = signIn();
@@ -46,7 +59,10 @@ export async function addTestGym(ctx: Context, url: string, details: { name?: st
 
     /** Our id for the class that the gym calls `externalId`. */
     classId: async (externalId: string) => {
-      const [row] = await ctx.db.select({ id: classes.id }).from(classes).where(and(eq(classes.gymId, id), eq(classes.externalId, externalId)));
+      const [row] = await ctx.db
+        .select({ id: classes.id })
+        .from(classes)
+        .where(and(eq(classes.gymId, id), eq(classes.externalId, externalId)));
       if (!row) throw new Error(`The gym has no class ${externalId}`);
       return row.id;
     },

@@ -15,7 +15,10 @@ test('the admin key adds a gym, and nothing else does', async () => {
 });
 
 test('an unknown time zone is refused by name', async () => {
-  const { status, body } = await backend.admin.post('/admin/gyms', { name: 'X', timezone: 'Mars/Base' });
+  const { status, body } = await backend.admin.post('/admin/gyms', {
+    name: 'X',
+    timezone: 'Mars/Base',
+  });
   expect([status, body.code]).toEqual([400, 'invalid_request']);
   expect(body.message).toContain('timezone');
 });

@@ -17,16 +17,21 @@ function refusalFor(error: FastifyError): Refusal | null {
     return new Refusal(400, 'invalid_request', message, { details: { issues } });
   }
   const status = error.statusCode ?? 500;
-  if (status === 413) return new Refusal(413, 'body_too_large', 'That is too much to send at once.');
-  if (status === 415) return new Refusal(415, 'unsupported_media_type', 'Send the body as application/json.');
+  if (status === 413)
+    return new Refusal(413, 'body_too_large', 'That is too much to send at once.');
+  if (status === 415)
+    return new Refusal(415, 'unsupported_media_type', 'Send the body as application/json.');
   if (status === 404) return notFound('page');
-  return status < 500 ? new Refusal(status, 'invalid_request', 'That request could not be read.') : null;
+  return status < 500
+    ? new Refusal(status, 'invalid_request', 'That request could not be read.')
+    : null;
 }
 
 /** The one place where a failure becomes an answer. */
 export function answerError(error: Error, request: FastifyRequest, reply: FastifyReply): void {
   const expected = refusalFor(error as FastifyError);
-  if (!expected) request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
+  if (!expected)
+    request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
   const { status, code, message, extras } =
     expected ?? new Refusal(500, 'internal_error', 'Something went wrong on our side. Try again.');
   const envelope: ErrorEnvelope = { code, message, requestId: request.id, details: extras.details };

@@ -15,7 +15,8 @@ type CallerOf<E extends Endpoint> = E['access'] extends 'open' | 'admin'
     ? { gym: GymRow }
     : { viewer: Viewer };
 
-type Call<E extends Endpoint> = ParsedRequestOf<E> & CallerOf<E> & { request: FastifyRequest; reply: FastifyReply };
+type Call<E extends Endpoint> = ParsedRequestOf<E> &
+  CallerOf<E> & { request: FastifyRequest; reply: FastifyReply };
 
 /** Serves one contract: its guard, validation, response shape and OpenAPI entry. */
 export function route<E extends Endpoint>(
@@ -40,7 +41,14 @@ export function route<E extends Endpoint>(
       response: { [status]: response ?? z.undefined(), default: errorEnvelope },
     },
     handler: async (request, reply) => {
-      const call = { params: request.params, query: request.query, body: request.body, ...request.caller, request, reply };
+      const call = {
+        params: request.params,
+        query: request.query,
+        body: request.body,
+        ...request.caller,
+        request,
+        reply,
+      };
       const result = await handle(call as unknown as Call<E>);
       return reply.code(status).send(response ? result : undefined);
     },

@@ -4,8 +4,12 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
-import Fastify from 'fastify';
-import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import Fastify, { LogController } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
 
 import { notFound } from '../../model/refusal';
 import type { Context } from '../../service/context';
@@ -21,8 +25,10 @@ function requestIdFrom(header: unknown): string {
 
 function acceptEmptyJson(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
-    body === '' ? done(null, undefined) : parseJson(request, body, done),
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body === '' ? done(null, undefined) : parseJson(request, body, done)),
   );
 }
 
@@ -33,7 +39,12 @@ function logRequests(app: FastifyInstance): void {
   });
   // The route's pattern stands in for the URL, which for an export is a secret.
   app.addHook('onResponse', (request, reply, done) => {
-    const entry = { method: request.method, route: request.routeOptions.url, status: reply.statusCode, ms: Math.round(reply.elapsedTime) };
+    const entry = {
+      method: request.method,
+      route: request.routeOptions.url,
+      status: reply.statusCode,
+      ms: Math.round(reply.elapsedTime),
+    };
     request.log.info(entry, 'request');
     done();
   });
@@ -44,7 +55,7 @@ export async function createHttpServer(ctx: Context): Promise<FastifyInstance> {
   const { TRUST_PROXY, CORS_ORIGINS } = ctx.settings;
   const app = Fastify({
     loggerInstance: ctx.log as FastifyBaseLogger,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     genReqId: (request) => requestIdFrom(request.headers['x-request-id']),
     trustProxy: TRUST_PROXY.length > 0 && TRUST_PROXY,
     bodyLimit: USUAL_BODY_BYTES,
@@ -66,7 +77,11 @@ export async function createHttpServer(ctx: Context): Promise<FastifyInstance> {
   });
   if (CORS_ORIGINS.length > 0) {
     const methods = ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'];
-    await app.register(cors, { origin: CORS_ORIGINS, methods, exposedHeaders: ['retry-after', 'x-request-id', 'date'] });
+    await app.register(cors, {
+      origin: CORS_ORIGINS,
+      methods,
+      exposedHeaders: ['retry-after', 'x-request-id', 'date'],
+    });
   }
   guardRoutes(app, ctx);
 

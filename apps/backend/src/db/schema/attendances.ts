@@ -1,5 +1,14 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { instant, primaryId } from '../columns';
 import { classes } from './classes';
@@ -14,8 +23,12 @@ export const attendances = pgTable(
   'attendances',
   {
     id: primaryId(),
-    classId: uuid('class_id').notNull().references(() => classes.id),
-    memberId: uuid('member_id').notNull().references(() => members.id),
+    classId: uuid('class_id')
+      .notNull()
+      .references(() => classes.id),
+    memberId: uuid('member_id')
+      .notNull()
+      .references(() => members.id),
 
     checkedInAt: instant('checked_in_at'),
     checkInMethod: text('check_in_method').$type<'manual' | 'tag'>(),

@@ -3,7 +3,17 @@ import type { ClassType } from '@gym/core/contracts/common';
 import type { ClassClock } from '@gym/core/rules/classClock';
 import type { Span } from '@gym/core/rules/spans';
 import { sql } from 'drizzle-orm';
-import { boolean, date, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { instant, primaryId } from '../columns';
 import { gyms } from './gyms';
@@ -14,7 +24,9 @@ export const classes = pgTable(
   'classes',
   {
     id: primaryId(),
-    gymId: uuid('gym_id').notNull().references(() => gyms.id),
+    gymId: uuid('gym_id')
+      .notNull()
+      .references(() => gyms.id),
     externalId: text('external_id').notNull(),
     type: text('type').$type<ClassType>().notNull(),
     title: text('title'),
@@ -48,8 +60,12 @@ export const classes = pgTable(
     uniqueIndex('classes_by_external_id').on(table.gymId, table.externalId),
     index('classes_by_start').on(table.gymId, table.startsAt),
     index('classes_by_run').on(table.gymId, table.runsFrom),
-    index('classes_due').on(table.dueAt).where(sql`due_at is not null`),
-    index('classes_stale').on(table.staleAt).where(sql`stale_at is not null`),
+    index('classes_due')
+      .on(table.dueAt)
+      .where(sql`due_at is not null`),
+    index('classes_stale')
+      .on(table.staleAt)
+      .where(sql`stale_at is not null`),
   ],
 );
 export type ClassRow = typeof classes.$inferSelect;

@@ -20,12 +20,17 @@ export const bags = pgTable(
   'bags',
   {
     id: primaryId(),
-    gymId: uuid('gym_id').notNull().references(() => gyms.id),
+    gymId: uuid('gym_id')
+      .notNull()
+      .references(() => gyms.id),
     number: integer('number').notNull(),
     tagId: text('tag_id'),
     /** `tagKey(tagId)`, by which taps are matched. */
     tagKey: text('tag_key'),
   },
-  (table) => [uniqueIndex('bags_by_number').on(table.gymId, table.number), index('bags_by_tag').on(table.tagKey)],
+  (table) => [
+    uniqueIndex('bags_by_number').on(table.gymId, table.number),
+    index('bags_by_tag').on(table.tagKey),
+  ],
 );
 export type BagRow = typeof bags.$inferSelect;

@@ -1,7 +1,18 @@
 import type { Role, Sex } from '@gym/core/contracts/me';
 import type { GoalChange } from '@gym/core/rules/goalHistory';
 import { sql } from 'drizzle-orm';
-import { boolean, date, doublePrecision, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { instant, primaryId } from '../columns';
 import { gyms } from './gyms';
@@ -11,7 +22,9 @@ export const members = pgTable(
   'members',
   {
     id: primaryId(),
-    gymId: uuid('gym_id').notNull().references(() => gyms.id),
+    gymId: uuid('gym_id')
+      .notNull()
+      .references(() => gyms.id),
     externalId: text('external_id').notNull(),
 
     // The gym's word.
@@ -42,8 +55,12 @@ export const members = pgTable(
   },
   (table) => [
     index('members_by_external_id').on(table.gymId, table.externalId),
-    uniqueIndex('members_one_account').on(table.gymId, table.externalId).where(sql`deleted_at is null`),
-    uniqueIndex('members_one_nickname').on(table.gymId, table.nicknameKey).where(sql`deleted_at is null`),
+    uniqueIndex('members_one_account')
+      .on(table.gymId, table.externalId)
+      .where(sql`deleted_at is null`),
+    uniqueIndex('members_one_nickname')
+      .on(table.gymId, table.nicknameKey)
+      .where(sql`deleted_at is null`),
     index('members_by_email').on(table.email),
   ],
 );

@@ -9,8 +9,12 @@ export type ReadingSource = 'gym' | 'phone';
 export const heartTraces = pgTable(
   'heart_traces',
   {
-    classId: uuid('class_id').notNull().references(() => classes.id),
-    memberId: uuid('member_id').notNull().references(() => members.id),
+    classId: uuid('class_id')
+      .notNull()
+      .references(() => classes.id),
+    memberId: uuid('member_id')
+      .notNull()
+      .references(() => members.id),
     source: text('source').$type<ReadingSource>().notNull(),
     /** In the format of `packTrace`. */
     packed: bytes('packed').notNull(),
@@ -25,7 +29,9 @@ export type HeartTraceRow = typeof heartTraces.$inferSelect;
 export const strikeLogs = pgTable(
   'strike_logs',
   {
-    classId: uuid('class_id').notNull().references(() => classes.id),
+    classId: uuid('class_id')
+      .notNull()
+      .references(() => classes.id),
     bag: integer('bag').notNull(),
     /** In the format of `packStrikes`. */
     packed: bytes('packed').notNull(),

@@ -8,7 +8,9 @@ export const sessions = pgTable(
   'sessions',
   {
     id: primaryId(),
-    memberId: uuid('member_id').notNull().references(() => members.id),
+    memberId: uuid('member_id')
+      .notNull()
+      .references(() => members.id),
     kind: text('kind').$type<'phone' | 'watch'>().notNull(),
     /** Of a phone's refresh token, or of a watch's one token. */
     tokenHash: text('token_hash').notNull().unique(),

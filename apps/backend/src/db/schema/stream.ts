@@ -20,6 +20,9 @@ export const streamEvents = pgTable(
     data: json('data').notNull(),
     at: instant('at').notNull(),
   },
-  (table) => [primaryKey({ columns: [table.gymId, table.seq] }), index('stream_events_by_age').on(table.at)],
+  (table) => [
+    primaryKey({ columns: [table.gymId, table.seq] }),
+    index('stream_events_by_age').on(table.at),
+  ],
 );
 export type StreamEventRow = typeof streamEvents.$inferSelect;

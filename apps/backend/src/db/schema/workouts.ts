@@ -2,7 +2,17 @@ import type { ClassType } from '@gym/core/contracts/common';
 import type { Sex } from '@gym/core/contracts/me';
 import type { RoundFigures } from '@gym/core/contracts/workouts';
 import type { Span } from '@gym/core/rules/spans';
-import { boolean, date, doublePrecision, index, integer, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  json,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { instant } from '../columns';
 import { classes } from './classes';
@@ -22,8 +32,12 @@ export const workouts = pgTable(
     /** The attendance's id. */
     id: uuid('id').primaryKey(),
     gymId: uuid('gym_id').notNull(),
-    classId: uuid('class_id').notNull().references(() => classes.id),
-    memberId: uuid('member_id').notNull().references(() => members.id),
+    classId: uuid('class_id')
+      .notNull()
+      .references(() => classes.id),
+    memberId: uuid('member_id')
+      .notNull()
+      .references(() => members.id),
     type: text('type').$type<ClassType>().notNull(),
     startsAt: instant('starts_at').notNull(),
     localDate: date('local_date').notNull(),
@@ -61,7 +75,14 @@ export const workouts = pgTable(
     index('workouts_by_member').on(table.memberId, table.startsAt, table.id),
     // The trailing columns let boards and gym comparisons read the index alone.
     index('workouts_by_gym_day').on(
-      table.gymId, table.localDate, table.memberId, table.powerPts, table.cardioPts, table.activeMin, table.calories, table.avgHr,
+      table.gymId,
+      table.localDate,
+      table.memberId,
+      table.powerPts,
+      table.cardioPts,
+      table.activeMin,
+      table.calories,
+      table.avgHr,
     ),
   ],
 );
