@@ -38,3 +38,16 @@ export const controlClass = endpoint({
   body: control,
   response: clockView,
 });
+
+export const classTimes = z.object({ startedAt: instant, endedAt: instant });
+export type ClassTimes = z.infer<typeof classTimes>;
+
+export const correctClassTimes = endpoint({
+  method: 'PUT',
+  path: '/classes/:id/times',
+  summary: "Correct an ended class's real start and end, for 7 days. Its workouts are revised",
+  access: 'staff',
+  params: idParams,
+  body: classTimes,
+  response: classTimes,
+});
