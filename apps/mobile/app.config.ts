@@ -56,6 +56,10 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT_COLOUR }],
     [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 200, backgroundColor: PAGE_COLOUR },
+    ],
+    [
       'react-native-ble-plx',
       {
         // Its `isBackgroundEnabled` only marks Bluetooth LE as required hardware, so it stays off.

@@ -2,10 +2,12 @@ import { useEffect } from 'react';
 
 import { keepQueriesFresh } from '../data/refreshing';
 import { useRecentSummariesSaved } from '../data/workouts';
+import { useClassRecording } from '../features/recording/useClassRecording';
 
 /** What runs for as long as a member is signed in, whichever screen is open. */
 export function MemberServices(): null {
   useEffect(keepQueriesFresh, []);
   useRecentSummariesSaved();
+  useClassRecording();
   return null;
 }

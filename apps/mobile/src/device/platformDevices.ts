@@ -1,3 +1,4 @@
+import { t } from '../i18n';
 import type { Devices } from './devices';
 import { bleBluetooth } from './native/bleBluetooth';
 import { bugsnagReporter } from './native/bugsnagReporter';
@@ -19,7 +20,7 @@ export function platformDevices(): Devices {
     bluetooth: bleBluetooth(),
     tags: nfcTags(),
     health: phoneHealth,
-    push: new NotificationPush(() => 'Classes'),
+    push: new NotificationPush(() => t('monitor.notificationChannel')),
   };
 }
 

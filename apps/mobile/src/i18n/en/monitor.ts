@@ -1,1 +1,53 @@
-export const monitor = {} as const;
+export const monitor = {
+  title: 'Heart-rate monitor',
+  unnamed: 'Heart-rate monitor',
+  none: 'No monitor',
+  noneDetail: 'Pair one to earn cardio points',
+  yours: 'Your monitor',
+  nearby: 'Nearby',
+  pair: 'Pair',
+  pairWith: 'Pair {{name}}',
+  notSaved: "This phone couldn't save that. Free some storage and try again.",
+  forget: 'Forget this monitor',
+  forgetTitle: 'Forget {{name}}?',
+  forgetMessage: 'This phone stops recording your heart rate until you pair a monitor again.',
+  forgetConfirm: 'Forget monitor',
+  ready: 'Ready',
+  lowBattery: 'Low battery',
+  battery: 'Battery {{percent}}%',
+  status: {
+    reading: 'Connected · {{bpm}} bpm',
+    noPulse: 'No pulse yet. Wet the strap and fit it snugly.',
+    connecting: 'Connecting… Put it on to wake it.',
+    off: 'Bluetooth is off',
+    denied: "Bluetooth isn't allowed",
+    unsupported: "Bluetooth isn't available here",
+  },
+  searching: 'Looking for monitors…',
+  searchHint: 'Put your strap on to wake it. On a sports watch, turn on heart-rate broadcast.',
+  searchAgain: 'Search again',
+  nothingFound: 'No monitor found',
+  problem: {
+    off: { title: 'Bluetooth is off', message: 'Turn it on to connect to your monitor.' },
+    denied: {
+      title: 'Allow Bluetooth',
+      message:
+        'The app needs this permission to find your monitor. It never records where you are.',
+    },
+    unsupported: {
+      title: "Bluetooth isn't available here",
+      message: 'Pair your monitor in the phone app.',
+    },
+    locationOff: {
+      title: 'Location is off',
+      message: 'This version of Android finds Bluetooth devices only while Location is on.',
+    },
+    failed: { title: "The search didn't start", message: 'Wait a moment, then search again.' },
+  },
+  openSettings: 'Open settings',
+  about:
+    "Recording starts when you check in, and goes on with the screen locked or without signal. If your gym has its own receiver, you don't need your phone at all. With no monitor, the whole class counts as active minutes.",
+  recordingTitle: 'Recording your heart rate',
+  recordingText: 'It stops by itself when the class ends.',
+  notificationChannel: 'Class updates',
+} as const;
