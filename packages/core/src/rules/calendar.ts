@@ -1,4 +1,5 @@
 import type { Range } from '../contracts/common';
+import type { Grain } from '../contracts/progress';
 import { DAY_MS, toIso } from './time';
 
 // Arithmetic on `YYYY-MM-DD` and `YYYY-MM` text. It runs in UTC, so no device's zone can shift it.
@@ -58,4 +59,38 @@ export function rangePeriod(range: Range, today: string): Period {
     case 'all':
       return ALL_TIME;
   }
+}
+
+/** The period of the same length that ends where the range begins. All time has none. */
+export function periodBefore(range: Range, today: string): Period | null {
+  if (range === 'all') return null;
+  return rangePeriod(range, addDays(rangePeriod(range, today).first, -1));
+}
+
+export function isWithin(date: string, { first, last }: Period): boolean {
+  return first <= date && date <= last;
+}
+
+function monthsPeriod(date: string, months: number): Period {
+  const opening = addMonths(monthOf(date), -((Number(date.slice(5, 7)) - 1) % months));
+  return { first: `${opening}-01`, last: monthPeriod(addMonths(opening, months - 1)).last };
+}
+
+const PERIOD_AROUND: Record<Grain, (date: string) => Period> = {
+  day: (date) => ({ first: date, last: date }),
+  week: weekPeriod,
+  month: (date) => monthsPeriod(date, 1),
+  quarter: (date) => monthsPeriod(date, 3),
+  year: (date) => monthsPeriod(date, 12),
+};
+
+/** Every day, week, month, quarter or year of a period, the outer two cut to fit it. */
+export function splitPeriod(period: Period, grain: Grain): Period[] {
+  const parts: Period[] = [];
+  for (let first = period.first; first <= period.last;) {
+    const end = PERIOD_AROUND[grain](first).last;
+    parts.push({ first, last: end < period.last ? end : period.last });
+    first = addDays(end, 1);
+  }
+  return parts;
 }
