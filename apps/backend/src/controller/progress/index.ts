@@ -1,3 +1,4 @@
 import type { RouteGroup } from '../http/route';
+import { figureRoutes } from './figures';
 
-export const progressRoutes: RouteGroup[] = [];
+export const progressRoutes: RouteGroup[] = [figureRoutes];

@@ -1,0 +1,75 @@
+import type { Figures } from '@gym/core/contracts/progress';
+import type { Period } from '@gym/core/rules/calendar';
+import { figuresOf } from '@gym/core/rules/tallies';
+import { LRUCache } from 'lru-cache';
+
+import { inSlices, oncePer } from '../../model/collections';
+import {
+  findMemberIds,
+  findMembersWithChangedWorkouts,
+  findStreamHead,
+} from '../../repository/gymChanges';
+import { findSumsByMember } from '../../repository/tallies';
+import type { Context } from '../context';
+
+/** About 40 MB. */
+const MOST_MEMBERS_KEPT = 200_000;
+const MEMBERS_PER_QUERY = 100;
+
+/** Each member's figures for one period, exact as of one event in the gym's stream. */
+type Snapshot = { seq: number; byMember: Map<string, Figures> };
+
+const stateOf = oncePer((_ctx: Context) => ({
+  snapshots: new LRUCache<string, Snapshot>({
+    maxSize: MOST_MEMBERS_KEPT,
+    sizeCalculation: (snapshot) => snapshot.byMember.size + 1,
+  }),
+  updating: new Map<string, Promise<unknown>>(),
+}));
+
+async function bringUpToDate(
+  ctx: Context,
+  gymId: string,
+  period: Period,
+  kept: Snapshot | undefined,
+): Promise<Snapshot> {
+  // Read first: a workout that commits during the reading below is then read again next time.
+  const seq = await findStreamHead(ctx.db, gymId);
+  if (kept?.seq === seq) return kept;
+  const changed = kept && (await findMembersWithChangedWorkouts(ctx.db, gymId, kept.seq, seq));
+  const byMember = new Map(changed ? kept.byMember : []);
+  const toRead = changed ?? (await findMemberIds(ctx.db, gymId, 'current'));
+  await inSlices(toRead, MEMBERS_PER_QUERY, async (memberIds) => {
+    for (const memberId of memberIds) byMember.delete(memberId);
+    for (const sums of await findSumsByMember(ctx.db, memberIds, period)) {
+      byMember.set(sums.memberId, figuresOf(sums));
+    }
+  });
+  return { seq, byMember };
+}
+
+/**
+ * The figures of every member who trained in a period. Adding up a whole gym is slow, so the result
+ * is kept, and each call reads again only the members whose workouts the stream says have changed.
+ * It is therefore never stale, on any instance.
+ */
+export async function figuresByMember(
+  ctx: Context,
+  gymId: string,
+  period: Period,
+): Promise<Map<string, Figures>> {
+  const { snapshots, updating } = stateOf(ctx);
+  const key = `${gymId} ${period.first} ${period.last}`;
+  // Callers take turns, so that a class leaving together adds the gym up once.
+  while (updating.has(key)) await updating.get(key);
+  const update = bringUpToDate(ctx, gymId, period, snapshots.get(key)).then((snapshot) => {
+    snapshots.set(key, snapshot);
+    return snapshot;
+  });
+  const release = (): boolean => updating.delete(key);
+  updating.set(key, update.then(release, release));
+
+  const byMember = new Map((await update).byMember);
+  for (const memberId of await findMemberIds(ctx.db, gymId, 'deleted')) byMember.delete(memberId);
+  return byMember;
+}
