@@ -43,6 +43,12 @@ CREATE TABLE "classes" (
 	"folded_seq" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "code_ledgers" (
+	"email_key" text PRIMARY KEY NOT NULL,
+	"ledger" jsonb NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "bags" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"gym_id" uuid NOT NULL,
@@ -85,9 +91,13 @@ CREATE TABLE "members" (
 	"goal_changes" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"health_save" boolean DEFAULT false NOT NULL,
 	"health_read_hr" boolean DEFAULT false NOT NULL,
+	"code_epoch" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	"history_from" timestamp with time zone,
-	"deleted_at" timestamp with time zone
+	"deleted_at" timestamp with time zone,
+	"erased_at" timestamp with time zone,
+	"email_fingerprint" text,
+	"birth_fingerprint" text
 );
 --> statement-breakpoint
 CREATE TABLE "rate_counters" (
@@ -116,9 +126,11 @@ CREATE TABLE "sessions" (
 	"member_id" uuid NOT NULL,
 	"kind" text NOT NULL,
 	"token_hash" text NOT NULL,
+	"previous_hash" text,
 	"created_at" timestamp with time zone NOT NULL,
 	"expires_at" timestamp with time zone NOT NULL,
-	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
+	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash"),
+	CONSTRAINT "sessions_previous_hash_unique" UNIQUE("previous_hash")
 );
 --> statement-breakpoint
 CREATE TABLE "stream_counters" (
@@ -193,6 +205,7 @@ CREATE INDEX "members_by_external_id" ON "members" USING btree ("gym_id","extern
 CREATE UNIQUE INDEX "members_one_account" ON "members" USING btree ("gym_id","external_id") WHERE deleted_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "members_one_nickname" ON "members" USING btree ("gym_id","nickname_key") WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX "members_by_email" ON "members" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "members_to_erase" ON "members" USING btree ("deleted_at") WHERE deleted_at is not null and erased_at is null;--> statement-breakpoint
 CREATE INDEX "heart_traces_by_member" ON "heart_traces" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_member" ON "sessions" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "stream_events_by_age" ON "stream_events" USING btree ("at");--> statement-breakpoint

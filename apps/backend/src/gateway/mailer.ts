@@ -1,3 +1,7 @@
+import { once } from 'node:events';
+import type { Socket } from 'node:net';
+import { connect } from 'node:net';
+
 import { createTransport } from 'nodemailer';
 
 export type Mail = { to: string; subject: string; text: string; html: string };
@@ -8,24 +12,52 @@ export type Mailer = {
   close: () => void;
 };
 
+const STEP_TIMEOUT_MS = 5000;
 // Under the app's 15 s, so that a member hears "mail is down" rather than "offline".
-const TIMEOUT_MS = 5000;
+const SEND_TIMEOUT_MS = 10_000;
+
+type Server = { host?: string; port?: number | string; secure?: boolean };
+
+/** With Nagle's algorithm on, the last bytes of every mail wait 40 ms for a delayed ACK. */
+async function connectWithoutDelay({ host, port, secure }: Server): Promise<Socket> {
+  const socket = connect({ host, port: Number(port ?? (secure ? 465 : 587)), noDelay: true });
+  try {
+    await once(socket, 'connect', { signal: AbortSignal.timeout(STEP_TIMEOUT_MS) });
+    return socket;
+  } catch (error) {
+    socket.destroy();
+    throw error;
+  }
+}
 
 export function createSmtpMailer(url: string, from: string): Mailer {
   const transport = createTransport(
     {
       url,
       pool: true,
-      connectionTimeout: TIMEOUT_MS,
-      greetingTimeout: TIMEOUT_MS,
-      socketTimeout: 2 * TIMEOUT_MS,
+      maxMessages: 1000,
+      greetingTimeout: STEP_TIMEOUT_MS,
+      socketTimeout: SEND_TIMEOUT_MS,
+      getSocket: (
+        server: Server,
+        done: (error: Error | null, made?: { connection: Socket }) => void,
+      ) => {
+        connectWithoutDelay(server).then((connection) => done(null, { connection }), done);
+      },
     },
     { from },
   );
   return {
-    send: async ({ to, ...content }) => {
-      await transport.sendMail({ ...content, to: { name: '', address: to } });
-    },
+    // The deadline also covers the wait in the pool's queue, which no socket timeout does.
+    send: ({ to, ...content }) =>
+      new Promise((resolve, reject) => {
+        const deadline = setTimeout(() => reject(new Error('No answer')), SEND_TIMEOUT_MS);
+        transport.sendMail({ ...content, to: { name: '', address: to } }, (error) => {
+          clearTimeout(deadline);
+          if (error) reject(error);
+          else resolve();
+        });
+      }),
     close: () => transport.close(),
   };
 }

@@ -3,6 +3,7 @@ import { and, eq, gt, lte, sql } from 'drizzle-orm';
 
 import type { Db } from '../db/database';
 import { rateCounters } from '../db/schema/rateCounters';
+import { oncePer } from '../model/collections';
 
 export type RateCount = { used: number; resetsAt: number };
 
@@ -28,13 +29,21 @@ export async function countUse(
   return counter;
 }
 
+const usesQuery = oncePer((db: Db) =>
+  db
+    .select()
+    .from(rateCounters)
+    .where(
+      and(
+        eq(rateCounters.key, sql.placeholder('key')),
+        gt(rateCounters.resetsAt, sql.placeholder('now')),
+      ),
+    )
+    .prepare('rate_uses'),
+);
+
 export async function findUses(db: Db, key: string, now: number): Promise<RateCount | undefined> {
-  return (
-    await db
-      .select()
-      .from(rateCounters)
-      .where(and(eq(rateCounters.key, key), gt(rateCounters.resetsAt, now)))
-  )[0];
+  return (await usesQuery(db).execute({ key, now: toIso(now) }))[0];
 }
 
 export async function deleteLapsedCounters(db: Db, now: number): Promise<void> {

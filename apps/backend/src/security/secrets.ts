@@ -1,4 +1,4 @@
-import { createHash, createHmac, randomBytes, timingSafeEqual } from 'node:crypto';
+import { createHash, createHmac, randomBytes, randomInt, timingSafeEqual } from 'node:crypto';
 
 /** 256 random bits behind a prefix that says what the secret is for. */
 export function drawSecret(prefix: string): string {
@@ -17,4 +17,8 @@ export function keyedHash(key: string, ...parts: string[]): string {
 
 export function sameSecret(given: string, expected: string): boolean {
   return timingSafeEqual(Buffer.from(hashSecret(given)), Buffer.from(hashSecret(expected)));
+}
+
+export function drawDigits(count: number): string {
+  return String(randomInt(10 ** count)).padStart(count, '0');
 }

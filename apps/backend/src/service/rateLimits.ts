@@ -18,9 +18,13 @@ function keyOf(ctx: Context, limit: RateLimit, subject: string): string {
   return keyedHash(ctx.settings.TOKEN_SECRET, 'rate', limit.name, subject);
 }
 
+export function mustWait(waitMs: number, message: string, code = 'rate_limited'): Refusal {
+  const retryAfterSec = Math.max(1, Math.ceil(waitMs / SECOND_MS));
+  return new Refusal(429, code, message, { retryAfterSec });
+}
+
 function tooMany(ctx: Context, limit: RateLimit, { resetsAt }: RateCount): Refusal {
-  const retryAfterSec = Math.max(1, Math.ceil((resetsAt - ctx.clock.now()) / SECOND_MS));
-  return new Refusal(429, limit.code ?? 'rate_limited', limit.message, { retryAfterSec });
+  return mustWait(resetsAt - ctx.clock.now(), limit.message, limit.code);
 }
 
 /** Counts one use and refuses it if it is over the limit. Call outside any transaction. */

@@ -5,31 +5,82 @@ import { DAY_MS } from '@gym/core/rules/time';
 
 import type { Db } from '../db/database';
 import type { Tx } from '../db/transaction';
-import { deleteSessionsOf, insertSession } from '../repository/sessions';
-import { drawSecret, hashSecret } from '../security/secrets';
+import { transact } from '../db/transaction';
+import { unauthorized } from '../model/refusal';
+import { deleteLapsedLedgers } from '../repository/codeLedgers';
+import {
+  deleteExpiredSessions,
+  deleteSessionByRefreshToken,
+  deleteSessionsOf,
+  insertSignIn,
+  rotateRefreshToken,
+  voidCodesOf,
+} from '../repository/sessions';
+import { drawSecret, hashSecret, keyedHash } from '../security/secrets';
 import { accessChanged } from './access';
 import type { Context } from './context';
 
 const REFRESH_LIFETIME_MS = 90 * DAY_MS;
+const REFRESH_PREFIX = 'refresh';
 
-export async function openSession(ctx: Context, db: Db, memberId: string): Promise<TokenPair> {
-  const id = randomUUID();
-  const refreshToken = drawSecret('refresh');
+/** Refuses if the member was signed out everywhere, or deleted, since `codeEpoch` was read. */
+export async function openSession(
+  ctx: Context,
+  db: Db,
+  memberId: string,
+  codeEpoch: number | null = null,
+): Promise<TokenPair> {
+  const refreshToken = drawSecret(REFRESH_PREFIX);
   const now = ctx.clock.now();
-  await insertSession(db, {
-    id,
+  const session = {
+    id: randomUUID(),
     memberId,
-    kind: 'phone',
     tokenHash: hashSecret(refreshToken),
     createdAt: now,
     expiresAt: now + REFRESH_LIFETIME_MS,
+  };
+  const [opened, accessToken] = await Promise.all([
+    insertSignIn(db, session, codeEpoch),
+    ctx.accessTokens.issue(session.id),
+  ]);
+  if (!opened) throw unauthorized();
+  return { accessToken, refreshToken };
+}
+
+/**
+ * A token's successor is derived from it, so a retry after a lost reply gets the same one, and
+ * replies that cross cannot leave the phone holding a dead token.
+ */
+export async function refreshSession(ctx: Context, usedToken: string): Promise<TokenPair> {
+  const successor = keyedHash(ctx.settings.TOKEN_SECRET, 'successor', usedToken);
+  const refreshToken = `${REFRESH_PREFIX}_${successor}`;
+  const now = ctx.clock.now();
+  const sessionId = await rotateRefreshToken(ctx.db, {
+    usedHash: hashSecret(usedToken),
+    nextHash: hashSecret(refreshToken),
+    now,
+    expiresAt: now + REFRESH_LIFETIME_MS,
   });
-  return { accessToken: await ctx.accessTokens.issue(id), refreshToken };
+  if (!sessionId) throw unauthorized();
+  return { accessToken: await ctx.accessTokens.issue(sessionId), refreshToken };
+}
+
+export function closeSession(ctx: Context, refreshToken: string): Promise<void> {
+  return transact(ctx.db, async (tx) => {
+    accessChanged(ctx, tx, await deleteSessionByRefreshToken(tx, hashSecret(refreshToken)));
+  });
 }
 
 /** Ends every code and token of these members, as after a changed email or a deletion. */
 export async function signOutEverywhere(ctx: Context, tx: Tx, memberIds: string[]): Promise<void> {
   if (memberIds.length === 0) return;
+  // Codes first: that waits for a sign-in under way, whose session is then there to delete.
+  await voidCodesOf(tx, memberIds);
   await deleteSessionsOf(tx, memberIds);
   accessChanged(ctx, tx, memberIds);
+}
+
+export async function dropLapsedSignIns(ctx: Context): Promise<void> {
+  await deleteLapsedLedgers(ctx.db, ctx.clock.now());
+  await deleteExpiredSessions(ctx.db, ctx.clock.now());
 }

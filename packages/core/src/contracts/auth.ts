@@ -5,6 +5,10 @@ import { endpoint } from './endpoint';
 import { user } from './me';
 
 export const CODE_DIGITS = 6;
+export const CODE_LIFETIME_MIN = 10;
+
+/** An email on more records than this is a placeholder, and signs nobody in. */
+export const MOST_ACCOUNTS_PER_EMAIL = 5;
 
 export const signInCode = z
   .string()
@@ -35,7 +39,7 @@ export const verifyCode = endpoint({
   method: 'POST',
   path: '/auth/verify',
   summary:
-    'Trade a code for tokens. 401 `wrong_code` or `code_expired`, 429 `too_many_tries`, ' +
+    'Trade a code for tokens. 401 `wrong_code`, `code_expired` or `too_many_tries`, 429 `rate_limited`, ' +
     '400 `age_not_confirmed`, 403 `under_age`, 409 `choose_account`',
   access: 'open',
   body: z.object({ email, code: signInCode, ageConfirmed: z.boolean(), userId: id.optional() }),

@@ -1,3 +1,5 @@
 import type { RouteGroup } from '../http/route';
+import { meRoutes } from './me';
+import { signInRoutes } from './signIn';
 
-export const accountRoutes: RouteGroup[] = [];
+export const accountRoutes: RouteGroup[] = [signInRoutes, meRoutes];

@@ -48,10 +48,17 @@ export const members = pgTable(
     healthSave: boolean('health_save').notNull().default(false),
     healthReadHr: boolean('health_read_hr').notNull().default(false),
 
+    /** Part of every sign-in code's hash, so raising it voids the codes that were sent. */
+    codeEpoch: integer('code_epoch').notNull().default(0),
+
     createdAt: instant('created_at').notNull(),
     /** For someone who deleted an account and rejoined: earlier classes belonged to that account. */
     historyFrom: instant('history_from'),
     deletedAt: instant('deleted_at'),
+    erasedAt: instant('erased_at'),
+    // Written at deletion by `memberFingerprints`, so that an import without ids cannot undo it.
+    emailFingerprint: text('email_fingerprint'),
+    birthFingerprint: text('birth_fingerprint'),
   },
   (table) => [
     index('members_by_external_id').on(table.gymId, table.externalId),
@@ -62,6 +69,9 @@ export const members = pgTable(
       .on(table.gymId, table.nicknameKey)
       .where(sql`deleted_at is null`),
     index('members_by_email').on(table.email),
+    index('members_to_erase')
+      .on(table.deletedAt)
+      .where(sql`deleted_at is not null and erased_at is null`),
   ],
 );
 export type MemberRow = typeof members.$inferSelect;

@@ -14,6 +14,8 @@ export const sessions = pgTable(
     kind: text('kind').$type<'phone' | 'watch'>().notNull(),
     /** Of a phone's refresh token, or of a watch's one token. */
     tokenHash: text('token_hash').notNull().unique(),
+    /** The refresh token before that one, which works until its successor is used. */
+    previousHash: text('previous_hash').unique(),
     createdAt: instant('created_at').notNull(),
     expiresAt: instant('expires_at').notNull(),
   },

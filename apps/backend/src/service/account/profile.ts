@@ -1,0 +1,78 @@
+import type { ProfileChange, User } from '@gym/core/contracts/me';
+import { monthOf } from '@gym/core/rules/calendar';
+import { goalForMonth, withGoal } from '@gym/core/rules/goalHistory';
+import { nicknameKey } from '@gym/core/rules/names';
+import { toIso } from '@gym/core/rules/time';
+import { ageOn, heartProfileFor, YOUNGEST_AGE } from '@gym/core/rules/zones';
+
+import { violates } from '../../db/queries';
+import type { MemberRow } from '../../db/schema/members';
+import { transact } from '../../db/transaction';
+import { Refusal, unauthorized } from '../../model/refusal';
+import type { Account } from '../../repository/codeLedgers';
+import { lockProfile, updateProfile } from '../../repository/profiles';
+import { accessChanged } from '../access';
+import { announceChange } from '../announcements';
+import type { Context } from '../context';
+import { todayAt } from '../gyms';
+import { isAllowedNickname } from './nicknameFilter';
+
+export async function describeUser(ctx: Context, { member, gym }: Account): Promise<User> {
+  const today = todayAt(ctx, gym);
+  const gymHasBirthDate = ageOn({ birthDate: member.birthDate, birthYear: null }, today) !== null;
+  return {
+    ...member,
+    birthYearConfirmed: member.ageConfirmed,
+    gymHasBirthDate,
+    birthYear: gymHasBirthDate ? Number(member.birthDate?.slice(0, 4)) : member.birthYear,
+    monthlyGoalMin: goalForMonth(member.goalChanges, monthOf(today)),
+    heartProfile: heartProfileFor(ageOn(member, today), member.restingHr),
+    blockedUserIds: [],
+    createdAt: toIso(member.createdAt),
+  };
+}
+
+function requireBelievable(birthYear: number, today: string): void {
+  const age = ageOn({ birthDate: null, birthYear }, today);
+  if (age !== null && age >= YOUNGEST_AGE) return;
+  throw new Refusal(400, 'invalid_birth_year', 'Enter a birth year that makes you 13 to 100.');
+}
+
+function columnsFor(member: MemberRow, change: ProfileChange, today: string): Partial<MemberRow> {
+  const { monthlyGoalMin: goalMin, ...columns } = change;
+  const { nickname, birthYear, healthReadHr } = change;
+  if (nickname !== undefined && nickname !== member.nickname && !isAllowedNickname(nickname)) {
+    throw new Refusal(400, 'nickname_not_allowed', 'That nickname is not allowed. Pick another.');
+  }
+  if (typeof birthYear === 'number') requireBelievable(birthYear, today);
+  return {
+    ...columns,
+    ...(nickname !== undefined && { nicknameKey: nicknameKey(nickname) }),
+    ...(goalMin !== undefined && {
+      goalChanges: withGoal(member.goalChanges, { month: monthOf(today), goalMin }),
+    }),
+    ...(healthReadHr === false && { restingHr: null }),
+  };
+}
+
+export async function changeProfile(
+  ctx: Context,
+  account: Account,
+  change: ProfileChange,
+): Promise<User> {
+  if (Object.keys(change).length === 0) return describeUser(ctx, account);
+  const { gym } = account;
+  const member = await transact(ctx.db, async (tx) => {
+    const before = await lockProfile(tx, account.member.id);
+    if (!before) throw unauthorized();
+    const columns = columnsFor(before, change, todayAt(ctx, gym));
+    await updateProfile(tx, before.id, columns);
+    accessChanged(ctx, tx, [before.id]);
+    announceChange(ctx, tx, gym.id, ['me'], before.id);
+    return { ...before, ...columns };
+  }).catch((error: unknown) => {
+    if (!violates(error, 'members_one_nickname')) throw error;
+    throw new Refusal(409, 'nickname_taken', 'Someone at your gym has that nickname.');
+  });
+  return describeUser(ctx, { member, gym });
+}
