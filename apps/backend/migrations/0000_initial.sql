@@ -100,6 +100,21 @@ CREATE TABLE "members" (
 	"birth_fingerprint" text
 );
 --> statement-breakpoint
+CREATE TABLE "notices" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"member_id" uuid NOT NULL,
+	"class_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"deadline" timestamp with time zone,
+	"created_at" timestamp with time zone NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"shown" boolean NOT NULL,
+	"mail_at" timestamp with time zone,
+	"mail_tries" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_counters" (
 	"key" text PRIMARY KEY NOT NULL,
 	"used" integer NOT NULL,
@@ -119,6 +134,20 @@ CREATE TABLE "strike_logs" (
 	"bag" integer NOT NULL,
 	"packed" "bytea" NOT NULL,
 	CONSTRAINT "strike_logs_class_id_bag_pk" PRIMARY KEY("class_id","bag")
+);
+--> statement-breakpoint
+CREATE TABLE "reservations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"class_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"bag" integer,
+	"ticket" integer,
+	"booked" boolean NOT NULL,
+	"hold_until" timestamp with time zone,
+	"known_start" timestamp with time zone,
+	"due_at" timestamp with time zone,
+	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -186,9 +215,13 @@ ALTER TABLE "classes" ADD CONSTRAINT "classes_gym_id_gyms_id_fk" FOREIGN KEY ("g
 ALTER TABLE "classes" ADD CONSTRAINT "classes_instructor_id_members_id_fk" FOREIGN KEY ("instructor_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bags" ADD CONSTRAINT "bags_gym_id_gyms_id_fk" FOREIGN KEY ("gym_id") REFERENCES "public"."gyms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_gym_id_gyms_id_fk" FOREIGN KEY ("gym_id") REFERENCES "public"."gyms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_class_id_classes_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."classes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "heart_traces" ADD CONSTRAINT "heart_traces_class_id_classes_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."classes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "heart_traces" ADD CONSTRAINT "heart_traces_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "strike_logs" ADD CONSTRAINT "strike_logs_class_id_classes_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."classes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reservations" ADD CONSTRAINT "reservations_class_id_classes_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."classes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reservations" ADD CONSTRAINT "reservations_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workouts" ADD CONSTRAINT "workouts_class_id_classes_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."classes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workouts" ADD CONSTRAINT "workouts_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -206,7 +239,15 @@ CREATE UNIQUE INDEX "members_one_account" ON "members" USING btree ("gym_id","ex
 CREATE UNIQUE INDEX "members_one_nickname" ON "members" USING btree ("gym_id","nickname_key") WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX "members_by_email" ON "members" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "members_to_erase" ON "members" USING btree ("deleted_at") WHERE deleted_at is not null and erased_at is null;--> statement-breakpoint
+CREATE INDEX "notices_by_member" ON "notices" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "notices_by_expiry" ON "notices" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "notices_to_mail" ON "notices" USING btree ("mail_at") WHERE mail_at is not null;--> statement-breakpoint
 CREATE INDEX "heart_traces_by_member" ON "heart_traces" USING btree ("member_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reservations_one_each" ON "reservations" USING btree ("class_id","member_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reservations_one_for_a_bag" ON "reservations" USING btree ("class_id","bag") WHERE status in ('reserved', 'checkedIn');--> statement-breakpoint
+CREATE UNIQUE INDEX "reservations_one_for_a_ticket" ON "reservations" USING btree ("class_id","ticket") WHERE status = 'waitlisted';--> statement-breakpoint
+CREATE INDEX "reservations_by_member" ON "reservations" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "reservations_due" ON "reservations" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
 CREATE INDEX "sessions_by_member" ON "sessions" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "stream_events_by_age" ON "stream_events" USING btree ("at");--> statement-breakpoint
 CREATE INDEX "workouts_by_class" ON "workouts" USING btree ("class_id");--> statement-breakpoint

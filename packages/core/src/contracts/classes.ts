@@ -21,6 +21,8 @@ export const reservation = z.object({
   bagNumber: z.int().nullable(),
   status: reservationStatus,
   position: z.int().nullable(),
+  /** For a place won from the waitlist: check in by then, or it passes to the next member. */
+  holdUntil: instant.nullable(),
   createdAt: instant,
 });
 export type Reservation = z.infer<typeof reservation>;
@@ -34,6 +36,8 @@ export const classSession = z.object({
   startsAt: instant,
   localDate,
   localTime,
+  /** The real start once staff have started or corrected the class, else the planned one. */
+  runsFrom: instant,
   /** The real end once it is known, else the expected one. */
   endsAt: instant,
   localEndTime: localTime,
@@ -42,7 +46,9 @@ export const classSession = z.object({
   roundSec: z.int(),
   restSec: z.int(),
   capacity: z.int(),
+  /** 0 once the class has ended or is cancelled. */
   freePlaces: z.int(),
+  waitlistLength: z.int(),
   instructorId: id.nullable(),
   instructorNickname: z.string().nullable(),
   cancelled: z.boolean(),
@@ -53,6 +59,10 @@ export const classSession = z.object({
   reservation: reservation.nullable(),
   /** True from check-in, or the gym's word, until the member leaves. */
   attending: z.boolean(),
+  /** When the member's time stopped, by Leave class or the gym's word. */
+  leftAt: instant.nullable(),
+  /** Set while the member's own check-in is all that puts them in the class. */
+  undoUntil: instant.nullable(),
   workoutId: id.nullable(),
 });
 export type ClassSession = z.infer<typeof classSession>;
@@ -62,13 +72,23 @@ export const classDetail = classSession.extend({
 });
 export type ClassDetail = z.infer<typeof classDetail>;
 
+const classList = z.object({ items: z.array(classSession) });
+
 export const listClasses = endpoint({
   method: 'GET',
   path: '/classes',
-  summary: 'Every class between two instants',
+  summary: 'Every class that starts between two instants; by default, from a day ago for 15 days',
   access: 'member',
   query: z.object({ from: instant.optional(), to: instant.optional() }),
-  response: z.object({ items: z.array(classSession) }),
+  response: classList,
+});
+
+export const listCurrentClasses = endpoint({
+  method: 'GET',
+  path: '/classes/current',
+  summary: "The classes of the last and the next 24 hours, and the member's later reservations",
+  access: 'member',
+  response: classList,
 });
 
 export const getClass = endpoint({

@@ -1,0 +1,11 @@
+import { listNotices, markNoticesShown } from '@gym/core/contracts/notices';
+import type { FastifyInstance } from 'fastify';
+
+import { noteNoticesShown, unshownNotices } from '../../service/booking/notices';
+import type { Context } from '../../service/context';
+import { route } from '../http/route';
+
+export function noticeRoutes(app: FastifyInstance, ctx: Context): void {
+  route(app, listNotices, async ({ viewer }) => ({ items: await unshownNotices(ctx, viewer) }));
+  route(app, markNoticesShown, ({ viewer, body }) => noteNoticesShown(ctx, viewer, body.ids));
+}

@@ -1,0 +1,133 @@
+import type { ClassDetail, ClassSession, Reservation } from '@gym/core/contracts/classes';
+import { viewClock } from '@gym/core/rules/classClock';
+import { gymTime } from '@gym/core/rules/gymTime';
+import { checkInOpensAt, leftBy, NO_PRESENCE, undoDeadline } from '@gym/core/rules/places/room';
+import { expectedSpan } from '@gym/core/rules/runningTime';
+import { DAY_MS, toIso } from '@gym/core/rules/time';
+
+import type { ReservationRow } from '../../db/schema/reservations';
+import { notFound, Refusal } from '../../model/refusal';
+import type { SessionRow } from '../../repository/booking/schedule';
+import {
+  findBagsInClass,
+  findSession,
+  findSessions,
+  findSessionsAndOwn,
+  MOST_CLASSES_LISTED,
+} from '../../repository/booking/schedule';
+import type { Viewer } from '../access';
+import type { Context } from '../context';
+
+const DEFAULT_SPAN_MS = 15 * DAY_MS;
+
+export function isoOrNull(at: number | null): string | null {
+  return at === null ? null : toIso(at);
+}
+
+export function describeReservation(
+  row: ReservationRow,
+  bagId: string | null,
+  position: number,
+): Reservation {
+  return {
+    id: row.id,
+    userId: row.memberId,
+    classId: row.classId,
+    bagId,
+    bagNumber: row.bag,
+    status: row.status,
+    position: row.status === 'waitlisted' ? position : null,
+    holdUntil: row.status === 'reserved' ? isoOrNull(row.holdUntil) : null,
+    createdAt: toIso(row.createdAt),
+  };
+}
+
+function describeSession(session: SessionRow, timezone: string, now: number): ClassSession {
+  const { row, reservation } = session;
+  const [held, waiting, position] = session.counts;
+  const presence = (row.cancelled ? null : session.attendance) ?? NO_PRESENCE;
+  const leftAt = presence.attended ? leftBy(presence, now) : null;
+  const clock = viewClock(row, row.clock, now);
+  const runs = expectedSpan(row, now);
+  const isClosed = row.cancelled || clock.state === 'ended';
+  return {
+    id: row.id,
+    externalId: row.externalId,
+    gymId: row.gymId,
+    type: row.type,
+    title: row.title,
+    startsAt: toIso(row.startsAt),
+    localDate: row.localDate,
+    localTime: row.localTime,
+    runsFrom: toIso(runs.from),
+    endsAt: toIso(runs.to),
+    localEndTime: gymTime(runs.to, timezone).localTime,
+    checkInOpensAt: toIso(checkInOpensAt(row)),
+    rounds: row.rounds,
+    roundSec: row.roundSec,
+    restSec: row.restSec,
+    capacity: row.capacity,
+    freePlaces: isClosed ? 0 : Math.max(0, row.capacity - held),
+    waitlistLength: waiting,
+    instructorId: row.instructorId,
+    instructorNickname: session.instructorNickname,
+    cancelled: row.cancelled,
+    state: clock.state,
+    currentRound: clock.round,
+    clock,
+    reservation: reservation && describeReservation(reservation, session.bagId, position),
+    attending: presence.attended && leftAt === null,
+    leftAt: isoOrNull(leftAt),
+    undoUntil: isoOrNull(undoDeadline(presence, runs.from)),
+    workoutId: session.workoutId,
+  };
+}
+
+function askerOf({ member, gym }: Viewer): { gymId: string; memberId: string } {
+  return { gymId: gym.id, memberId: member.id };
+}
+
+function describeAll(ctx: Context, { gym }: Viewer, sessions: SessionRow[]): ClassSession[] {
+  if (sessions.length > MOST_CLASSES_LISTED) {
+    throw new Refusal(400, 'range_too_wide', 'That is too many classes. Ask for a shorter time.');
+  }
+  const now = ctx.clock.now();
+  return sessions.map((session) => describeSession(session, gym.timezone, now));
+}
+
+/** The classes that start from one instant to another, both included, in order. */
+export async function classesBetween(
+  ctx: Context,
+  viewer: Viewer,
+  from: number,
+  to: number,
+): Promise<ClassSession[]> {
+  return describeAll(ctx, viewer, await findSessions(ctx.db, askerOf(viewer), from, to));
+}
+
+export function classesInRange(
+  ctx: Context,
+  viewer: Viewer,
+  range: { from?: string; to?: string },
+): Promise<ClassSession[]> {
+  const from = range.from ? Date.parse(range.from) : ctx.clock.now() - DAY_MS;
+  const to = range.to ? Date.parse(range.to) : from + DEFAULT_SPAN_MS;
+  return classesBetween(ctx, viewer, from, to);
+}
+
+export async function currentClasses(ctx: Context, viewer: Viewer): Promise<ClassSession[]> {
+  const now = ctx.clock.now();
+  const sessions = await findSessionsAndOwn(ctx.db, askerOf(viewer), now - DAY_MS, now + DAY_MS);
+  return describeAll(ctx, viewer, sessions);
+}
+
+export async function classWithBags(
+  ctx: Context,
+  viewer: Viewer,
+  id: string,
+): Promise<ClassDetail> {
+  const session = await findSession(ctx.db, askerOf(viewer), id);
+  if (!session) throw notFound('class');
+  const bags = session.row.type === 'bag' ? await findBagsInClass(ctx.db, session.row) : [];
+  return { ...describeSession(session, viewer.gym.timezone, ctx.clock.now()), bags };
+}

@@ -1,0 +1,108 @@
+import type { ClassType } from '@gym/core/contracts/common';
+import type { NoticeKind } from '@gym/core/contracts/notices';
+import { gymTime } from '@gym/core/rules/gymTime';
+import type { PlaceRefusal } from '@gym/core/rules/places/actions';
+import type { Place } from '@gym/core/rules/places/room';
+import { checkInOpensAt } from '@gym/core/rules/places/room';
+import { toIso } from '@gym/core/rules/time';
+
+import type { ClassRow } from '../../db/schema/classes';
+import type { GymRow } from '../../db/schema/gyms';
+import { Refusal } from '../../model/refusal';
+
+const TYPE_NAMES: Record<ClassType, string> = {
+  bag: 'Bag class',
+  circuit: 'Circuit class',
+  nobag: 'No-bag class',
+};
+
+const DAY = new Intl.DateTimeFormat('en-GB', {
+  weekday: 'long',
+  day: 'numeric',
+  month: 'long',
+  timeZone: 'UTC',
+});
+
+/** Such as "6:00 pm on Wednesday 20 January". The day is left out where it is `knownDate`. */
+function when(at: number, gym: GymRow, knownDate?: string): string {
+  const { localDate, localTime } = gymTime(at, gym.timezone);
+  const hour = Number(localTime.slice(0, 2));
+  const time = `${hour % 12 || 12}${localTime.slice(2)} ${hour < 12 ? 'am' : 'pm'}`;
+  if (localDate === knownDate) return time;
+  return `${time} on ${DAY.format(new Date(localDate)).replace(',', '')}`;
+}
+
+function nameOf(row: Pick<ClassRow, 'title' | 'type'>): string {
+  return row.title?.replace(/\s+/g, ' ') || TYPE_NAMES[row.type];
+}
+
+const REFUSALS: Record<Exclude<PlaceRefusal, 'too_early'>, string> = {
+  class_cancelled: 'This class was cancelled.',
+  class_ended: 'This class has ended.',
+  class_full: 'This class is full.',
+  bag_taken: 'That bag is taken. Choose another.',
+  bag_required: "Choose a bag, or hold your phone to the bag's tag.",
+  removed_by_staff: 'Staff took you off this class. Ask your instructor to add you back.',
+  reservations_closed: 'This class is under way. Check in at the gym instead.',
+  not_attending: "You aren't checked in to this class.",
+  recorded_by_gym: 'Your gym has recorded you in this class. Ask your instructor to take you off.',
+  undo_expired: "It's too late to undo this check-in. Use Leave class to stop your time.",
+  attendees_closed: 'The attendee list can be changed for 7 days after a class.',
+};
+
+export function placeRefusal(
+  code: PlaceRefusal,
+  row: Pick<ClassRow, 'title' | 'type' | 'startsAt'>,
+  gym: GymRow,
+  now: number,
+): Refusal {
+  if (code !== 'too_early') {
+    return new Refusal(code === 'bag_required' ? 400 : 409, code, REFUSALS[code]);
+  }
+  const opensAt = checkInOpensAt(row);
+  const today = gymTime(now, gym.timezone).localDate;
+  const message = `Check-in for ${nameOf(row)} opens at ${when(opensAt, gym, today)}.`;
+  return new Refusal(409, code, message, { details: { opensAt: toIso(opensAt) } });
+}
+
+/** It may be read days later, in an inbox, so it never says "today". */
+export function noticeText(
+  kind: NoticeKind,
+  { bag, holdUntil, status }: Place,
+  row: ClassRow,
+  gym: GymRow,
+): { title: string; body: string } {
+  const name = nameOf(row);
+  const start = when(row.startsAt, gym);
+  const yours = bag === null ? 'a place' : `bag ${bag}`;
+  const deadline =
+    holdUntil === null || status !== 'reserved'
+      ? ''
+      : ` Check in by ${when(holdUntil, gym, row.localDate)} to keep your place.`;
+  switch (kind) {
+    case 'promoted':
+      return {
+        title: `You're in: ${name}`,
+        body: `You're off the waitlist, with ${yours} at ${start}.${deadline}`,
+      };
+    case 'hold_released':
+      return {
+        title: `Place released: ${name}`,
+        body: `You didn't check in in time for ${start}. You can still check in if there is room.`,
+      };
+    case 'class_cancelled':
+      return { title: `Cancelled: ${name}`, body: `Your gym cancelled the class at ${start}.` };
+    case 'class_moved':
+      return { title: `New time: ${name}`, body: `It now starts at ${start}.${deadline}` };
+    case 'bag_changed':
+      return {
+        title: `Your bag changed: ${name}`,
+        body: `Your gym gave your bag to someone else. You have ${yours} at ${start}.`,
+      };
+    case 'membership_lapsed':
+      return {
+        title: `Reservation cancelled: ${name}`,
+        body: `Your membership has lapsed, so your place at ${start} was given up.`,
+      };
+  }
+}

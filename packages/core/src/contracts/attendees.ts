@@ -1,0 +1,72 @@
+import { z } from 'zod';
+
+import { reservationStatus } from './classes';
+import { id, idParams, instant, text } from './common';
+import { endpoint } from './endpoint';
+
+export const ROSTER_SEARCH_MIN_LENGTH = 2;
+export const ROSTER_SEARCH_MAX_LENGTH = 100;
+
+/** `realName` is given whatever the member's setting. No other answer does that. */
+const person = z.object({ memberId: id, realName: z.string(), nickname: z.string() });
+
+export const attendanceSource = z.enum(['manual', 'tag', 'gym', 'staff']);
+export type AttendanceSource = z.infer<typeof attendanceSource>;
+
+export const attendee = person.extend({
+  status: z.enum(['attended', 'removed', ...reservationStatus.exclude(['checkedIn']).options]),
+  bagNumber: z.int().nullable(),
+  /** Everything that says the member was there. */
+  sources: z.array(attendanceSource),
+  leftAt: instant.nullable(),
+  /** The addition or removal that stands. `by` is null where it was the gym's server. */
+  change: z.object({ by: z.string().nullable(), at: instant }).nullable(),
+});
+export type Attendee = z.infer<typeof attendee>;
+
+export const attendeeList = z.object({
+  items: z.array(attendee),
+  /** Whether staff may add and remove now: from check-in's opening until 7 days after the end. */
+  editable: z.boolean(),
+});
+export type AttendeeList = z.infer<typeof attendeeList>;
+
+export const rosterMatch = person.extend({ active: z.boolean() });
+export type RosterMatch = z.infer<typeof rosterMatch>;
+
+export const listAttendees = endpoint({
+  method: 'GET',
+  path: '/classes/:id/attendees',
+  summary: 'Who attended, who was removed and who is still expected',
+  access: 'staff',
+  params: idParams,
+  response: attendeeList,
+});
+
+export const searchRoster = endpoint({
+  method: 'GET',
+  path: '/classes/:id/roster',
+  summary: 'Members who could be added to the attendee list, by name or nickname',
+  access: 'staff',
+  params: idParams,
+  query: z.object({ search: text(ROSTER_SEARCH_MAX_LENGTH).min(ROSTER_SEARCH_MIN_LENGTH) }),
+  response: z.object({ items: z.array(rosterMatch) }),
+});
+
+const attendeeParams = idParams.extend({ memberId: id });
+
+export const addAttendee = endpoint({
+  method: 'PUT',
+  path: '/classes/:id/attendees/:memberId',
+  summary: 'Count a member as attending. This needs no free place',
+  access: 'staff',
+  params: attendeeParams,
+});
+
+export const removeAttendee = endpoint({
+  method: 'DELETE',
+  path: '/classes/:id/attendees/:memberId',
+  summary: 'Count a member as absent, whatever they or the gym say',
+  access: 'staff',
+  params: attendeeParams,
+});

@@ -1,0 +1,50 @@
+import type { ClassSession } from '../contracts/classes';
+import type { Span } from './spans';
+import { clipSpans, totalLength } from './spans';
+
+// What a member's list of classes means at an instant. The list may be minutes old.
+
+export function hasEnded(session: ClassSession, now: number): boolean {
+  // A pause pushes the end back for as long as it lasts.
+  if (session.state === 'paused') return false;
+  return session.state === 'ended' || now >= Date.parse(session.endsAt);
+}
+
+export function isOpenForCheckIn(session: ClassSession, now: number): boolean {
+  return !session.cancelled && now >= Date.parse(session.checkInOpensAt) && !hasEnded(session, now);
+}
+
+export function isReserved(session: ClassSession): boolean {
+  return session.reservation?.status === 'reserved';
+}
+
+/** The one that the member most likely means: the reserved one, else the nearest start. */
+export function likeliestClass(sessions: ClassSession[], now: number): ClassSession | undefined {
+  const distance = (session: ClassSession): number => Math.abs(Date.parse(session.startsAt) - now);
+  return [...sessions].sort(
+    (a, b) => Number(isReserved(b)) - Number(isReserved(a)) || distance(a) - distance(b),
+  )[0];
+}
+
+function runOf(session: ClassSession): Span {
+  return { from: Date.parse(session.runsFrom), to: Date.parse(session.endsAt) };
+}
+
+/** `winner` is the class that the shared time would count toward. */
+export type Overlap = { other: ClassSession; sharedMs: number; winner: ClassSession };
+
+/** The attended class that shares the most time with one that the member is about to join. */
+export function overlapOnJoining(joining: ClassSession, sessions: ClassSession[]): Overlap | null {
+  if (joining.attending) return null;
+  const overlaps = sessions
+    .filter((other) => other.id !== joining.id && (other.attending || other.leftAt !== null))
+    .map((other) => {
+      const stayed = { from: -Infinity, to: other.leftAt ? Date.parse(other.leftAt) : Infinity };
+      const sharedMs = totalLength(clipSpans(clipSpans([runOf(other)], stayed), runOf(joining)));
+      return { other, sharedMs, winner: runOf(other).from > runOf(joining).from ? other : joining };
+    });
+  return (
+    overlaps.filter(({ sharedMs }) => sharedMs > 0).sort((a, b) => b.sharedMs - a.sharedMs)[0] ??
+    null
+  );
+}
