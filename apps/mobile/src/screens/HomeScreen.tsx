@@ -1,7 +1,72 @@
-import type { ReactElement } from 'react';
+import { monthOf } from '@gym/core/rules/calendar';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../ui';
+import { useGym, useToday } from '../data/gym';
+import { useMe } from '../data/me';
+import { useGoal, useWeekAround } from '../data/progress';
+import { refreshEverything } from '../data/refreshing';
+import { GoalCard } from '../features/goal/GoalCard';
+import { GoalEditor } from '../features/goal/GoalEditor';
+import { DataAge } from '../features/query/DataAge';
+import { QueryView } from '../features/query/QueryView';
+import { ThisWeek } from '../features/week/ThisWeek';
+import { LatestClass } from '../features/workouts/LatestClass';
+import { formatMonth } from '../i18n/format';
+import { colors } from '../theme';
+import { IconTile, Row, Screen, Section, Skeleton } from '../ui';
+import type { TabProps } from '../utils/routes';
 
-export function HomeScreen(): ReactElement {
-  return <Screen title="Home">{null}</Screen>;
+export function HomeScreen({ navigation }: TabProps<'Home'>): ReactElement {
+  const { t } = useTranslation();
+  const [editing, setEditing] = useState(false);
+  const me = useMe().data;
+  const features = useGym().data?.features;
+  const today = useToday();
+  const goal = useGoal(monthOf(today));
+  const week = useWeekAround(today);
+  const change = {
+    label: t('common.change'),
+    accessibilityLabel: t('goal.change'),
+    onPress: () => setEditing(true),
+  };
+
+  return (
+    <Screen title={t('common.tabs.Home')} onRefresh={refreshEverything}>
+      <DataAge queries={[goal, week]} />
+      {me?.role === 'staff' && me.active && (
+        <Row
+          left={<IconTile icon="stopwatch" />}
+          title={t('home.runClass')}
+          detail={t('home.runClassHint')}
+          onPress={() => navigation.navigate('RunClass')}
+        />
+      )}
+      <Section label={t('goal.title', { month: formatMonth(today) })} link={change}>
+        <QueryView query={goal} skeleton={<Skeleton height={146} />}>
+          {(progress) => (
+            <GoalCard goal={progress} today={today} onPress={() => navigation.navigate('Goal')} />
+          )}
+        </QueryView>
+      </Section>
+      <Section label={t('home.thisWeek')}>
+        <QueryView query={week} skeleton={<Skeleton height={164} />}>
+          {(days) => <ThisWeek week={days} today={today} />}
+        </QueryView>
+      </Section>
+      <LatestClass
+        onOpen={(workoutId) => navigation.navigate('Summary', { workoutId })}
+        onViewAll={() => navigation.navigate('History')}
+      />
+      {features?.rewards && (
+        <Row
+          left={<IconTile icon="gift" color={colors.best} />}
+          title={t('home.rewards')}
+          detail={t('home.rewardsHint')}
+          onPress={() => navigation.navigate('Rewards')}
+        />
+      )}
+      <GoalEditor visible={editing} onClose={() => setEditing(false)} />
+    </Screen>
+  );
 }

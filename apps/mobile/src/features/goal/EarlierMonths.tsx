@@ -1,0 +1,45 @@
+import type { GoalMonth } from '@gym/core/contracts/progress';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatMonth, formatNumber } from '../../i18n/format';
+import { colors } from '../../theme';
+import { Badge, Button, Row, Section } from '../../ui';
+
+const SHOWN_AT_FIRST = 6;
+
+type Props = { months: GoalMonth[]; today: string; onOpen: (month: string) => void };
+
+export function EarlierMonths({ months, today, onOpen }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const [shown, setShown] = useState(SHOWN_AT_FIRST);
+  if (months.length === 0) return null;
+  return (
+    <Section label={t('goal.earlierMonths')}>
+      {months.slice(0, shown).map(({ month, activeMin, goalMin, met }) => (
+        <Row
+          key={month}
+          title={formatMonth(month, today)}
+          detail={t('goal.monthResult', {
+            minutes: formatNumber(activeMin),
+            goal: formatNumber(goalMin),
+          })}
+          right={
+            <Badge
+              label={t(met ? 'goal.status.met' : 'goal.status.missed')}
+              color={met ? colors.done : undefined}
+            />
+          }
+          onPress={() => onOpen(month)}
+        />
+      ))}
+      {months.length > shown && (
+        <Button
+          variant="plain"
+          label={t('goal.showAllMonths', { count: months.length })}
+          onPress={() => setShown(months.length)}
+        />
+      )}
+    </Section>
+  );
+}
