@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { useProgressSaved } from '../data/progress';
 import { keepQueriesFresh } from '../data/refreshing';
 import { useRecentSummariesSaved } from '../data/workouts';
 import { useClassRecording } from '../features/recording/useClassRecording';
@@ -8,6 +9,7 @@ import { useClassRecording } from '../features/recording/useClassRecording';
 export function MemberServices(): null {
   useEffect(keepQueriesFresh, []);
   useRecentSummariesSaved();
+  useProgressSaved();
   useClassRecording();
   return null;
 }
