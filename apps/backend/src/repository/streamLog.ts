@@ -1,4 +1,4 @@
-import { lt, sql } from 'drizzle-orm';
+import { and, asc, between, eq, lt, sql } from 'drizzle-orm';
 
 import type { Db } from '../db/database';
 import { writeRows } from '../db/queries';
@@ -31,6 +31,27 @@ export async function appendStreamEvents(
     events.map((event, index) => ({ ...event, gymId, at, seq: first + index })),
   );
   return last;
+}
+
+export async function findLastStreamSeq(db: Db, gymId: string): Promise<number> {
+  const [counter] = await db.select().from(streamCounters).where(eq(streamCounters.gymId, gymId));
+  return counter?.seq ?? 0;
+}
+
+/** Numbers have no gaps, so one that is missing has expired. */
+export function findStreamEvents(
+  db: Db,
+  gymId: string,
+  after: number,
+  upTo: number,
+  limit: number,
+): Promise<StreamEventRow[]> {
+  return db
+    .select()
+    .from(streamEvents)
+    .where(and(eq(streamEvents.gymId, gymId), between(streamEvents.seq, after + 1, upTo)))
+    .orderBy(asc(streamEvents.seq))
+    .limit(limit);
 }
 
 export async function deleteStreamEventsBefore(db: Db, cutoff: number): Promise<void> {

@@ -89,7 +89,8 @@ export const screenAttendee = z.object({
 export type ScreenAttendee = z.infer<typeof screenAttendee>;
 
 export const classScreen = z.object({
-  id: z.string(),
+  id,
+  externalId: z.string(),
   type: classType,
   title: z.string().nullable(),
   startsAt: instant,

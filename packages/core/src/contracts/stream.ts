@@ -1,6 +1,13 @@
 import { z } from 'zod';
 
-import { instant } from './common';
+import { id, instant } from './common';
+
+/** The query of `/live`. Without `classId` the socket carries the member's own stream. */
+export const socketQuery = z.object({
+  classId: id.toLowerCase().optional(),
+  since: z.coerce.number().pipe(z.int().min(0)).optional(),
+});
+export type SocketQuery = z.infer<typeof socketQuery>;
 
 /** A socket's first frame. */
 export const authFrame = z.object({ type: z.literal('auth'), token: z.string().max(2048) });
@@ -17,6 +24,7 @@ export const CLOSE_CODES = {
   forbidden: 4403,
   notFound: 4404,
   tooSlow: 4408,
+  tooManyFrames: 4429,
 } as const;
 
 /**

@@ -1,3 +1,4 @@
 import type { RouteGroup } from '../http/route';
+import { socketRoutes } from './socket';
 
-export const liveRoutes: RouteGroup[] = [];
+export const liveRoutes: RouteGroup[] = [socketRoutes];
