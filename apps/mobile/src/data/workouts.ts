@@ -74,6 +74,14 @@ export function useWorkout(id: string): UseQueryResult<WorkoutDetail> {
   return useQuery(summaryQuery(id));
 }
 
+/** A workout's totals from the saved history, to show while its summary cannot be had. */
+export function listedWorkout(id: string): Workout | undefined {
+  return queryClient
+    .getQueriesData<Pages>({ queryKey: ['workouts', 'history'] })
+    .flatMap(([, pages]) => (pages ? flatten(pages) : []))
+    .find((workout) => workout.id === id);
+}
+
 /** Keeps the history and the latest summaries on the phone, whether or not they were opened. */
 export function useRecentSummariesSaved(): void {
   const { data: workouts } = useWorkoutHistory();

@@ -96,6 +96,13 @@ export function formatNumber(value: number): string {
   return wholeNumbers.format(value);
 }
 
+const tenths = new Intl.NumberFormat('en', { maximumFractionDigits: 1 });
+
+/** "412.5", and "412" when whole. For forces, whose unit may be a large one. */
+export function formatMeasure(value: number): string {
+  return tenths.format(value);
+}
+
 export function classTypeName(type: ClassType): string {
   return t(`common.classType.${type}`);
 }

@@ -1,13 +1,13 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
 import { t } from '../i18n';
 import { CodeScreen } from '../screens/CodeScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { navigationTheme } from '../theme';
 import { chromeFor } from './Chrome';
-import { linking } from './linking';
+import { forgetAddress, linking } from './linking';
 import { MemberStack } from './MemberStack';
 import { navigationRef } from './navigationRef';
 import { Stack, STACK_OPTIONS } from './stack';
@@ -28,6 +28,7 @@ export function AppNavigation({ signedIn }: { signedIn: boolean }): ReactElement
 }
 
 function SignedOutStack(): ReactElement {
+  useEffect(forgetAddress, []);
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="SignIn" component={SignInScreen} layout={chromeFor('first')} />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useGym } from '../data/gym';
 import { useMe } from '../data/me';
@@ -29,6 +29,7 @@ import { Tabs } from './Tabs';
 export function MemberStack(): ReactElement {
   const me = useMe();
   const gym = useGym();
+  const [skipped, setSkipped] = useState(false);
   if (!me.data || !gym.data) {
     return (
       <Screen>
@@ -38,11 +39,14 @@ export function MemberStack(): ReactElement {
   }
 
   const { features } = gym.data;
-  const isStaff = me.data.role === 'staff' && me.data.active;
-  if (!me.data.welcomed) {
+  const user = me.data;
+  const isStaff = user.role === 'staff' && user.active;
+  if (!user.welcomed && !skipped) {
     return (
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
-        <Stack.Screen name="Welcome" component={WelcomeScreen} layout={chromeFor('first')} />
+        <Stack.Screen name="Welcome" layout={chromeFor('first')}>
+          {() => <WelcomeScreen user={user} onSkip={() => setSkipped(true)} />}
+        </Stack.Screen>
       </Stack.Navigator>
     );
   }

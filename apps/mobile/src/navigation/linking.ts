@@ -39,3 +39,8 @@ export const linking: LinkingOptions<StackRoutes> = {
     },
   },
 };
+
+/** So that whoever signs in next starts on Home, not on the last member's screen. */
+export function forgetAddress(): void {
+  if (Platform.OS === 'web') window.history.replaceState(null, '', '/');
+}

@@ -1,7 +1,87 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../ui';
+import { ClientError } from '../api/errors';
+import { useToday } from '../data/gym';
+import { listedWorkout, useWorkout } from '../data/workouts';
+import { QueryView } from '../features/query/QueryView';
+import { Badges } from '../features/summary/Badges';
+import { Bests } from '../features/summary/Bests';
+import { Counting } from '../features/summary/Counting';
+import { HeartCard } from '../features/summary/HeartCard';
+import { RoundTable } from '../features/summary/RoundTable';
+import { ShareSheet } from '../features/summary/ShareSheet';
+import { Totals } from '../features/summary/Totals';
+import {
+  classTitle,
+  classTypeName,
+  dotted,
+  formatDate,
+  formatDuration,
+  formatTime,
+} from '../i18n/format';
+import { Button, EmptyState, Inline, Screen, Skeleton, Text } from '../ui';
+import type { ScreenProps } from '../utils/routes';
 
-export function SummaryScreen(): ReactElement {
-  return <Screen title="Summary">{null}</Screen>;
+export function SummaryScreen({ navigation, route }: ScreenProps<'Summary'>): ReactElement {
+  const { t } = useTranslation();
+  const { workoutId } = route.params;
+  const query = useWorkout(workoutId);
+  const today = useToday();
+  const [sharing, setSharing] = useState(false);
+  const done = <Button label={t('common.done')} grow onPress={navigation.goBack} />;
+
+  if (query.error instanceof ClientError && query.error.status === 404) {
+    return (
+      <Screen title={t('summary.title')} footer={<Inline>{done}</Inline>}>
+        <EmptyState
+          icon="calendar-outline"
+          title={t('summary.gone')}
+          message={t('summary.goneHint')}
+        />
+      </Screen>
+    );
+  }
+
+  const workout = query.data ?? listedWorkout(workoutId);
+  return (
+    <Screen
+      title={workout ? classTitle(workout) : t('summary.title')}
+      footer={
+        <Inline gap="md">
+          <Button
+            label={t('summary.share.action')}
+            variant="secondary"
+            grow
+            disabled={!query.data}
+            onPress={() => setSharing(true)}
+          />
+          {done}
+        </Inline>
+      }
+    >
+      {workout && (
+        <Text quiet align="center">
+          {dotted(
+            classTypeName(workout.type),
+            `${formatDate(workout.localDate, today)}, ${formatTime(workout.localTime)}`,
+            formatDuration(workout.durationSec),
+          )}
+        </Text>
+      )}
+      {query.data && <Bests workout={query.data} />}
+      {workout && <Totals workout={workout} />}
+      <QueryView query={query} skeleton={<Skeleton count={2} height={180} />}>
+        {(detail) => (
+          <>
+            <Badges achievements={detail.achievements} />
+            <HeartCard workout={detail} />
+            <RoundTable workout={detail} />
+            <Counting workout={detail} />
+            <ShareSheet workout={detail} visible={sharing} onClose={() => setSharing(false)} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
 }

@@ -1,7 +1,65 @@
+import type { User } from '@gym/core/contracts/me';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../ui';
+import { useChangeMe } from '../data/me';
+import { Intro } from '../features/signIn/Intro';
+import { useWelcomeForm } from '../features/signIn/useWelcomeForm';
+import { Button, FormField, Screen } from '../ui';
 
-export function WelcomeScreen(): ReactElement {
-  return <Screen title="Welcome">{null}</Screen>;
+type Props = { user: User; onSkip: () => void };
+
+export function WelcomeScreen({ user, onSkip }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { control, save, busy } = useWelcomeForm(user);
+  const change = useChangeMe();
+  // Skipping never waits for the server. If it isn't recorded, the step comes up again next time.
+  const skip = (): void => {
+    change.mutate({ welcomed: true });
+    onSkip();
+  };
+
+  return (
+    <Screen
+      headerAction={
+        <Button label={t('signIn.welcome.skip')} variant="plain" small onPress={skip} />
+      }
+      footer={<Button label={t('signIn.welcome.save')} busy={busy} onPress={save} />}
+    >
+      <Intro icon="person" title={t('signIn.welcome.title')}>
+        {t('signIn.welcome.intro')}
+      </Intro>
+      <FormField
+        control={control}
+        name="nickname"
+        label={t('signIn.welcome.nickname')}
+        hint={t('signIn.welcome.nicknameHint')}
+        autoComplete="off"
+        autoCapitalize="words"
+        autoCorrect={false}
+        selectTextOnFocus
+      />
+      <FormField
+        control={control}
+        name="monthlyGoalMin"
+        label={t('signIn.welcome.goal')}
+        hint={t('signIn.welcome.goalHint')}
+        invalidText={t('signIn.welcome.goalInvalid')}
+        inputMode="numeric"
+        selectTextOnFocus
+      />
+      {!user.gymHasBirthDate && (
+        <FormField
+          control={control}
+          name="birthYear"
+          label={t('signIn.welcome.birthYear')}
+          hint={t('signIn.welcome.birthYearHint')}
+          invalidText={t('signIn.welcome.birthYearInvalid')}
+          inputMode="numeric"
+          autoComplete="birthdate-year"
+          maxLength={4}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -12,7 +12,7 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   SignIn: undefined;
-  Code: { email: string };
+  Code: { email: string; justSent: boolean };
   Welcome: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   CheckIn: { classId?: string } | undefined;

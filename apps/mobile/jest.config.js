@@ -1,0 +1,19 @@
+const preset = require('jest-expo/jest-preset');
+
+const [ignored, ...neverTransformed] = preset.transformIgnorePatterns;
+
+module.exports = {
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver.js',
+  testMatch: ['**/__tests__/**/*.test.{ts,tsx}'],
+  roots: ['<rootDir>/src'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/src/__tests__/support/setup.ts'],
+  moduleNameMapper: {
+    // The builds that speak real HTTP and WebSocket from Node.
+    '^axios$': require.resolve('axios'),
+    '^ws$': require.resolve('ws', { paths: [require.resolve('@fastify/websocket')] }),
+  },
+  transformIgnorePatterns: [ignored.replace('(?!(', '(?!(uuid|@bugsnag|'), ...neverTransformed],
+  testTimeout: 60_000,
+};

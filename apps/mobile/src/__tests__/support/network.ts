@@ -1,0 +1,81 @@
+import { once } from 'node:events';
+import http from 'node:http';
+import net, { type AddressInfo } from 'node:net';
+import type { Duplex } from 'node:stream';
+
+/** `dropRequest` never reaches the backend; `dropReply` does. A number answers with that status. */
+export type Fault = 'dropRequest' | 'dropReply' | number;
+
+// A phone has the app installed, so the browser may still load its files when the network is cut.
+const APP_FILES = /^\/($|\?|app\/|_expo\/|assets\/|favicon)/;
+
+/** One phone's network: a loopback proxy to the test's backend that can be cut or made to fail. */
+export async function startNetwork(backendUrl: string) {
+  const { hostname: host, port } = new URL(backendUrl);
+  const sockets = new Set<Duplex>();
+  const faults = new Map<string, Fault>();
+  /** Such as `GET /workouts`, without the query. */
+  const requests: string[] = [];
+  let cut = false;
+
+  const server = http.createServer((request, response) => {
+    const { method, url = '', headers } = request;
+    const name = `${method} ${url.split('?')[0]}`;
+    const fault = cut && !APP_FILES.test(url) ? 'dropRequest' : faults.get(name);
+    requests.push(name);
+    if (fault === 'dropRequest') return void response.destroy();
+    if (typeof fault === 'number') {
+      response.writeHead(fault, { 'content-type': 'application/json' });
+      return void response.end(
+        JSON.stringify({ code: 'test_fault', message: 'The server had a fault.', requestId: name }),
+      );
+    }
+    const onward = http.request({ host, port, method, path: url, headers, agent: false });
+    onward.on('error', () => response.destroy());
+    onward.on('response', (reply) => {
+      if (fault === 'dropReply') return void reply.resume().on('end', () => response.destroy());
+      reply.pipe(response.writeHead(reply.statusCode!, reply.headers));
+    });
+    request.pipe(onward);
+  });
+
+  server.on('upgrade', (request, socket) => {
+    socket.on('error', () => undefined);
+    if (cut) return void socket.destroy();
+    const onward = net.connect(Number(port), host).on('error', () => undefined);
+    const headers = Object.entries(request.headers).map(([name, value]) => `${name}: ${value}\r\n`);
+    onward.write(`GET ${request.url} HTTP/1.1\r\n${headers.join('')}\r\n`);
+    socket.pipe(onward).pipe(socket);
+    sockets.add(socket);
+    onward.on('close', () => socket.destroy());
+    socket.on('close', () => {
+      sockets.delete(socket);
+      onward.destroy();
+    });
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+
+  const dropSockets = () => sockets.forEach((socket) => socket.destroy());
+  return {
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    requests,
+    openSockets: () => sockets.size,
+    cut() {
+      cut = true;
+      dropSockets();
+    },
+    /** Makes one route fail, such as `POST /auth/refresh`, until `restore`. */
+    fail: (route: string, fault: Fault) => void faults.set(route, fault),
+    restore() {
+      cut = false;
+      faults.clear();
+    },
+    async stop() {
+      dropSockets();
+      server.closeAllConnections();
+      await new Promise((resolve) => server.close(resolve));
+    },
+  };
+}
+
+export type Network = Awaited<ReturnType<typeof startNetwork>>;

@@ -1,0 +1,49 @@
+import { birthYear, monthlyGoalMin, nickname, type User } from '@gym/core/contracts/me';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type Control } from 'react-hook-form';
+import { z } from 'zod';
+
+import { errorCode, errorMessage, toastError } from '../../api/errors';
+import { useChangeMe } from '../../data/me';
+
+const digits = z.string().trim().regex(/^\d*$/);
+
+const schema = z.object({
+  nickname,
+  monthlyGoalMin: digits.transform(Number).pipe(monthlyGoalMin),
+  birthYear: digits.transform((typed) => (typed ? Number(typed) : null)).pipe(birthYear.nullable()),
+});
+
+type WelcomeForm = {
+  control: Control<z.input<typeof schema>, unknown, z.output<typeof schema>>;
+  save: () => void;
+  busy: boolean;
+};
+
+export function useWelcomeForm(user: User): WelcomeForm {
+  const change = useChangeMe();
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: {
+      nickname: user.nickname,
+      monthlyGoalMin: String(user.monthlyGoalMin),
+      birthYear: user.gymHasBirthDate ? '' : String(user.birthYear ?? ''),
+    },
+  });
+
+  const onError = (error: unknown): void => {
+    const code = errorCode(error) ?? '';
+    const refusal = { type: 'server', message: errorMessage(error) };
+    if (code.startsWith('nickname')) form.setError('nickname', refusal, { shouldFocus: true });
+    else if (code.includes('birth')) form.setError('birthYear', refusal, { shouldFocus: true });
+    else toastError(error);
+  };
+
+  const save = form.handleSubmit((values) =>
+    change.mutate(
+      { ...values, birthYear: values.birthYear ?? undefined, welcomed: true },
+      { onError },
+    ),
+  );
+  return { control: form.control, save: () => void save(), busy: change.isPending };
+}

@@ -1,0 +1,88 @@
+import type { RoundFigures, WorkoutDetail } from '@gym/core/contracts/workouts';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { formatClock, formatMeasure } from '../../i18n/format';
+import { colors, space } from '../../theme';
+import { Card, Text } from '../../ui';
+
+type Figure = Exclude<keyof RoundFigures, 'round'>;
+
+function columnsOf({ impacts, avgHr }: WorkoutDetail): Figure[] {
+  const heart = avgHr !== null;
+  if (impacts === null) return heart ? ['avgHr', 'maxHr', 'cardioPts'] : ['durationSec'];
+  return ['impactScore', 'avgForce', 'impacts', ...(heart ? (['avgHr'] as const) : [])];
+}
+
+function cellText(round: RoundFigures, figure: Figure): string | null {
+  const value = round[figure];
+  if (value === null) return null;
+  return figure === 'durationSec' ? formatClock(value * 1000) : formatMeasure(value);
+}
+
+export function RoundTable({ workout }: { workout: WorkoutDetail }): ReactElement | null {
+  const { t } = useTranslation();
+  if (workout.rounds.length === 0) return null;
+  const columns = columnsOf(workout);
+  // A phone's screen reader has no table mode, so each row is read as a sentence.
+  const spoken = (round: RoundFigures): string =>
+    [
+      t('summary.rounds.spokenRound', { round: round.round }),
+      ...columns
+        .filter((figure) => round[figure] !== null)
+        .map((figure) => `${t(`summary.rounds.${figure}`)} ${cellText(round, figure)}`),
+    ].join(', ');
+
+  return (
+    <Card style={styles.card}>
+      <View role="table" aria-label={t('summary.rounds.title')}>
+        <View role="row" style={styles.row}>
+          {(['round', ...columns] as const).map((name) => (
+            <Text
+              key={name}
+              role="columnheader"
+              variant="label"
+              style={[styles.heading, name === 'round' ? styles.first : styles.cell]}
+            >
+              {t(`summary.rounds.${name}`)}
+            </Text>
+          ))}
+        </View>
+        {workout.rounds.map((round) => (
+          <View
+            key={round.round}
+            accessible
+            role="row"
+            aria-label={spoken(round)}
+            style={[styles.row, styles.ruled]}
+          >
+            <Text role="cell" quiet style={styles.first}>
+              {round.round}
+            </Text>
+            {columns.map((figure) => (
+              <Text key={figure} role="cell" quiet={round[figure] === null} style={styles.cell}>
+                {cellText(round, figure) ?? t('summary.rounds.missing')}
+              </Text>
+            ))}
+          </View>
+        ))}
+      </View>
+      {columns.includes('avgForce') && (
+        <Text variant="caption" quiet style={styles.note}>
+          {t('summary.rounds.forceNote', { unit: workout.forceUnit })}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: space.sm, gap: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.sm },
+  ruled: { borderTopWidth: 1, borderTopColor: colors.border },
+  heading: { letterSpacing: 0 },
+  first: { flex: 0.8 },
+  cell: { flex: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  note: { paddingBottom: space.sm },
+});
