@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { removeCredentials } from '../auth/credentials';
+import { READINGS_PREFIX } from '../data/ReadingLog';
 import { devices } from '../device/devices';
 
 /** Facts about the phone and the server, which say nothing of any member. */
 const DEVICE_PREFIX = 'app.';
-const READINGS_PREFIX = 'readings.';
 
 /** The one routine that removes a member from this phone. */
 export async function wipe({ keepReadings }: { keepReadings: boolean }): Promise<void> {

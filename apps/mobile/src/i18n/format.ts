@@ -1,6 +1,6 @@
 import type { ClassType } from '@gym/core/contracts/common';
+import { daysBetween, weekdayOf } from '@gym/core/rules/calendar';
 
-import { daysBetween, weekdayIndex } from '../utils/localDates';
 import { t } from './index';
 
 type NameList = 'months' | 'shortMonths' | 'weekdays' | 'shortWeekdays';
@@ -31,7 +31,7 @@ export function formatDayMonth(date: string, today?: string): string {
 }
 
 export function formatWeekday(date: string, length: 'short' | 'long' = 'short'): string {
-  return nameIn(length === 'short' ? 'shortWeekdays' : 'weekdays', weekdayIndex(date));
+  return nameIn(length === 'short' ? 'shortWeekdays' : 'weekdays', weekdayOf(date));
 }
 
 /** "Wed 20 Jan". Given today's date, another year is named. */

@@ -40,7 +40,12 @@ export function ConfirmDialog({
   if (!visible) return null;
   // The platform's modal keeps focus and screen readers inside, which Paper's portal does not.
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onCancel}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      aria-label={title}
+      onRequestClose={() => busy || onCancel()}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.fill}>
           <Dialog visible onDismiss={onCancel} dismissable={!busy} style={styles.dialog}>

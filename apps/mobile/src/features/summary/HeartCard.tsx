@@ -14,7 +14,7 @@ const CHART_HEIGHT = 120;
 export function HeartCard({ workout }: { workout: WorkoutDetail }): ReactElement {
   const { t } = useTranslation();
   const { avgHr, maxHr, counting } = workout;
-  if (avgHr === null) {
+  if (avgHr === null || maxHr === null) {
     return (
       <EmptyState
         icon="heart-outline"

@@ -12,16 +12,18 @@ export const GAP_COLOR = wash(colors.quiet, 0.14);
 
 type Props = { workout: WorkoutDetail; height: number };
 
-export function HeartChart({ workout, height }: Props): ReactElement {
+export function HeartChart({ workout, height }: Props): ReactElement | null {
   const { t } = useTranslation();
   const [width, setWidth] = useState(0);
+  const { avgHr, maxHr } = workout;
+  if (avgHr === null || maxHr === null) return null;
   const threshold = activeFrom(workout.counting);
   const line = heartLine(workout.heartRate.points, threshold, { width, height });
   return (
     <View
       accessible
       role="img"
-      aria-label={t('summary.heart.chart', { avg: workout.avgHr, peak: workout.maxHr, threshold })}
+      aria-label={t('summary.heart.chart', { avg: avgHr, peak: maxHr, threshold })}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={{ height }}
     >

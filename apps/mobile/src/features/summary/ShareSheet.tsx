@@ -78,7 +78,7 @@ function ShareImage({ workout }: { workout: WorkoutDetail }): ReactElement {
             </View>
           ))}
       </View>
-      {workout.avgHr !== null && <HeartChart workout={workout} height={CHART_HEIGHT} />}
+      <HeartChart workout={workout} height={CHART_HEIGHT} />
       <Divider />
       <Inline spread wrap>
         <Text variant="label" color={colors.accent}>

@@ -15,13 +15,13 @@ export function zoneRows({ zoneSec, counting }: WorkoutDetail): ZoneRow[] {
   return zoneSec.map((seconds, zone) => ({
     zone,
     name: zone === 0 ? t('summary.heart.belowZones') : t('common.zone', { zone }),
-    range: rangeText(counting.zoneStarts[zone - 1], counting.zoneStarts[zone]),
+    range: rangeText(counting.zoneStarts[zone - 1] ?? 0, counting.zoneStarts[zone]),
     seconds,
   }));
 }
 
-function rangeText(from: number | undefined, next: number | undefined): string {
+function rangeText(from: number, next: number | undefined): string {
   if (next === undefined) return t('summary.heart.bpmFrom', { from });
-  if (from === undefined) return t('summary.heart.bpmUnder', { to: next });
+  if (from === 0) return t('summary.heart.bpmUnder', { to: next });
   return t('summary.heart.bpmRange', { from, to: next - 1 });
 }

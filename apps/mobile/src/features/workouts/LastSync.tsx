@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@gym/core/rules/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,8 +6,6 @@ import { useGym } from '../../data/gym';
 import { useServerNow } from '../../data/useServerNow';
 import { formatAgo } from '../../i18n/format';
 import { Text } from '../../ui';
-
-const MINUTE_MS = 60_000;
 
 /** Tells "no classes" apart from "not synced". */
 export function LastSync(): ReactElement | null {

@@ -1,5 +1,6 @@
 import type { ClassType } from '@gym/core/contracts/common';
 import type { Workout } from '@gym/core/contracts/workouts';
+import { monthOf } from '@gym/core/rules/calendar';
 import { useScrollToTop } from '@react-navigation/native';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useRef, type ReactElement, type ReactNode } from 'react';
@@ -22,7 +23,6 @@ import {
   Text,
   usePullToRefresh,
 } from '../../ui';
-import { monthOf } from '../../utils/localDates';
 import { QueryView } from '../query/QueryView';
 import { LastSync } from './LastSync';
 import { NoWorkoutsYet } from './NoWorkoutsYet';
