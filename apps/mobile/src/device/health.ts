@@ -18,6 +18,8 @@ export type HealthStore = {
   requestAccess(access: HealthAccess): Promise<'granted' | 'denied'>;
   /** Saving a workout again replaces it if the revision is higher, also from another phone. */
   saveWorkout(workout: HealthWorkout): Promise<'saved' | 'denied'>;
+  /** Harmless when the store does not hold it. */
+  removeWorkout(id: string): Promise<'removed' | 'denied'>;
   /** The latest value in whole bpm, or null when none was found. */
   readRestingHr(): Promise<number | null | 'denied'>;
 };

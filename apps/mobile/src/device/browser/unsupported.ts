@@ -39,5 +39,6 @@ export const noHealthStore: HealthStore = {
   isAvailable: async () => false,
   requestAccess: async () => 'denied',
   saveWorkout: async () => 'denied',
+  removeWorkout: async () => 'denied',
   readRestingHr: async () => 'denied',
 };

@@ -10,6 +10,7 @@ import {
   readRecords,
   requestPermission,
   type Permission,
+  type RecordType,
 } from 'react-native-health-connect';
 
 import { RESTING_HR_MAX_AGE_MS, type HealthStore } from '../health';
@@ -29,6 +30,10 @@ async function isGranted({ accessType, recordType }: Permission): Promise<boolea
   const granted = await getGrantedPermissions();
   return granted.some((one) => one.accessType === accessType && one.recordType === recordType);
 }
+
+// Deleting a record that is not there can fail.
+const remove = (recordType: RecordType, workoutId: string): Promise<void> =>
+  deleteRecordsByUuids(recordType, [], [workoutId]).catch(() => undefined);
 
 export const healthConnectStore: HealthStore = {
   kind: 'healthConnect',
@@ -57,10 +62,16 @@ export const healthConnectStore: HealthStore = {
       const energy = { value: calories, unit: 'kilocalories' } as const;
       await insertRecords([{ recordType: 'TotalCaloriesBurned', energy, ...shared }]);
     } else if (revision > 1) {
-      // An earlier revision may have had calories. Deleting a record that is not there can fail.
-      await deleteRecordsByUuids('TotalCaloriesBurned', [], [id]).catch(() => undefined);
+      // An earlier revision may have had calories.
+      await remove('TotalCaloriesBurned', id);
     }
     return 'saved';
+  },
+
+  async removeWorkout(id) {
+    if (!(await isGranted(WRITE_SESSIONS))) return 'denied';
+    await Promise.all([remove('ExerciseSession', id), remove('TotalCaloriesBurned', id)]);
+    return 'removed';
   },
 
   async readRestingHr() {

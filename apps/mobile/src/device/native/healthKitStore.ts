@@ -3,6 +3,7 @@ import {
   AuthorizationStatus,
   WorkoutActivityType,
   authorizationStatusFor,
+  deleteObjects,
   isHealthDataAvailableAsync,
   queryQuantitySamples,
   requestAuthorization,
@@ -50,6 +51,12 @@ export const healthKitStore: HealthStore = {
       { HKSyncIdentifier: workout.id, HKSyncVersion: workout.revision },
     );
     return 'saved';
+  },
+
+  async removeWorkout(id) {
+    if (!maySave()) return 'denied';
+    await deleteObjects(WORKOUTS, { metadata: { withMetadataKey: 'HKSyncIdentifier', value: id } });
+    return 'removed';
   },
 
   async readRestingHr() {

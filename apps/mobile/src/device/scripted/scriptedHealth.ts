@@ -24,6 +24,12 @@ export class ScriptedHealth implements HealthStore {
     return 'saved';
   }
 
+  async removeWorkout(id: string): Promise<'removed' | 'denied'> {
+    if (!this.allowed.saveWorkouts) return 'denied';
+    this.workouts.delete(id);
+    return 'removed';
+  }
+
   async readRestingHr(): Promise<number | null | 'denied'> {
     return this.allowed.readRestingHr ? this.restingHr : 'denied';
   }

@@ -12,6 +12,7 @@ jest.mock('@kingstinct/react-native-healthkit', () => ({
   authorizationStatusFor: jest.fn(),
   requestAuthorization: jest.fn(async () => true),
   saveWorkoutSample: jest.fn(),
+  deleteObjects: jest.fn(),
   queryQuantitySamples: jest.fn(),
 }));
 jest.mock('react-native-health-connect', () => ({
@@ -66,6 +67,14 @@ describe('Apple Health', () => {
     expect(await healthKitStore.requestAccess('saveWorkouts')).toBe('denied');
     expect(await healthKitStore.saveWorkout(workout)).toBe('denied');
     expect(kit.saveWorkoutSample).not.toHaveBeenCalled();
+  });
+
+  it('removes one workout by its id', async () => {
+    kit.authorizationStatusFor.mockReturnValue(2);
+    expect(await healthKitStore.removeWorkout('w1')).toBe('removed');
+    expect(kit.deleteObjects).toHaveBeenCalledWith('HKWorkoutTypeIdentifier', {
+      metadata: { withMetadataKey: 'HKSyncIdentifier', value: 'w1' },
+    });
   });
 
   it('asks before it reads, and takes a hidden refusal as nothing found', async () => {
@@ -124,6 +133,16 @@ describe('Health Connect', () => {
     grant('ExerciseSession', 'TotalCaloriesBurned');
     await healthConnectStore.saveWorkout({ ...workout, calories: null });
     expect(connect.deleteRecordsByUuids).toHaveBeenCalledWith('TotalCaloriesBurned', [], ['w1']);
+  });
+
+  it('removes both records of a workout, whichever it holds', async () => {
+    grant('ExerciseSession', 'TotalCaloriesBurned');
+    connect.deleteRecordsByUuids.mockRejectedValueOnce(new Error('Invalid id'));
+    expect(await healthConnectStore.removeWorkout('w1')).toBe('removed');
+    expect(connect.deleteRecordsByUuids.mock.calls).toEqual([
+      ['ExerciseSession', [], ['w1']],
+      ['TotalCaloriesBurned', [], ['w1']],
+    ]);
   });
 
   it('saves the session alone when calories were refused', async () => {
