@@ -252,4 +252,5 @@ CREATE INDEX "sessions_by_member" ON "sessions" USING btree ("member_id");--> st
 CREATE INDEX "stream_events_by_age" ON "stream_events" USING btree ("at");--> statement-breakpoint
 CREATE INDEX "workouts_by_class" ON "workouts" USING btree ("class_id");--> statement-breakpoint
 CREATE INDEX "workouts_by_member" ON "workouts" USING btree ("member_id","starts_at","id");--> statement-breakpoint
-CREATE INDEX "workouts_by_gym_day" ON "workouts" USING btree ("gym_id","local_date","member_id","power_pts","cardio_pts","active_min","calories","avg_hr");
+CREATE INDEX "workouts_by_member_day" ON "workouts" USING btree ("member_id","local_date","type","duration_sec","power_pts","cardio_pts","active_min","estimated_min","calories","avg_hr");--> statement-breakpoint
+CREATE INDEX "workouts_by_gym_day" ON "workouts" USING btree ("gym_id","local_date","member_id","power_pts","cardio_pts");

@@ -1,3 +1,4 @@
+import { scoreAbandonedClasses } from '../service/scoring/scoreClasses';
 import { dropExpiredRows } from '../service/upkeep';
 import { accountDuties } from './account';
 import { bookingDuties } from './booking';
@@ -8,6 +9,7 @@ import { liveDuties } from './live';
 
 export const DUTIES: Duty[] = [
   ...liveDuties,
+  { name: 'score-abandoned-classes', everyMs: 2000, run: scoreAbandonedClasses },
   ...bookingDuties,
   ...accountDuties,
   ...communityDuties,

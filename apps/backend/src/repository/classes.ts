@@ -54,7 +54,7 @@ export async function updateClasses(
 }
 
 /** The caller holds the locks of the rows that exist. */
-export function saveClasses(tx: Tx, rows: ClassRow[]): Promise<void> {
+export function saveClasses(tx: Tx, rows: Omit<ClassRow, 'staleAt'>[]): Promise<void> {
   return writeRows(tx, classes, rows, { unique: ['id'] });
 }
 
@@ -78,7 +78,7 @@ export async function markClassesStale(tx: Tx, ids: string[], now: number): Prom
     sql`
       update ${classes} set stale_at = coalesce(stale_at, ${toIso(now)})
       where id in (
-        select id from ${classes} where ${isAnyOf(classes.id, ids)} and state = 'ended'
+        select id from ${classes} where ${isAnyOf(classes.id, ids)} and (state = 'ended' or stale_at is not null)
         order by id for no key update
       )
       returning id`,

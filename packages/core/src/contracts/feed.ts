@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
-import { canonicalEmail, classType, instant, localDate, text } from './common';
+import { classType, email, instant, localDate, text } from './common';
 import { endpoint } from './endpoint';
 import { features } from './gym';
 import { role } from './me';
 import { heartRateBatch, strikeBatch } from './readings';
 
 export const FEED_BODY_BYTES = 5 * 1024 * 1024;
+export const MOST_FEED_RECORDS = 200_000;
 export const LONGEST_CLASS_SEC = 12 * 3600;
 
 /** The gym's own id for a record. */
@@ -25,7 +26,8 @@ export type FeedSettings = z.infer<typeof feedSettings>;
 export const feedMember = z.object({
   id: externalId,
   name: text(200).min(1),
-  email: text(254).overwrite(canonicalEmail).nullish(),
+  /** Blank means none. */
+  email: z.union([email, text(0)], 'Not an email address.').nullish(),
   birthDate: localDate.regex(/^[12]/, 'Use a date like 1996-05-01.').nullish(),
   role: role.nullish(),
   active: z.boolean().nullish(),
@@ -50,14 +52,19 @@ export const feedClass = z.object({
 });
 export type FeedClass = z.infer<typeof feedClass>;
 
-export const feedAttendance = z.object({
-  classId: externalId,
-  memberId: externalId,
-  bag: bagNumber.nullish(),
-  arrivedAt: instant.nullish(),
-  leftAt: instant.nullish(),
-  removed: z.boolean().nullish(),
-});
+export const feedAttendance = z
+  .object({
+    classId: externalId,
+    memberId: externalId,
+    bag: bagNumber.nullish(),
+    arrivedAt: instant.nullish(),
+    leftAt: instant.nullish(),
+    removed: z.boolean().nullish(),
+  })
+  .refine(
+    ({ arrivedAt, leftAt }) => !arrivedAt || !leftAt || Date.parse(leftAt) >= Date.parse(arrivedAt),
+    { path: ['leftAt'], error: 'It is before arrivedAt.' },
+  );
 export type FeedAttendance = z.infer<typeof feedAttendance>;
 
 export const feedHeartRate = heartRateBatch.extend({ classId: externalId, memberId: externalId });

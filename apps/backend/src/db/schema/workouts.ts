@@ -1,7 +1,6 @@
 import type { ClassType } from '@gym/core/contracts/common';
 import type { Sex } from '@gym/core/contracts/me';
-import type { RoundFigures } from '@gym/core/contracts/workouts';
-import type { Span } from '@gym/core/rules/spans';
+import type { Breakdown } from '@gym/core/rules/breakdown';
 import {
   boolean,
   date,
@@ -17,13 +16,6 @@ import {
 import { instant } from '../columns';
 import { classes } from './classes';
 import { members } from './members';
-
-export type WorkoutBreakdown = {
-  /** Credited time, in epoch seconds. */
-  credit: Span[];
-  zoneSec: number[];
-  rounds: RoundFigures[];
-};
 
 /** Written by the scoring service alone. Bests, achievements, totals and boards are read from it. */
 export const workouts = pgTable(
@@ -65,7 +57,7 @@ export const workouts = pgTable(
     weightKg: doublePrecision('weight_kg'),
     sex: text('sex').$type<Sex>(),
     /** Null once the member's data is erased. */
-    breakdown: json('breakdown').$type<WorkoutBreakdown>(),
+    breakdown: json('breakdown').$type<Breakdown>(),
 
     revision: integer('revision').notNull(),
     healthRevision: integer('health_revision'),
@@ -73,16 +65,25 @@ export const workouts = pgTable(
   (table) => [
     index('workouts_by_class').on(table.classId),
     index('workouts_by_member').on(table.memberId, table.startsAt, table.id),
-    // The trailing columns let boards and gym comparisons read the index alone.
+    // The trailing columns let totals and boards read the index alone.
+    index('workouts_by_member_day').on(
+      table.memberId,
+      table.localDate,
+      table.type,
+      table.durationSec,
+      table.powerPts,
+      table.cardioPts,
+      table.activeMin,
+      table.estimatedMin,
+      table.calories,
+      table.avgHr,
+    ),
     index('workouts_by_gym_day').on(
       table.gymId,
       table.localDate,
       table.memberId,
       table.powerPts,
       table.cardioPts,
-      table.activeMin,
-      table.calories,
-      table.avgHr,
     ),
   ],
 );

@@ -1,0 +1,92 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+
+import type { FeedAttendance } from '@gym/core/contracts/feed';
+import { feedAttendance } from '@gym/core/contracts/feed';
+
+import type { Tx } from '../../db/transaction';
+import { distinct, indexBy, inSlices } from '../../model/collections';
+import type { GymAttendance } from '../../repository/attendances';
+import { findGymAttendances, saveGymAttendances } from '../../repository/attendances';
+import { lockRoster } from '../../repository/gyms';
+import { classesChanged } from '../classChanges';
+import { byClass, loadRoster, lockNamedClasses, namedClass, namedMemberId } from './references';
+import type { Numbered, SectionRun } from './section';
+import { listSection, parsedInstant, upserted } from './section';
+
+const RECORDS_PER_TRANSACTION = 500;
+
+type Place = Pick<GymAttendance, 'classId' | 'memberId'>;
+
+function keyOf({ classId, memberId }: Place): string {
+  return classId + memberId;
+}
+
+function withSent(
+  place: Place,
+  stored: GymAttendance | undefined,
+  sent: FeedAttendance,
+  now: number,
+): GymAttendance {
+  const removedAt = stored?.gymRemovedAt ?? null;
+  return {
+    id: stored?.id ?? randomUUID(),
+    ...place,
+    gymListed: true,
+    gymBag: upserted(sent.bag, stored?.gymBag, null),
+    gymArrivedAt: upserted(parsedInstant(sent.arrivedAt), stored?.gymArrivedAt, null),
+    gymLeftAt: upserted(parsedInstant(sent.leftAt), stored?.gymLeftAt, null),
+    gymRemovedAt: upserted(sent.removed, removedAt !== null, false) ? (removedAt ?? now) : null,
+  };
+}
+
+async function applyAttendance(
+  run: SectionRun,
+  tx: Tx,
+  records: Numbered<FeedAttendance>[],
+): Promise<void> {
+  const { ctx, gym } = run;
+  await lockRoster(tx, gym.id);
+  const classes = await lockNamedClasses(
+    tx,
+    gym.id,
+    records.map(({ record }) => record.classId),
+  );
+  const roster = await loadRoster(
+    tx,
+    gym.id,
+    records.map(({ record }) => record.memberId),
+  );
+  const stored = indexBy(
+    await findGymAttendances(
+      tx,
+      [...classes.values()].map((row) => row.id),
+    ),
+    keyOf,
+  );
+
+  const sent = new Map<string, GymAttendance>();
+  for (const numbered of records) {
+    const row = namedClass(run, classes, numbered);
+    const memberId = row && namedMemberId(run, roster, numbered, row);
+    if (!row || !memberId) continue;
+    const place = { classId: row.id, memberId };
+    const key = keyOf(place);
+    sent.set(
+      key,
+      withSent(place, sent.get(key) ?? stored.get(key), numbered.record, ctx.clock.now()),
+    );
+  }
+
+  const changed = [...sent.values()].filter(
+    (row) => !isDeepStrictEqual(row, stored.get(keyOf(row))),
+  );
+  await saveGymAttendances(tx, changed);
+  await classesChanged(ctx, tx, gym.id, distinct(changed.map((row) => row.classId)));
+}
+
+export const attendanceSection = listSection('attendance', feedAttendance, (run, records) =>
+  inSlices(byClass(records), RECORDS_PER_TRANSACTION, (slice) =>
+    run.transact((tx) => applyAttendance(run, tx, slice)),
+  ),
+);

@@ -1,0 +1,120 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+
+import type { FeedClass } from '@gym/core/contracts/feed';
+import { feedClass, LONGEST_CLASS_SEC } from '@gym/core/contracts/feed';
+import { plannedSec } from '@gym/core/rules/classClock';
+import { gymTime } from '@gym/core/rules/gymTime';
+
+import type { ClassRow } from '../../db/schema/classes';
+import type { Tx } from '../../db/transaction';
+import { inSlices } from '../../model/collections';
+import { saveClasses } from '../../repository/classes';
+import { lockRoster } from '../../repository/gyms';
+import { announceChange } from '../announcements';
+import { classesChanged, timingColumns } from '../classChanges';
+import type { Roster } from './references';
+import { loadRoster, lockNamedClasses, rejectUnknownMember } from './references';
+import type { Numbered, SectionRun } from './section';
+import { listSection, upserted } from './section';
+
+const CLASSES_PER_TRANSACTION = 250;
+
+/** Null for a rejected record. */
+function withSent(
+  run: SectionRun,
+  roster: Roster,
+  stored: ClassRow | undefined,
+  { index, record }: Numbered<FeedClass>,
+): ClassRow | null {
+  const instructor = record.instructorId ? roster.get(record.instructorId) : undefined;
+  if (record.instructorId && !instructor) {
+    rejectUnknownMember(run, index, record.instructorId);
+    return null;
+  }
+  const startsAt = Date.parse(record.startsAt);
+  const plan = {
+    startsAt,
+    rounds: record.rounds,
+    roundSec: record.roundSec,
+    restSec: upserted(record.restSec, stored?.restSec, 0),
+  };
+  if (plannedSec(plan) > LONGEST_CLASS_SEC) {
+    run.reject(index, 'invalid_record', `A class lasts ${LONGEST_CLASS_SEC / 3600} hours at most.`);
+    return null;
+  }
+
+  const { localDate, localTime } = gymTime(startsAt, run.gym.timezone);
+  const base = stored ?? {
+    id: randomUUID(),
+    clock: null,
+    correction: null,
+    staleAt: null,
+    liveSeq: 0,
+    foldedSeq: 0,
+  };
+  const sentInstructorId =
+    record.instructorId === undefined
+      ? undefined
+      : instructor?.deletedAt === null
+        ? instructor.id
+        : null;
+  return {
+    ...base,
+    // A clock that staff started is the class clock's to move on.
+    ...(stored?.clock ? stored : timingColumns({ ...base, ...plan }, run.ctx.clock.now())),
+    ...plan,
+    gymId: run.gym.id,
+    externalId: record.id,
+    type: record.type,
+    title: upserted(record.title, stored?.title, null) || null,
+    localDate,
+    localTime,
+    capacity: record.capacity,
+    instructorId: upserted(sentInstructorId, stored?.instructorId, null),
+    cancelled: upserted(record.cancelled, stored?.cancelled, false),
+  };
+}
+
+async function applyClasses(
+  run: SectionRun,
+  tx: Tx,
+  records: Numbered<FeedClass>[],
+): Promise<void> {
+  const { ctx, gym } = run;
+  await lockRoster(tx, gym.id);
+  const roster = await loadRoster(
+    tx,
+    gym.id,
+    records.flatMap(({ record }) => record.instructorId ?? []),
+  );
+  const stored = await lockNamedClasses(
+    tx,
+    gym.id,
+    records.map(({ record }) => record.id),
+  );
+  const classes = new Map(stored);
+  for (const numbered of records) {
+    const next = withSent(run, roster, classes.get(numbered.record.id), numbered);
+    if (next) classes.set(next.externalId, next);
+  }
+
+  const changed = [...classes.values()].filter(
+    (row) => !isDeepStrictEqual(row, stored.get(row.externalId)),
+  );
+  if (changed.length === 0) return;
+  const revisedIds = changed.filter((row) => stored.has(row.externalId)).map((row) => row.id);
+  await classesChanged(ctx, tx, gym.id, revisedIds);
+  await saveClasses(
+    tx,
+    changed.map(({ staleAt, ...row }) => row),
+  );
+  await classesChanged(ctx, tx, gym.id, revisedIds);
+  announceChange(ctx, tx, gym.id, ['classes']);
+}
+
+export const classesSection = listSection('classes', feedClass, (run, records) =>
+  inSlices(records, CLASSES_PER_TRANSACTION, (slice) =>
+    run.transact((tx) => applyClasses(run, tx, slice)),
+  ),
+);

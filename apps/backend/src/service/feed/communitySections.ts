@@ -1,0 +1,3 @@
+import type { FeedSection } from './section';
+
+export const communitySections: FeedSection[] = [];

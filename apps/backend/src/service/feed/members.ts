@@ -1,0 +1,131 @@
+import { randomUUID } from 'node:crypto';
+
+import { MOST_ACCOUNTS_PER_EMAIL } from '@gym/core/contracts/auth';
+import type { FeedMember } from '@gym/core/contracts/feed';
+import { feedMember } from '@gym/core/contracts/feed';
+import { drawNickname, nicknameKey } from '@gym/core/rules/names';
+
+import type { Tx } from '../../db/transaction';
+import { distinct, indexBy, inSlices } from '../../model/collections';
+import { lockRoster } from '../../repository/gyms';
+import type { RosterRow } from '../../repository/roster';
+import {
+  findCrowdedEmails,
+  findTakenNicknameKeys,
+  lockRosterRows,
+  saveRosterRows,
+} from '../../repository/roster';
+import { accessChanged } from '../access';
+import { announceChange } from '../announcements';
+import { rescoreMembers } from '../classChanges';
+import { signOutEverywhere } from '../sessions';
+import { warnOfDeletedMember } from './references';
+import type { Numbered, SectionRun } from './section';
+import { listSection, upserted } from './section';
+
+const MEMBERS_PER_TRANSACTION = 500;
+
+/** Null for a deleted member who has not rejoined since. */
+function withSent(
+  { ctx, gym }: SectionRun,
+  known: RosterRow | undefined,
+  sent: FeedMember,
+): RosterRow | null {
+  const deletedAt = known?.deletedAt ?? null;
+  if (deletedAt !== null && !(sent.rejoinedAt && Date.parse(sent.rejoinedAt) > deletedAt))
+    return null;
+  const stored = deletedAt === null ? known : undefined;
+  return {
+    id: stored?.id ?? randomUUID(),
+    gymId: gym.id,
+    externalId: sent.id,
+    email: upserted(sent.email, stored?.email, null) || null,
+    realName: sent.name,
+    birthDate: upserted(sent.birthDate, stored?.birthDate, null),
+    role: upserted(sent.role, stored?.role, 'member'),
+    active: upserted(sent.active, stored?.active, true),
+    nickname: stored?.nickname ?? '',
+    nicknameKey: stored?.nicknameKey ?? '',
+    createdAt: stored?.createdAt ?? ctx.clock.now(),
+    historyFrom: stored ? stored.historyFrom : deletedAt,
+    deletedAt: null,
+  };
+}
+
+async function giveNicknames(tx: Tx, gymId: string, newcomers: RosterRow[]): Promise<void> {
+  const given = new Set<string>();
+  let waiting = newcomers;
+  for (let attempt = 0; waiting.length > 0; attempt += 1) {
+    for (const member of waiting) {
+      member.nickname = drawNickname(member.realName, attempt, Math.random);
+      member.nicknameKey = nicknameKey(member.nickname);
+    }
+    for (const key of await findTakenNicknameKeys(
+      tx,
+      gymId,
+      waiting.map((member) => member.nicknameKey),
+    ))
+      given.add(key);
+    waiting = waiting.filter((member) => {
+      const taken = given.has(member.nicknameKey);
+      given.add(member.nicknameKey);
+      return taken;
+    });
+  }
+}
+
+async function applyMembers(
+  run: SectionRun,
+  tx: Tx,
+  records: Numbered<FeedMember>[],
+): Promise<void> {
+  const { ctx, gym } = run;
+  await lockRoster(tx, gym.id);
+  const rows = await lockRosterRows(
+    tx,
+    gym.id,
+    records.map(({ record }) => record.id),
+  );
+  const stored = indexBy(rows, (row) => row.id);
+  const roster = indexBy(rows, (row) => row.externalId);
+  for (const { index, record } of records) {
+    const next = withSent(run, roster.get(record.id), record);
+    if (next) roster.set(record.id, next);
+    else warnOfDeletedMember(run, index);
+  }
+
+  const members = [...roster.values()];
+  const changedIn = (...fields: (keyof RosterRow)[]): RosterRow[] =>
+    members.filter((member) => {
+      const before = stored.get(member.id);
+      return before && fields.some((field) => before[field] !== member[field]);
+    });
+  const idsChangedIn = (...fields: (keyof RosterRow)[]): string[] =>
+    changedIn(...fields).map((member) => member.id);
+  const newcomers = members.filter((member) => !stored.has(member.id));
+  const changed = changedIn('email', 'realName', 'birthDate', 'role', 'active');
+
+  await giveNicknames(tx, gym.id, newcomers);
+  await saveRosterRows(tx, [...newcomers, ...changed]);
+  await signOutEverywhere(ctx, tx, idsChangedIn('email'));
+  accessChanged(ctx, tx, idsChangedIn('role', 'active', 'realName', 'birthDate'));
+  await rescoreMembers(ctx, tx, idsChangedIn('birthDate'));
+  changed.forEach((member) => announceChange(ctx, tx, gym.id, ['me'], member.id));
+}
+
+async function warnOfPlaceholders(run: SectionRun, records: Numbered<FeedMember>[]): Promise<void> {
+  const emails = distinct(records.flatMap(({ record }) => record.email || []));
+  const crowded = new Set(await findCrowdedEmails(run.ctx.db, emails, MOST_ACCOUNTS_PER_EMAIL));
+  for (const { index, record } of records) {
+    if (!record.email || !crowded.has(record.email)) continue;
+    const message = `${record.email} is on more than ${MOST_ACCOUNTS_PER_EMAIL} records, so it is taken as a placeholder and cannot sign in.`;
+    run.warn(index, 'placeholder_email', message);
+  }
+}
+
+export const membersSection = listSection('members', feedMember, async (run, records) => {
+  await inSlices(records, MEMBERS_PER_TRANSACTION, (slice) =>
+    run.transact((tx) => applyMembers(run, tx, slice)),
+  );
+  await inSlices(records, 10 * MEMBERS_PER_TRANSACTION, (slice) => warnOfPlaceholders(run, slice));
+});

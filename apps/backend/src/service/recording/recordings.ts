@@ -1,0 +1,97 @@
+import type { HeartSources } from '@gym/core/rules/heartTrace';
+import { addReadings, packTrace, unpackTrace } from '@gym/core/rules/heartTrace';
+import { addStrikes, packStrikes, unpackStrikes } from '@gym/core/rules/strikeLog';
+
+import type { HeartTraceRow, ReadingSource } from '../../db/schema/recordings';
+import type { Tx } from '../../db/transaction';
+import { distinct, groupBy, indexBy } from '../../model/collections';
+import {
+  findHeartTraces,
+  findStrikeLogs,
+  saveHeartTraces,
+  saveStrikeLogs,
+} from '../../repository/recordings';
+
+export type Readings = {
+  classId: string;
+  memberId: string;
+  source: ReadingSource;
+  from: number;
+  samples: [number, number][];
+};
+export type Strikes = {
+  classId: string;
+  bag: number;
+  from: number;
+  hits: [number, number, number][];
+};
+
+const NOTHING = new Uint8Array(0);
+
+/** Folds batches into their stored rows, in order, and gives the rows that changed. */
+function merged<Key, Batch extends Key, Row extends Key & { packed: Uint8Array }>(
+  batches: Batch[],
+  stored: Row[],
+  keyOf: (item: Key) => string,
+  fold: (packed: Uint8Array, batches: Batch[]) => Uint8Array,
+): (Batch & { packed: Uint8Array })[] {
+  const storedByKey = indexBy(stored, keyOf);
+  return [...groupBy(batches, keyOf)].flatMap(([key, group]) => {
+    const before = storedByKey.get(key)?.packed ?? NOTHING;
+    const packed = fold(before, group);
+    return Buffer.compare(packed, before) === 0
+      ? []
+      : group.slice(0, 1).map((batch) => ({ ...batch, packed }));
+  });
+}
+
+/** The caller holds the classes' locks. Gives the ids of the classes whose recordings changed. */
+export async function storeReadings(tx: Tx, batches: Readings[]): Promise<string[]> {
+  if (batches.length === 0) return [];
+  const stored = await findHeartTraces(
+    tx,
+    distinct(batches.map((batch) => batch.classId)),
+    distinct(batches.map((batch) => batch.memberId)),
+  );
+  const rows = merged(
+    batches,
+    stored,
+    ({ classId, memberId, source }: Omit<HeartTraceRow, 'packed'>) =>
+      `${classId} ${memberId} ${source}`,
+    (packed, group) =>
+      packTrace(
+        group.reduce(
+          (trace, { from, samples }) => addReadings(trace, from, samples),
+          unpackTrace(packed),
+        ),
+      ),
+  );
+  await saveHeartTraces(tx, rows);
+  return distinct(rows.map((row) => row.classId));
+}
+
+/** As `storeReadings`. */
+export async function storeStrikes(tx: Tx, batches: Strikes[]): Promise<string[]> {
+  if (batches.length === 0) return [];
+  const stored = await findStrikeLogs(
+    tx,
+    distinct(batches.map((batch) => batch.classId)),
+    distinct(batches.map((batch) => batch.bag)),
+  );
+  const rows = merged(
+    batches,
+    stored,
+    ({ classId, bag }: Pick<Strikes, 'classId' | 'bag'>) => `${classId} ${bag}`,
+    (packed, group) =>
+      packStrikes(
+        group.reduce((log, { from, hits }) => addStrikes(log, from, hits), unpackStrikes(packed)),
+      ),
+  );
+  await saveStrikeLogs(tx, rows);
+  return distinct(rows.map((row) => row.classId));
+}
+
+/** One member's stored traces in one class. */
+export function heartSourcesOf(rows: readonly HeartTraceRow[]): HeartSources {
+  return Object.fromEntries(rows.map(({ source, packed }) => [source, unpackTrace(packed)]));
+}

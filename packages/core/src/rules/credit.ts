@@ -1,0 +1,56 @@
+import type { Stretch } from './classClock';
+import type { Span } from './spans';
+import { clipSpans, subtractSpans } from './spans';
+import { wholeSecond } from './time';
+
+/** What the member, the gym and staff have said about one member in one class. */
+export type Attendance = {
+  checkedInAt: number | null;
+  leftAt: number | null;
+  bagMoves: readonly { bag: number; at: number }[];
+  gymBag: number | null;
+  gymArrivedAt: number | null;
+  gymLeftAt: number | null;
+  gymRemovedAt: number | null;
+  staffRuledAt: number | null;
+};
+
+/** An attended class. `stretches` is its running time; `externalId` settles an exact tie. */
+export type Visit = { attendance: Attendance; stretches: readonly Stretch[]; externalId: string };
+
+/** When the member was in the room. A late check-in narrows nothing: the phone may be in a locker. */
+export function presenceOf(attendance: Attendance): Span {
+  const gym = attendance.gymRemovedAt === null ? attendance : null;
+  return {
+    from: gym?.gymArrivedAt ?? -Infinity,
+    to: Math.min(attendance.leftAt ?? Infinity, gym?.gymLeftAt ?? Infinity),
+  };
+}
+
+function attendedSeconds({ attendance, stretches }: Visit): Stretch[] {
+  return clipSpans(stretches, presenceOf(attendance))
+    .map((stretch) => ({
+      ...stretch,
+      from: wholeSecond(stretch.from),
+      to: wholeSecond(stretch.to),
+    }))
+    .filter((stretch) => stretch.to > stretch.from);
+}
+
+// Only instants that the records hold, so that their order of arrival cannot matter.
+function joinedAt({ attendance }: Visit): number {
+  return attendance.checkedInAt ?? attendance.staffRuledAt ?? attendance.gymArrivedAt ?? 0;
+}
+
+function takesSharedTime(other: Visit, own: Visit): boolean {
+  const later =
+    (other.stretches[0]?.from ?? 0) - (own.stretches[0]?.from ?? 0) ||
+    joinedAt(other) - joinedAt(own);
+  return later === 0 ? other.externalId > own.externalId : later > 0;
+}
+
+/** The member's credited time, in epoch seconds. Time shared with a class that started later is its. */
+export function creditOf(own: Visit, others: readonly Visit[]): Stretch[] {
+  const taken = others.filter((other) => takesSharedTime(other, own)).flatMap(attendedSeconds);
+  return subtractSpans(attendedSeconds(own), taken);
+}

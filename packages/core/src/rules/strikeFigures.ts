@@ -1,0 +1,68 @@
+import type { BagHold } from './bagHolds';
+import type { Stretch } from './classClock';
+import type { Span } from './spans';
+import type { StrikeLog } from './strikeLog';
+
+export type RoundStrikes = { round: number; impacts: number; scoreSum: number; forceSum: number };
+
+/** By member id, each in round order. A member with no strike has no entry. */
+export type StrikeTally = Map<string, RoundStrikes[]>;
+
+function covers(span: Span, at: number): boolean {
+  return at >= span.from && at < span.to;
+}
+
+/** Adds one bag's strikes to their holders' rounds. Strikes in rests and pauses do not count. */
+export function tallyStrikes(
+  tally: StrikeTally,
+  bag: number,
+  log: StrikeLog,
+  holds: readonly BagHold[],
+  stretches: readonly Stretch[],
+): void {
+  const ownHolds = holds.filter((hold) => hold.bag === bag);
+  let stretch: Stretch | undefined;
+  for (const [at, { force, score }] of log) {
+    if (!stretch || !covers(stretch, at))
+      stretch = stretches.find((candidate) => covers(candidate, at));
+    const holder = ownHolds.find((hold) => covers(hold, at));
+    if (stretch?.phase !== 'round' || !holder) continue;
+
+    const { round } = stretch;
+    let rounds = tally.get(holder.memberId);
+    if (!rounds) tally.set(holder.memberId, (rounds = []));
+    let sums = rounds.find((candidate) => candidate.round === round);
+    if (!sums) {
+      rounds.push((sums = { round, impacts: 0, scoreSum: 0, forceSum: 0 }));
+      rounds.sort((a, b) => a.round - b.round);
+    }
+    sums.impacts += 1;
+    sums.scoreSum += score;
+    sums.forceSum += force;
+  }
+}
+
+export type StrikeFigures = {
+  impactScore: number;
+  powerPts: number;
+  impacts: number;
+  avgForce: number | null;
+};
+
+/** For one round or for several. */
+export function strikeFigures(rounds: readonly RoundStrikes[]): StrikeFigures {
+  let impactScore = 0;
+  let impacts = 0;
+  let forceSum = 0;
+  for (const round of rounds) {
+    impactScore += Math.round(round.scoreSum);
+    impacts += round.impacts;
+    forceSum += round.forceSum;
+  }
+  return {
+    impactScore,
+    powerPts: Math.round(impactScore / 100),
+    impacts,
+    avgForce: impacts > 0 ? Math.round((1000 * forceSum) / impacts) / 1000 : null,
+  };
+}
