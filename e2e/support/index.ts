@@ -12,6 +12,7 @@ import {
 } from '../../apps/mobile/src/__tests__/support/remoteBackend';
 
 export { aClass, aMember, steady } from '../../apps/backend/src/__tests__/support/records';
+export { aBagWorkout } from '../../apps/mobile/src/__tests__/support/workoutRecords';
 export { expect };
 export type { RemoteBackend, RemoteGym, RemoteMember };
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ClientError } from '../api/errors';
 import { useToday } from '../data/gym';
 import { listedWorkout, useWorkout } from '../data/workouts';
+import { GoalContribution } from '../features/goal/GoalContribution';
 import { QueryView } from '../features/query/QueryView';
 import { Badges } from '../features/summary/Badges';
 import { Bests } from '../features/summary/Bests';
@@ -44,6 +45,13 @@ export function SummaryScreen({ navigation, route }: ScreenProps<'Summary'>): Re
   }
 
   const workout = query.data ?? listedWorkout(workoutId);
+  const celebrating = query.data?.goal.reachedHere;
+  const goal = query.data && (
+    <GoalContribution
+      workout={query.data}
+      onOpenGoal={(month) => navigation.navigate('Goal', { month })}
+    />
+  );
   return (
     <Screen
       title={workout ? classTitle(workout) : t('summary.title')}
@@ -69,11 +77,13 @@ export function SummaryScreen({ navigation, route }: ScreenProps<'Summary'>): Re
           )}
         </Text>
       )}
+      {celebrating && goal}
       {query.data && <Bests workout={query.data} />}
       {workout && <Totals workout={workout} />}
       <QueryView query={query} skeleton={<Skeleton count={2} height={180} />}>
         {(detail) => (
           <>
+            {!celebrating && goal}
             <Badges achievements={detail.achievements} />
             <HeartCard workout={detail} />
             <RoundTable workout={detail} />

@@ -34,6 +34,7 @@ export function WelcomeScreen({ user, onSkip }: Props): ReactElement {
         name="nickname"
         label={t('signIn.welcome.nickname')}
         hint={t('signIn.welcome.nicknameHint')}
+        invalidText={t('signIn.welcome.nicknameInvalid')}
         autoComplete="off"
         autoCapitalize="words"
         autoCorrect={false}

@@ -19,6 +19,7 @@ import {
 } from './remoteBackend';
 
 export { aClass, aMember, steady } from '../../../../backend/src/__tests__/support/records';
+export { aBagWorkout } from './workoutRecords';
 
 /** One backend for a whole test file. Give each test its own gym to keep them apart. */
 export function backendForFile(options?: BackendOptions): RemoteBackend {

@@ -35,7 +35,8 @@ export function useWelcomeForm(user: User): WelcomeForm {
     const code = errorCode(error) ?? '';
     const refusal = { type: 'server', message: errorMessage(error) };
     if (code.startsWith('nickname')) form.setError('nickname', refusal, { shouldFocus: true });
-    else if (code.includes('birth')) form.setError('birthYear', refusal, { shouldFocus: true });
+    else if (code === 'invalid_birth_year')
+      form.setError('birthYear', refusal, { shouldFocus: true });
     else toastError(error);
   };
 

@@ -44,6 +44,7 @@ export const signIn = {
     title: 'Make it yours',
     intro: 'You can change all of this later in Profile.',
     nickname: 'Fighter nickname',
+    nicknameInvalid: 'Use 3 to 20 letters, digits, spaces or . _ -',
     nicknameHint: 'Shown on gym screens and leaderboards in place of your name.',
     goal: 'Monthly goal (active minutes)',
     goalHint: '360 is about two classes a week.',
