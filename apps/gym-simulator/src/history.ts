@@ -1,0 +1,100 @@
+import type { Feed } from '@gym/core/contracts/feed';
+import { plannedSec } from '@gym/core/rules/classClock';
+import { DAY_MS, toIso } from '@gym/core/rules/time';
+
+import { athlete, type Hit, type Moment } from './athlete';
+import { BAGS, VISITORS_BAG } from './bags';
+import { diceFor } from './dice';
+import { classRecord, type Format, type PlannedClass } from './formats';
+import type { GymPlan } from './gyms';
+import type { Person } from './roster';
+
+const RECENT_MS = 7 * DAY_MS;
+// A reading holds for up to 60 s, so an archive this thin still covers the whole class.
+const ARCHIVE_STEP_SEC = 45;
+
+type Records = Required<Pick<Feed, 'classes' | 'attendance' | 'heartRate' | 'strikes'>>;
+
+export type Place = { person: Person; bag?: number };
+
+/** Gives each person a bag of their own, in a bag class. */
+export function takePlaces(people: Person[], planned: PlannedClass): Place[] {
+  const others = BAGS.filter((bag) => bag !== VISITORS_BAG);
+  const bags = [...diceFor(planned.id, 'bags').shuffled(others), VISITORS_BAG];
+  return people.map((person, index) => ({
+    person,
+    bag: planned.format.type === 'bag' ? bags[index] : undefined,
+  }));
+}
+
+/** Who comes to a timetabled class: people have habits, favourites and weeks away. */
+export function turnout(gym: GymPlan, roster: Person[], planned: PlannedClass): Person[] {
+  if (planned.cancelled) return [];
+  const { startsAtMs, format } = planned;
+  const fortnight = Math.floor(startsAtMs / (14 * DAY_MS));
+
+  return roster
+    .filter((person) => {
+      if (startsAtMs < person.joinedMs || startsAtMs > (person.leftMs ?? Infinity)) return false;
+      if (person.id === planned.instructorId) return false;
+      const spell = diceFor(person.id, fortnight);
+      const keenness = !person.account && spell.chance(0.1) ? 0 : spell.around(1, 0.35);
+      const share = (person.classesAWeek * keenness * person.liking[format.type]) / gym.week.length;
+      return diceFor(person.id, planned.id).chance(share);
+    })
+    .slice(0, format.capacity);
+}
+
+function momentAt({ roundSec, restSec }: Format, second: number): Moment {
+  const cycleSec = roundSec + restSec;
+  return { round: Math.floor(second / cycleSec) + 1, working: second % cycleSec < roundSec };
+}
+
+function record(
+  records: Records,
+  planned: PlannedClass,
+  { person, bag }: Place,
+  nowMs: number,
+): void {
+  const { id: classId, format } = planned;
+  const from = toIso(planned.startsAtMs);
+  const body = athlete(person, planned);
+  const stepSec = person.account || nowMs - planned.startsAtMs < RECENT_MS ? 1 : ARCHIVE_STEP_SEC;
+  const endSec = plannedSec(format);
+
+  const samples: [number, number][] = [];
+  for (let second = 0; second < endSec + stepSec - 1; second += stepSec) {
+    const bpm = body.pulse(momentAt(format, Math.min(second, endSec - 1)), stepSec);
+    if (bpm !== null) samples.push([second, bpm]);
+  }
+  records.attendance.push({ classId, memberId: person.id, bag });
+  if (samples.length > 0) records.heartRate.push({ classId, memberId: person.id, from, samples });
+  if (bag === undefined) return;
+
+  const hits: Hit[] = [];
+  for (let second = 0; second < endSec; second += 1) {
+    hits.push(...body.strike(momentAt(format, second), second));
+  }
+  records.strikes.push({ classId, bag, from, hits });
+}
+
+/** Everything that the gym recorded in classes that are over. */
+export function historyOf(
+  gym: GymPlan,
+  roster: Person[],
+  classes: PlannedClass[],
+  nowMs: number,
+): Records {
+  const records: Records = {
+    classes: classes.map(classRecord),
+    attendance: [],
+    heartRate: [],
+    strikes: [],
+  };
+  for (const planned of classes) {
+    for (const place of takePlaces(turnout(gym, roster, planned), planned)) {
+      record(records, planned, place, nowMs);
+    }
+  }
+  return records;
+}

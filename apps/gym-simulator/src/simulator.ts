@@ -1,0 +1,52 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { SECOND_MS } from '@gym/core/rules/time';
+
+import { cast, type Doorway } from './actor';
+import { openFloor, type Floor } from './floor';
+import { openGym } from './gymServer';
+import { bringToLife } from './gymLife';
+import { GYMS } from './gyms';
+
+function unlessUnserved(error: { status?: number }): void {
+  if (error.status !== 404) throw error;
+}
+
+export type SimulatorOptions = Doorway & { adminKey: string; now: () => number };
+
+export type Simulator = {
+  /** Plays the gyms up to the present. */
+  tick: () => Promise<void>;
+};
+
+/** Resolves once both gyms have their past, their schedule and their open classes. */
+export async function startSimulator(options: SimulatorOptions): Promise<Simulator> {
+  const { serverUrl, adminKey, now } = options;
+  const floors: Floor[] = [];
+  for (const plan of GYMS) {
+    const gym = await openGym(serverUrl, adminKey, plan, now());
+    const coach = gym.roster.find(({ staff, account }) => staff && !account);
+    if (!coach) throw new Error(`${plan.name} needs a coach.`);
+    const as = cast(options);
+    const floor = openFloor(gym, coach, as(coach), now());
+    await floor.tick(now()).catch(unlessUnserved);
+    await bringToLife(gym, coach, as, now()).catch(unlessUnserved);
+    floors.push(floor);
+  }
+  return {
+    async tick() {
+      for (const floor of floors) await floor.tick(now()).catch(unlessUnserved);
+    },
+  };
+}
+
+/** Ticks at the top of each second, for as long as the process lives. */
+export async function keepPlaying(
+  simulator: Simulator,
+  onTrouble: (error: Error) => void,
+): Promise<never> {
+  for (;;) {
+    await sleep(SECOND_MS - (Date.now() % SECOND_MS));
+    await simulator.tick().catch(onTrouble);
+  }
+}
