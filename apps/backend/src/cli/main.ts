@@ -1,12 +1,18 @@
-import { Command } from 'commander';
+import { buildProgram } from './program';
+import { warn } from './terminal';
 
-import { serve } from './serve';
-
-const program = new Command('gym-class-tracking');
-program.command('serve').description('Run the backend').action(serve);
+/** A failed query quotes its values, and a refused connection to several addresses says nothing. */
+function explain(error: unknown): string {
+  if (error instanceof AggregateError) return explain(error.errors[0]);
+  if (!(error instanceof Error)) return String(error);
+  return error.cause ? explain(error.cause) : error.message;
+}
 
 try {
-  await program.parseAsync();
+  await buildProgram().parseAsync();
 } catch (error) {
-  program.error(error instanceof Error ? error.message : String(error));
+  process.exitCode = 1;
+  warn(explain(error));
+  // A start that failed halfway may have left connections open.
+  process.stderr.write('', () => process.exit());
 }

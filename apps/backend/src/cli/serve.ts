@@ -1,11 +1,10 @@
-import { once } from 'node:events';
-
 import { createLog } from '../config/log';
 import { readSettings } from '../config/settings';
 import { openInFolder } from '../db/embedded';
 import { openPostgres } from '../db/postgres';
 import { createSmtpMailer } from '../gateway/mailer';
 import { startBackend } from './backend';
+import { untilStopped } from './terminal';
 
 export async function serve(): Promise<void> {
   const settings = readSettings(process.env);
@@ -16,7 +15,7 @@ export async function serve(): Promise<void> {
   const mailer = createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM);
   const backend = await startBackend({ settings, database, mailer, log });
 
-  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  await untilStopped();
   log.info('stopping');
   await backend.stop();
 }

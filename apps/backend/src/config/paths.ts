@@ -1,4 +1,8 @@
 import { fileURLToPath } from 'node:url';
 
-export const MIGRATIONS_DIR = fileURLToPath(new URL('../../migrations', import.meta.url));
-export const WEB_BUILD_DIR = fileURLToPath(new URL('../../../mobile/dist', import.meta.url));
+// The packaged build is one folder, which holds these beside its code.
+const packaged = import.meta.url.endsWith('.mjs');
+const near = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
+
+export const MIGRATIONS_DIR = near(packaged ? 'migrations' : '../../migrations');
+export const WEB_BUILD_DIR = near(packaged ? 'web' : '../../../mobile/dist');

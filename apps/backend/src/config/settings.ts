@@ -22,14 +22,26 @@ const environment = z.object({
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 
+const location = environment.pick({ PORT: true, DATABASE_URL: true, DATA_DIR: true });
+
 export type Settings = z.output<typeof environment>;
+type Variables = Record<string, string | undefined>;
 
 /** Throws an error that names every missing or unsafe setting. An empty value counts as missing. */
-export function readSettings(env: Record<string, string | undefined>): Settings {
-  const parsed = environment.safeParse(
+function parseSettings<T>(schema: z.ZodType<T>, env: Variables): T {
+  const parsed = schema.safeParse(
     Object.fromEntries(Object.entries(env).filter(([, value]) => value)),
   );
   if (parsed.success) return parsed.data;
   const problems = parsed.error.issues.map((issue) => `  ${issue.path.join('.')} ${issue.message}`);
   throw new Error(['Cannot start with these settings:', ...problems].join('\n'));
+}
+
+export function readSettings(env: Variables): Settings {
+  return parseSettings(environment, env);
+}
+
+/** Where the server and its data are, for commands that need no mail server or secrets. */
+export function readLocation(env: Variables): z.output<typeof location> {
+  return parseSettings(location, env);
 }

@@ -1,3 +1,5 @@
 import type { RouteGroup } from '../http/route';
+import { backupRoutes } from './backup';
+import { feedLookupRoutes } from './feedLookup';
 
-export const operatorRoutes: RouteGroup[] = [];
+export const operatorRoutes: RouteGroup[] = [feedLookupRoutes, backupRoutes];

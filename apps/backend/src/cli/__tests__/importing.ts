@@ -1,0 +1,53 @@
+import fs from 'node:fs';
+
+import { serverClient } from '@gym/simulator/serverClient';
+import { and, asc, eq, isNull } from 'drizzle-orm';
+
+import { scratchFolder } from '../../__tests__/support/commands';
+import type { TestBackend } from '../../__tests__/support/testBackend';
+import { classes } from '../../db/schema/classes';
+import { members } from '../../db/schema/members';
+import { runImport, type ImportKind, type ImportOptions, type Tally } from '../import/runImport';
+
+export const WORKBOOK = fs.readFileSync(new URL('fixtures/front-desk.xlsx', import.meta.url));
+
+/** A gym in New York, with the importer pointed at it. */
+export async function gymToImportInto(backend: TestBackend) {
+  const gym = await backend.addGym();
+  const { db } = backend.ctx;
+
+  async function importFile(
+    kind: ImportKind,
+    content: string[] | Buffer,
+    options: Partial<ImportOptions> = {},
+  ) {
+    const folder = scratchFolder();
+    fs.writeFileSync(folder.file('export'), Array.isArray(content) ? content.join('\n') : content);
+    const tally: Tally = { accepted: 0, skipped: 0, rejected: [], warnings: [] };
+    const watcher = { tally, opened: () => {}, advanced: () => {} };
+    await runImport(
+      serverClient(backend.url, gym.feedKey),
+      kind,
+      folder.file('export'),
+      { capacity: 30, ...options },
+      watcher,
+    ).finally(folder.remove);
+    return {
+      ...tally,
+      causes: Object.fromEntries(tally.rejected.map(({ line, cause }) => [line, cause])),
+    };
+  }
+
+  return {
+    ...gym,
+    importFile,
+    roster: () =>
+      db
+        .select()
+        .from(members)
+        .where(and(eq(members.gymId, gym.id), isNull(members.deletedAt)))
+        .orderBy(asc(members.realName)),
+    schedule: () =>
+      db.select().from(classes).where(eq(classes.gymId, gym.id)).orderBy(asc(classes.startsAt)),
+  };
+}

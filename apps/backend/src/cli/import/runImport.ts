@@ -1,0 +1,121 @@
+import { postFeed, type FeedAnswer } from '@gym/core/contracts/feed';
+import { findUnknownIds, getFeedGym } from '@gym/core/contracts/feedLookup';
+import type { ServerClient } from '@gym/simulator/serverClient';
+
+import { attendanceImporter } from './attendance';
+import { classImporter } from './classes';
+import type { DateOrder } from './dates';
+import type { Importer, Job } from './job';
+import { memberImporter } from './members';
+import { readingsOf, type FileOptions } from './spreadsheet';
+import { openTable } from './table';
+
+type References = {
+  id?: string;
+  memberId?: string;
+  instructorId?: string | null;
+  classId?: string;
+};
+
+export const IMPORTERS = {
+  members: memberImporter,
+  classes: classImporter,
+  attendance: attendanceImporter,
+};
+export type ImportKind = keyof typeof IMPORTERS;
+
+export type ImportOptions = FileOptions & {
+  dryRun?: boolean;
+  dateOrder?: DateOrder;
+  column?: [string, string][];
+  treat?: [string, string][];
+  capacity: number;
+};
+
+export type LineNote = { line: number; cause: string };
+export type Tally = {
+  accepted: number;
+  skipped: number;
+  rejected: LineNote[];
+  warnings: LineNote[];
+};
+
+export type ImportWatcher = {
+  /** Filled as the import goes, so that it also tells how far a failed one got. */
+  tally: Tally;
+  opened: (gymName: string, description: string, rows: number) => void;
+  advanced: () => void;
+};
+
+/** What the feed would reject in well-formed records: the ids that it does not know. */
+async function rehearse(
+  server: ServerClient,
+  section: string,
+  records: References[],
+): Promise<FeedAnswer> {
+  const memberOf = (record: References): string | undefined =>
+    record.memberId ?? record.instructorId ?? undefined;
+  const unknown = await server(findUnknownIds, {
+    body: {
+      memberIds: [...new Set(records.flatMap((record) => memberOf(record) ?? []))],
+      classIds: [...new Set(records.flatMap(({ classId }) => classId ?? []))],
+    },
+  });
+  const rejected = records.flatMap((record, index) => {
+    const classId = unknown.classIds.find((id) => id === record.classId);
+    if (classId)
+      return {
+        section,
+        index,
+        code: 'unknown_class',
+        message: `No class has the id "${classId}".`,
+      };
+    const memberId = unknown.memberIds.find((id) => id === memberOf(record));
+    if (memberId)
+      return {
+        section,
+        index,
+        code: 'unknown_member',
+        message: `No member has the id "${memberId}".`,
+      };
+    return [];
+  });
+  return { rejected };
+}
+
+export async function runImport(
+  server: ServerClient,
+  kind: ImportKind,
+  file: string,
+  options: ImportOptions,
+  watcher: ImportWatcher,
+): Promise<void> {
+  const importer = IMPORTERS[kind] as Importer<string, References>;
+  const table = openTable(await readingsOf(file, options), importer.layout, options.column ?? []);
+  const gym = await server(getFeedGym, {});
+  watcher.opened(gym.name, table.description, table.rows.length);
+
+  const { tally } = watcher;
+  const job: Job<string> = {
+    table,
+    server,
+    calendar: { timezone: gym.timezone, dateOrder: options.dateOrder, today: new Date() },
+    taught: options.treat ?? [],
+    capacity: options.capacity,
+    reject: (line, cause) => tally.rejected.push({ line, cause }),
+    skip: () => (tally.skipped += 1),
+  };
+
+  for await (const entries of importer.batches(job)) {
+    const records = entries.map(({ record }) => record);
+    const { rejected, warnings = [] } = options.dryRun
+      ? await rehearse(server, kind, records)
+      : await server(postFeed, { body: { [kind]: records } });
+    const lineOf = (index: number): number => entries[index]?.line ?? 0;
+    for (const { index, message } of rejected) job.reject(lineOf(index), message);
+    for (const { index, message } of warnings)
+      tally.warnings.push({ line: lineOf(index), cause: message });
+    tally.accepted += entries.length - rejected.length;
+    watcher.advanced();
+  }
+}

@@ -1,0 +1,58 @@
+import { randomBytes } from 'node:crypto';
+import { existsSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { say } from './terminal';
+
+export type InitOptions = {
+  smtpUrl?: string;
+  mailFrom?: string;
+  publicUrl?: string;
+  databaseUrl?: string;
+};
+
+const freshSecret = (): string => randomBytes(32).toString('hex');
+
+/** Node and Compose both take a value in single quotes as it stands. */
+function setting(name: string, value = ''): string {
+  if (/^[\w./:@-]*$/.test(value)) return `${name}=${value}`;
+  if (/[\r\n]/.test(value) || (value.includes("'") && /["$\\]/.test(value))) {
+    throw new Error(`${name} cannot be written to a settings file. Percent-encode its quotes.`);
+  }
+  return value.includes("'") ? `${name}="${value}"` : `${name}='${value}'`;
+}
+
+export function init(file: string, options: InitOptions): void {
+  if (existsSync(file)) {
+    throw new Error(
+      `${file} already exists. Edit it instead: new secrets would sign everyone out.`,
+    );
+  }
+  const lines = [
+    '# Settings of gym-class-tracking. Keep this file private, and back it up.',
+    '',
+    '# The mail server that sends sign-in codes: smtps://user:password@smtp.example.com',
+    setting('SMTP_URL', options.smtpUrl),
+    '# Their sender: Ironside Boxing <hello@example.com>',
+    setting('MAIL_FROM', options.mailFrom),
+    '# The address that members open: https://app.example.com',
+    setting('PUBLIC_URL', options.publicUrl),
+    '',
+    '# PostgreSQL. Without it, the embedded database in DATA_DIR is used.',
+    setting('DATABASE_URL', options.databaseUrl),
+    setting('DATA_DIR', path.resolve(path.dirname(file), 'data')),
+    '',
+    setting('HOST', '127.0.0.1'),
+    setting('PORT', '8080'),
+    '# The address of the HTTPS proxy in front, if there is one: 127.0.0.1',
+    setting('TRUST_PROXY'),
+    '',
+    setting('ADMIN_KEY', freshSecret()),
+    setting('TOKEN_SECRET', freshSecret()),
+  ];
+  writeFileSync(file, `${lines.join('\n')}\n`, { flag: 'wx', mode: 0o600 });
+
+  const blanks = [!options.smtpUrl && 'SMTP_URL', !options.mailFrom && 'MAIL_FROM'].filter(Boolean);
+  const first = blanks.length > 0 ? `Fill in ${blanks.join(' and ')}, then run` : 'Next';
+  say(`Wrote ${path.resolve(file)} with fresh secrets.`, `${first}: gym-class-tracking serve`);
+}

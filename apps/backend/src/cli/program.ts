@@ -1,0 +1,145 @@
+import { Argument, Command, InvalidArgumentError, Option } from 'commander';
+
+import manifest from '../../package.json';
+import { loadSettingsFile, USUAL_SETTINGS_FILE } from './environment';
+import { addGymCommand, listGymsCommand, rotateKeyCommand } from './gyms';
+import { DATE_ORDERS } from './import/dates';
+import { importCommand } from './import/importCommand';
+import { IMPORTERS } from './import/runImport';
+import { init } from './init';
+
+const USUAL_CAPACITY = 30;
+const TALKS_TO_SERVER =
+  '\nTalks to the running server at SERVER_URL (by default this machine, on PORT)';
+
+// The server's modules load only for the commands that need them.
+const storage = () => import('./storage');
+
+function addPair(text: string, pairs: [string, string][] = []): [string, string][] {
+  const [, left, right] = /^([^=]+)=(.*)$/.exec(text) ?? [];
+  if (left === undefined || right === undefined) throw new InvalidArgumentError('It needs an "=".');
+  return [...pairs, [left, right]];
+}
+
+function count(text: string): number {
+  if (!/^\d{1,4}$/.test(text)) throw new InvalidArgumentError('It must be a whole number.');
+  return Number(text);
+}
+
+function addGymCommands(program: Command): void {
+  const gym = program.command('gym').description('Add and list gyms, and replace their keys');
+  gym.addHelpText('afterAll', `${TALKS_TO_SERVER}, with ADMIN_KEY.`);
+  gym
+    .command('add <name>')
+    .description('Add a gym and print its feed key')
+    .requiredOption('--timezone <zone>', "the gym's IANA time zone, like America/New_York")
+    .action(addGymCommand);
+  gym.command('list').description('List the gyms').action(listGymsCommand);
+  gym
+    .command('rotate-key <id-or-name>')
+    .description("Replace a gym's feed key at once")
+    .action(rotateKeyCommand);
+  for (const command of gym.commands) command.option('--json', 'print JSON');
+}
+
+function addImportCommand(program: Command): void {
+  const fields = Object.entries(IMPORTERS).map(
+    ([kind, { layout }]) => `  ${kind}: ${Object.keys(layout.headers).join(', ')}`,
+  );
+  program
+    .command('import')
+    .description("Send a CSV or .xlsx file's rows to a gym's feed")
+    .addArgument(
+      new Argument('<kind>', 'what the file holds; import them in this order').choices(
+        Object.keys(IMPORTERS),
+      ),
+    )
+    .argument('<file>')
+    .option('--dry-run', 'check every row and change nothing')
+    .addOption(
+      new Option('--date-order <order>', 'whether 03/04 has the day or the month first').choices(
+        DATE_ORDERS,
+      ),
+    )
+    .option(
+      '--column <field=header>',
+      'read a field from this column; "field=" ignores it (repeatable)',
+      addPair,
+    )
+    .option(
+      '--treat <word=meaning>',
+      'explain a status, role or type, like HIIT=circuit (repeatable)',
+      addPair,
+    )
+    .option('--capacity <places>', 'for classes that state none', count, USUAL_CAPACITY)
+    .option('--sheet <name>', 'the worksheet to read')
+    .option('--encoding <name>', 'the text encoding, like windows-1252, if it is misdetected')
+    .addHelpText(
+      'after',
+      [
+        '\nFields:',
+        ...fields,
+        `${TALKS_TO_SERVER}, with FEED_KEY.`,
+        'Exits with 1 if any row was rejected. Running it twice is harmless.',
+      ].join('\n'),
+    )
+    .action(importCommand);
+}
+
+function addStorageCommands(program: Command): void {
+  program
+    .command('backup [file]')
+    .description("Save the running server's embedded database to a .tar.gz file")
+    .addHelpText('after', `${TALKS_TO_SERVER}, with ADMIN_KEY.`)
+    .action(async (file?: string) => (await storage()).backup(file));
+  program
+    .command('restore <file>')
+    .description('Unpack a backup into an empty DATA_DIR, with the server stopped')
+    .action(async (file: string) => (await storage()).restore(file));
+  program
+    .command('move-to-postgres [url]')
+    .description('Copy DATA_DIR into an empty PostgreSQL database, with the server stopped')
+    .addHelpText('after', '\nWithout an address, DATABASE_URL is used.')
+    .action(async (url?: string) => (await storage()).moveToPostgres(url));
+}
+
+export function buildProgram(): Command {
+  const program = new Command('gym-class-tracking')
+    .description('The backend of Gym Class Tracking, and the tools to run it')
+    .version(manifest.version)
+    .option(
+      '--settings <file>',
+      `the settings file (default: ${USUAL_SETTINGS_FILE}); the environment overrides it`,
+    )
+    .configureHelp({ showGlobalOptions: true })
+    .showHelpAfterError('(add --help for usage)');
+  const settingsFile = (): string | undefined => program.opts().settings;
+  program.hook('preAction', (_program, command) => {
+    if (!['init', 'demo'].includes(command.name())) loadSettingsFile(settingsFile());
+  });
+
+  program
+    .command('demo')
+    .description('Try the app with two simulated gyms, in memory, on PORT (8080)')
+    .action(async () => (await import('./demo')).demo());
+  program
+    .command('init')
+    .description('Write a settings file with fresh secrets')
+    .option('--smtp-url <url>', 'the mail server, like smtps://user:password@smtp.example.com')
+    .option('--mail-from <sender>', 'the sender of sign-in codes')
+    .option('--public-url <url>', 'the address that members open')
+    .option('--database-url <url>', 'PostgreSQL, in place of the embedded database')
+    .action((options) => init(settingsFile() ?? USUAL_SETTINGS_FILE, options));
+  program
+    .command('serve')
+    .description('Run the backend, and serve the app to browsers')
+    .addHelpText(
+      'after',
+      '\nNeeds SMTP_URL, MAIL_FROM, ADMIN_KEY and TOKEN_SECRET. Also reads PORT, HOST, PUBLIC_URL,\nDATABASE_URL or else DATA_DIR, TRUST_PROXY, CORS_ORIGINS and LOG_LEVEL.',
+    )
+    .action(async () => (await import('./serve')).serve());
+  addGymCommands(program);
+  addImportCommand(program);
+  addStorageCommands(program);
+  return program;
+}

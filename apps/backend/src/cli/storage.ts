@@ -1,0 +1,92 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { gunzipSync } from 'node:zlib';
+
+import { downloadBackup } from '@gym/core/contracts/backup';
+import { askServer } from '@gym/simulator/serverClient';
+import { format } from 'date-fns/format';
+
+import { createLog } from '../config/log';
+import { readLocation } from '../config/settings';
+import { copyDatabase } from '../db/copy';
+import { openInFolder } from '../db/embedded';
+import { openPostgres } from '../db/postgres';
+import { requireKey, serverUrl } from './environment';
+import { say } from './terminal';
+
+const filesOf = (dataDir: string): string => path.join(dataDir, 'postgres');
+
+export async function backup(
+  file = `gym-backup-${format(new Date(), 'yyyyMMdd-HHmmss')}.tar.gz`,
+): Promise<void> {
+  const { body } = await askServer(serverUrl(), requireKey('ADMIN_KEY'), downloadBackup);
+  // Under another name until it is whole, so that a failure never replaces a good backup.
+  const partial = `${file}.partial`;
+  try {
+    await pipeline(
+      Readable.from(body ?? []),
+      fs.createWriteStream(partial, { mode: 0o600, flush: true }),
+    );
+    fs.renameSync(partial, file);
+  } finally {
+    fs.rmSync(partial, { force: true });
+  }
+  say(`Wrote ${file} (${(fs.statSync(file).size / 1e6).toFixed(1)} MB).`);
+}
+
+function readBackup(file: string): Blob {
+  const bytes = fs.readFileSync(file);
+  try {
+    const archive = gunzipSync(bytes);
+    if (archive.includes('global/pg_control')) return new Blob([archive]);
+  } catch (error) {
+    throw new Error(`${file} is damaged or is not a backup (${(error as Error).message}).`);
+  }
+  throw new Error(`${file} is not a backup made by \`backup\`.`);
+}
+
+export async function restore(file: string): Promise<void> {
+  const { DATA_DIR, DATABASE_URL } = readLocation(process.env);
+  if (DATABASE_URL) {
+    throw new Error('DATABASE_URL is set, and `restore` is for the embedded database. Unset it.');
+  }
+  if (fs.existsSync(filesOf(DATA_DIR))) {
+    throw new Error(
+      `${DATA_DIR} already holds a database. Stop the server and move that folder aside first.`,
+    );
+  }
+  const dump = readBackup(file);
+  fs.mkdirSync(DATA_DIR, { recursive: true, mode: 0o700 });
+  // Opened elsewhere first, so that the server never finds half a database.
+  const trial = fs.mkdtempSync(path.join(DATA_DIR, 'restoring-'));
+  try {
+    await (await openInFolder(trial, dump)).close();
+    fs.renameSync(filesOf(trial), filesOf(DATA_DIR));
+  } finally {
+    fs.rmSync(trial, { recursive: true, force: true });
+  }
+  say(`Restored ${file} into ${DATA_DIR}. Start the server with the same TOKEN_SECRET as before.`);
+}
+
+export async function moveToPostgres(url?: string): Promise<void> {
+  const { DATA_DIR, DATABASE_URL } = readLocation({
+    ...process.env,
+    ...(url && { DATABASE_URL: url }),
+  });
+  if (!DATABASE_URL) throw new Error('Give the PostgreSQL address, or set DATABASE_URL.');
+  if (!fs.existsSync(filesOf(DATA_DIR))) throw new Error(`${DATA_DIR} holds no database.`);
+
+  const source = await openInFolder(DATA_DIR);
+  try {
+    const target = await openPostgres(DATABASE_URL, createLog('silent'));
+    const rows = await copyDatabase(source.db, target.db).finally(target.close);
+    say(
+      `Copied ${rows} rows. With DATABASE_URL set, \`serve\` now uses PostgreSQL.`,
+      `${DATA_DIR} is unchanged; remove it when you no longer need it.`,
+    );
+  } finally {
+    await source.close();
+  }
+}

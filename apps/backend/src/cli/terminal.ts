@@ -1,0 +1,28 @@
+import { once } from 'node:events';
+
+// Cells and names come from files, and must not be able to steer the terminal.
+const plain = (text: string): string => text.replace(/[^\P{Cc}\n]/gu, '?');
+
+export function say(...lines: string[]): void {
+  process.stdout.write(`${plain(lines.join('\n'))}\n`);
+}
+
+export function warn(line: string): void {
+  process.stderr.write(`${plain(line)}\n`);
+}
+
+/** Lines with their columns aligned. */
+export function aligned(rows: string[][]): string[] {
+  const width = (column: number): number =>
+    Math.max(...rows.map((row) => row[column]?.length ?? 0));
+  return rows.map((row) =>
+    row
+      .map((cell, column) => cell.padEnd(width(column)))
+      .join('  ')
+      .trimEnd(),
+  );
+}
+
+export async function untilStopped(): Promise<void> {
+  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+}

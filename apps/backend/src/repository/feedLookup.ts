@@ -1,0 +1,66 @@
+import { toIso } from '@gym/core/rules/time';
+import { and, eq, isNotNull, isNull, or } from 'drizzle-orm';
+
+import type { Db } from '../db/database';
+import { isAnyOf } from '../db/queries';
+import { classes, type ClassRow } from '../db/schema/classes';
+import { members, type MemberRow } from '../db/schema/members';
+
+export type Identity = Pick<MemberRow, 'externalId' | 'realName' | 'email' | 'birthDate'>;
+
+export function findByEmailOrBirthDate(
+  db: Db,
+  gymId: string,
+  emails: string[],
+  birthDates: string[],
+): Promise<Identity[]> {
+  const { externalId, realName, email, birthDate } = members;
+  return db
+    .select({ externalId, realName, email, birthDate })
+    .from(members)
+    .where(
+      and(
+        eq(members.gymId, gymId),
+        isNull(members.deletedAt),
+        or(isAnyOf(email, emails), isAnyOf(birthDate, birthDates)),
+      ),
+    );
+}
+
+export function listTombstones(
+  db: Db,
+  gymId: string,
+): Promise<Pick<MemberRow, 'externalId' | 'emailFingerprint' | 'birthFingerprint'>[]> {
+  const { externalId, emailFingerprint, birthFingerprint } = members;
+  return db
+    .select({ externalId, emailFingerprint, birthFingerprint })
+    .from(members)
+    .where(and(eq(members.gymId, gymId), isNotNull(members.deletedAt)));
+}
+
+export function findClassesStarting(
+  db: Db,
+  gymId: string,
+  starts: number[],
+): Promise<Pick<ClassRow, 'externalId' | 'startsAt' | 'type' | 'title'>[]> {
+  const { externalId, startsAt, type, title } = classes;
+  return db
+    .select({ externalId, startsAt, type, title })
+    .from(classes)
+    .where(and(eq(classes.gymId, gymId), isAnyOf(startsAt, starts.map(toIso))));
+}
+
+export async function unknownExternalIds(
+  db: Db,
+  kind: 'members' | 'classes',
+  gymId: string,
+  ids: string[],
+): Promise<string[]> {
+  const table = { members, classes }[kind];
+  const rows = await db
+    .select({ id: table.externalId })
+    .from(table)
+    .where(and(eq(table.gymId, gymId), isAnyOf(table.externalId, ids)));
+  const known = new Set(rows.map(({ id }) => id));
+  return ids.filter((id) => !known.has(id));
+}

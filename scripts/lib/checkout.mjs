@@ -1,0 +1,62 @@
+// Runs before anything is installed, so it imports only Node's own modules.
+import { spawnSync } from 'node:child_process';
+import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
+export const WEB_BUILD = join(ROOT, 'apps/mobile/dist');
+
+const WEB_SOURCES = ['apps/mobile', 'packages/core/src', 'package-lock.json'];
+const NOT_SOURCE = /^(\.|node_modules$|dist$|ios$|android$|__tests__$)|\.tsbuildinfo$/;
+// Set by an outer `npm install --global`, `--omit=dev` or `--dry-run`, and not meant for ours.
+const OUTER_NPM_SETTING = /^npm_config_(global|location|prefix|local_prefix|omit|dry_run|json)$/i;
+
+/** Runs npm and exits if it fails. Its output goes to stderr unless `stdout` says otherwise. */
+export function npm(args, { cwd = ROOT, stdout = process.stderr } = {}) {
+  const env = Object.fromEntries(
+    Object.entries(process.env).filter(([name]) => !OUTER_NPM_SETTING.test(name)),
+  );
+  const result = spawnSync('npm', args, {
+    cwd,
+    env,
+    stdio: ['ignore', stdout, 'inherit'],
+    shell: process.platform === 'win32',
+    encoding: 'utf8',
+  });
+  if (result.status === 0) return result.stdout;
+  console.error(`npm ${args.join(' ')} failed.`, result.error?.message ?? '');
+  process.exit(result.status ?? 1);
+}
+
+export function readJson(path) {
+  const file = join(ROOT, path);
+  return existsSync(file) ? JSON.parse(readFileSync(file, 'utf8')) : undefined;
+}
+
+export function ensureInstalled() {
+  const missing = Object.entries(readJson('package-lock.json').packages).some(
+    ([path, { version, link, optional, devOptional }]) => {
+      if (!path.includes('node_modules/') || optional || devOptional) return false;
+      const installed = readJson(`${path}/package.json`);
+      return !installed || (!link && installed.version !== version);
+    },
+  );
+  if (!missing) return;
+  console.error('Installing dependencies…');
+  npm(['ci', '--ignore-scripts', '--include=dev', '--no-audit', '--no-fund']);
+}
+
+function lastChangeMs(path) {
+  const stats = statSync(path);
+  if (!stats.isDirectory()) return stats.mtimeMs;
+  const sources = readdirSync(path).filter((name) => !NOT_SOURCE.test(name));
+  return Math.max(0, ...sources.map((name) => lastChangeMs(join(path, name))));
+}
+
+export function ensureWebBuild() {
+  const builtMs = statSync(join(WEB_BUILD, 'index.html'), { throwIfNoEntry: false })?.mtimeMs ?? 0;
+  if (WEB_SOURCES.every((source) => lastChangeMs(join(ROOT, source)) <= builtMs)) return;
+  console.error('Building the app for the browser…');
+  npm(['run', '--silent', 'build:web', '--workspace', '@gym/mobile']);
+}
