@@ -1,0 +1,62 @@
+// Builds dist/, which is all that the package holds: the bundled commands, the migrations and the
+// browser build. It runs as `prepare` too, since npm runs nothing else for a git URL.
+import { cpSync, readdirSync, readFileSync, realpathSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
+
+import { ensureInstalled, ensureWebBuild, readJson, ROOT, WEB_BUILD } from './lib/checkout.mjs';
+
+const DIST = join(ROOT, 'dist');
+const COMPRESSIBLE = /\.(js|css|html|ttf|svg|ico)$/;
+
+function isInstallInCheckout() {
+  const { npm_command: command, npm_config_global: global, INIT_CWD: caller } = process.env;
+  if (!['install', 'ci'].includes(command) || global === 'true') return false;
+  return join(realpathSync(caller), '/').startsWith(ROOT);
+}
+
+async function bundle() {
+  const { build } = await import('esbuild');
+  const { dependencies } = readJson('package.json');
+  await build({
+    entryPoints: [join(ROOT, 'apps/backend/src/cli/main.ts')],
+    outdir: DIST,
+    outExtension: { '.js': '.mjs' },
+    bundle: true,
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20',
+    // PGlite loads its WebAssembly from beside its own files, so npm installs it as it is.
+    external: Object.keys(dependencies),
+    banner: {
+      js: [
+        '#!/usr/bin/env node',
+        "import { createRequire as requireFrom } from 'node:module';",
+        'const require = requireFrom(import.meta.url);',
+      ].join('\n'),
+    },
+    logLevel: 'warning',
+  });
+}
+
+function copyWebBuild() {
+  const web = join(DIST, 'web');
+  cpSync(WEB_BUILD, web, { recursive: true });
+  for (const name of readdirSync(web, { recursive: true })) {
+    if (!COMPRESSIBLE.test(name)) continue;
+    const file = join(web, name);
+    const content = readFileSync(file);
+    writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));
+    writeFileSync(`${file}.br`, brotliCompressSync(content));
+  }
+}
+
+if (!isInstallInCheckout()) {
+  ensureInstalled();
+  ensureWebBuild();
+  rmSync(DIST, { recursive: true, force: true });
+  await bundle();
+  cpSync(join(ROOT, 'apps/backend/migrations'), join(DIST, 'migrations'), { recursive: true });
+  copyWebBuild();
+}
