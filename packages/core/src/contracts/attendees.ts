@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { reservationStatus } from './classes';
 import { id, idParams, instant, text } from './common';
 import { endpoint } from './endpoint';
 
@@ -14,7 +13,7 @@ export const attendanceSource = z.enum(['manual', 'tag', 'gym', 'staff']);
 export type AttendanceSource = z.infer<typeof attendanceSource>;
 
 export const attendee = person.extend({
-  status: z.enum(['attended', 'removed', ...reservationStatus.exclude(['checkedIn']).options]),
+  status: z.enum(['attended', 'removed', 'reserved', 'waitlisted', 'noShow']),
   bagNumber: z.int().nullable(),
   /** Everything that says the member was there. */
   sources: z.array(attendanceSource),

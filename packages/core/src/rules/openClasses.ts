@@ -1,4 +1,5 @@
 import type { ClassSession } from '../contracts/classes';
+import { NO_SHOW_AFTER_MS } from './places/room';
 import type { Span } from './spans';
 import { clipSpans, totalLength } from './spans';
 
@@ -46,5 +47,48 @@ export function overlapOnJoining(joining: ClassSession, sessions: ClassSession[]
   return (
     overlaps.filter(({ sharedMs }) => sharedMs > 0).sort((a, b) => b.sharedMs - a.sharedMs)[0] ??
     null
+  );
+}
+
+/** The bag class that a tap on a tag means: the one the member is in, else the likeliest open one. */
+export function classForTag(sessions: ClassSession[], now: number): ClassSession | undefined {
+  const open = sessions.filter((one) => one.type === 'bag' && isOpenForCheckIn(one, now));
+  const attended = open.filter((one) => one.attending);
+  return likeliestClass(attended.length > 0 ? attended : open, now);
+}
+
+/** Where the member stands with a class, or else what they can do about it. */
+export type Standing =
+  | 'cancelled'
+  | 'ended'
+  | 'attending'
+  | 'left'
+  | 'reserved'
+  | 'waitlisted'
+  | 'reservable'
+  | 'waitable'
+  | 'walkIn'
+  | 'full';
+
+export function standingIn(
+  session: ClassSession,
+  now: number,
+  takesReservations: boolean,
+): Standing {
+  if (session.cancelled) return 'cancelled';
+  if (hasEnded(session, now)) return 'ended';
+  if (session.attending) return 'attending';
+  if (session.leftAt !== null) return 'left';
+  const status = session.reservation?.status;
+  if (status === 'reserved' || status === 'waitlisted') return status;
+  const canReserve = takesReservations && now < Date.parse(session.startsAt) + NO_SHOW_AFTER_MS;
+  if (session.freePlaces > 0) return canReserve ? 'reservable' : 'walkIn';
+  return canReserve ? 'waitable' : 'full';
+}
+
+/** Whether a check-in would find a place: the member's own, or a free one. */
+export function hasRoomFor(session: ClassSession): boolean {
+  return (
+    session.freePlaces > 0 || isReserved(session) || session.reservation?.status === 'checkedIn'
   );
 }

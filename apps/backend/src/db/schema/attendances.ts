@@ -1,3 +1,4 @@
+import type { Attendance } from '@gym/core/rules/credit';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -34,7 +35,7 @@ export const attendances = pgTable(
     checkInMethod: text('check_in_method').$type<'manual' | 'tag'>(),
     leftAt: instant('left_at'),
     /** The bags that the member took in the app, in order. */
-    bagMoves: jsonb('bag_moves').$type<{ bag: number; at: number }[]>().notNull().default([]),
+    bagMoves: jsonb('bag_moves').$type<Attendance['bagMoves']>().notNull().default([]),
 
     gymListed: boolean('gym_listed').notNull().default(false),
     gymBag: integer('gym_bag'),

@@ -1,4 +1,4 @@
-import { and, asc, eq, isNotNull, lte, min, or, sql } from 'drizzle-orm';
+import { and, asc, eq, gt, isNotNull, lte, min, or, sql } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
 import { isAnyOf, writeRows } from '../../db/queries';
@@ -141,7 +141,10 @@ export function findClassesWithPlacesDue(
     .orderBy(asc(classes.id));
 }
 
-export async function findNextPlaceDueAt(db: Db): Promise<number | null> {
-  const [row] = await db.select({ at: min(reservations.dueAt) }).from(reservations);
+export async function findNextPlaceDueAt(db: Db, after: number): Promise<number | null> {
+  const [row] = await db
+    .select({ at: min(reservations.dueAt) })
+    .from(reservations)
+    .where(gt(reservations.dueAt, after));
   return row?.at ?? null;
 }

@@ -3,13 +3,13 @@ import { randomUUID } from 'node:crypto';
 import type { Notice, NoticeKind } from '@gym/core/contracts/notices';
 import type { Room } from '@gym/core/rules/places/room';
 import { DAY_MS, toIso } from '@gym/core/rules/time';
-import escapeHtml from 'escape-html';
 
 import type { ClassRow } from '../../db/schema/classes';
 import type { GymRow } from '../../db/schema/gyms';
 import type { NoticeRow } from '../../db/schema/notices';
 import type { Tx } from '../../db/transaction';
 import { afterCommit } from '../../db/transaction';
+import { composeMail } from '../../gateway/mailLayout';
 import type { NoticeMail } from '../../repository/booking/notices';
 import {
   claimDueMails,
@@ -98,15 +98,10 @@ export function noteNoticesShown(ctx: Context, { member }: Viewer, ids: string[]
 }
 
 async function mail(ctx: Context, { id, email, title, body, gymName }: NoticeMail): Promise<void> {
-  const paragraphs = [title, body, gymName];
   try {
     if (email !== null) {
-      await ctx.mailer.send({
-        to: email,
-        subject: title,
-        text: paragraphs.join('\n\n'),
-        html: paragraphs.map((text) => `<p>${escapeHtml(text)}</p>`).join(''),
-      });
+      const words = { subject: title, sender: gymName, heading: title, paragraphs: [body] };
+      await ctx.mailer.send(composeMail({ to: email, ...words }));
     }
   } catch (error) {
     // The mail server's own words may quote the address.

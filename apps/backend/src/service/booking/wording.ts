@@ -32,7 +32,7 @@ function when(at: number, gym: GymRow, knownDate?: string): string {
   return `${time} on ${DAY.format(new Date(localDate)).replace(',', '')}`;
 }
 
-function nameOf(row: Pick<ClassRow, 'title' | 'type'>): string {
+function nameOf(row: ClassRow): string {
   return row.title?.replace(/\s+/g, ' ') || TYPE_NAMES[row.type];
 }
 
@@ -50,12 +50,7 @@ const REFUSALS: Record<Exclude<PlaceRefusal, 'too_early'>, string> = {
   attendees_closed: 'The attendee list can be changed for 7 days after a class.',
 };
 
-export function placeRefusal(
-  code: PlaceRefusal,
-  row: Pick<ClassRow, 'title' | 'type' | 'startsAt'>,
-  gym: GymRow,
-  now: number,
-): Refusal {
+export function placeRefusal(code: PlaceRefusal, row: ClassRow, gym: GymRow, now: number): Refusal {
   if (code !== 'too_early') {
     return new Refusal(code === 'bag_required' ? 400 : 409, code, REFUSALS[code]);
   }

@@ -5,10 +5,11 @@ import type { FeedAttendance } from '@gym/core/contracts/feed';
 import { feedAttendance } from '@gym/core/contracts/feed';
 
 import type { Tx } from '../../db/transaction';
-import { distinct, indexBy, inSlices } from '../../model/collections';
+import { indexBy, inSlices } from '../../model/collections';
 import type { GymAttendance } from '../../repository/attendances';
 import { findGymAttendances, saveGymAttendances } from '../../repository/attendances';
 import { lockRoster } from '../../repository/gyms';
+import { settlePlaces } from '../booking/settling';
 import { classesChanged } from '../classChanges';
 import { byClass, loadRoster, lockNamedClasses, namedClass, namedMemberId } from './references';
 import type { Numbered, SectionRun } from './section';
@@ -82,7 +83,10 @@ async function applyAttendance(
     (row) => !isDeepStrictEqual(row, stored.get(keyOf(row))),
   );
   await saveGymAttendances(tx, changed);
-  await classesChanged(ctx, tx, gym.id, distinct(changed.map((row) => row.classId)));
+  const changedIds = new Set(changed.map((row) => row.classId));
+  const changedClasses = [...classes.values()].filter((row) => changedIds.has(row.id));
+  await settlePlaces(ctx, tx, changedClasses);
+  await classesChanged(ctx, tx, gym.id, [...changedIds]);
 }
 
 export const attendanceSection = listSection('attendance', feedAttendance, (run, records) =>

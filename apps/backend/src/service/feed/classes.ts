@@ -12,6 +12,7 @@ import { inSlices } from '../../model/collections';
 import { saveClasses } from '../../repository/classes';
 import { lockRoster } from '../../repository/gyms';
 import { announceChange } from '../announcements';
+import { settlePlaces } from '../booking/settling';
 import { classesChanged, timingColumns } from '../classChanges';
 import type { Roster } from './references';
 import { loadRoster, lockNamedClasses, rejectUnknownMember } from './references';
@@ -103,12 +104,14 @@ async function applyClasses(
     (row) => !isDeepStrictEqual(row, stored.get(row.externalId)),
   );
   if (changed.length === 0) return;
-  const revisedIds = changed.filter((row) => stored.has(row.externalId)).map((row) => row.id);
+  const revised = changed.filter((row) => stored.has(row.externalId));
+  const revisedIds = revised.map((row) => row.id);
   await classesChanged(ctx, tx, gym.id, revisedIds);
   await saveClasses(
     tx,
     changed.map(({ staleAt, ...row }) => row),
   );
+  await settlePlaces(ctx, tx, revised);
   await classesChanged(ctx, tx, gym.id, revisedIds);
   announceChange(ctx, tx, gym.id, ['classes']);
 }

@@ -7,6 +7,7 @@ import type { Feature } from '@gym/core/contracts/gym';
 import type { GymRow } from '../../db/schema/gyms';
 import { findGym, lockRoster, updateGym } from '../../repository/gyms';
 import { announceChange } from '../announcements';
+import { resumeWaitlists } from '../booking/settling';
 import { GYM_DEFAULTS } from '../gyms';
 import type { FeedSection } from './section';
 import { checkRecord, upserted } from './section';
@@ -43,6 +44,9 @@ export const settingsSection: FeedSection = {
       const next = withSent(stored, checked.record);
       if (isDeepStrictEqual({ ...stored, ...next }, stored)) return next;
       await updateGym(tx, run.gym.id, next);
+      if (next.features.reservations && !stored.features.reservations) {
+        await resumeWaitlists(run.ctx, tx, run.gym.id);
+      }
       announceChange(run.ctx, tx, run.gym.id, ['gym']);
       return next;
     });

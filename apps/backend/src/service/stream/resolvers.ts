@@ -1,4 +1,5 @@
 import type { Viewer } from '../access';
+import { resolveNotice } from '../booking/notices';
 import type { Context } from '../context';
 
 /**
@@ -12,4 +13,6 @@ export type FrameResolver = (
 ) => Promise<(viewer: Viewer) => unknown>;
 
 /** By frame type. Other types are sent as they were logged. */
-export const FRAME_RESOLVERS: Record<string, FrameResolver> = {};
+export const FRAME_RESOLVERS: Record<string, FrameResolver> = {
+  notice: resolveNotice,
+};

@@ -1,13 +1,14 @@
 import { DAY_MS } from '../time';
 import type { Entry, Room } from './room';
 import {
+  bagByGym,
   changePlace,
   changePresence,
   checkInOpensAt,
   freeBags,
   hasFreePlace,
-  holderOf,
   holdsPlace,
+  isAnothersBag,
   isExpected,
   NO_PLACE,
   NO_SHOW_AFTER_MS,
@@ -42,10 +43,6 @@ function refuseJoining(room: Room, { presence }: Entry): Outcome {
   return presence.staffRuling === 'removed' ? 'removed_by_staff' : null;
 }
 
-function isAnothers(room: Room, entry: Entry, bag: number | null): boolean {
-  return bag !== null && (holderOf(room, bag) ?? entry) !== entry;
-}
-
 export function reserve(room: Room, entry: Entry, bag: number | null, mayWait: boolean): Outcome {
   const refusal = refuseJoining(room, entry);
   if (refusal || entry.place.status === 'checkedIn') return refusal;
@@ -55,13 +52,13 @@ export function reserve(room: Room, entry: Entry, bag: number | null, mayWait: b
 
   const fresh = { ...NO_PLACE, booked: true, knownStart: room.startsAt };
   if (!holdsPlace(entry) && !hasFreePlace(room)) {
-    if (!mayWait) return isAnothers(room, entry, bag) ? 'bag_taken' : 'class_full';
+    if (!mayWait) return isAnothersBag(room, entry, bag) ? 'bag_taken' : 'class_full';
     if (entry.place.status === 'waitlisted') return null;
     const last = room.entries.reduce((most, { place }) => Math.max(most, place.ticket ?? 0), 0);
     changePlace(entry, { ...fresh, status: 'waitlisted', ticket: last + 1 });
     return null;
   }
-  if (isAnothers(room, entry, bag)) return 'bag_taken';
+  if (isAnothersBag(room, entry, bag)) return 'bag_taken';
   if (!holdsPlace(entry)) changePlace(entry, { ...fresh, status: 'reserved' });
   if (bag !== null) changePlace(entry, { bag });
   return null;
@@ -79,9 +76,9 @@ export function checkIn(
 
   const { place, presence } = entry;
   const ownBag = holdsPlace(entry) ? place.bag : null;
-  const gymHasChosen = presence.attended && presence.gymBag !== null;
+  const gymHasChosen = bagByGym(presence) !== null;
   const bag = gymHasChosen ? null : (chosenBag ?? ownBag);
-  if (isAnothers(room, entry, bag)) return 'bag_taken';
+  if (isAnothersBag(room, entry, bag)) return 'bag_taken';
   if (!holdsPlace(entry) && !hasFreePlace(room)) return 'class_full';
   const isPresent = presence.attended && presence.leftAt === null;
   if (bag === null && !gymHasChosen && !isPresent && freeBags(room).length > 0) {
@@ -101,7 +98,7 @@ export function checkIn(
   if (method === 'tag' && entry.presence.checkInMethod !== 'tag') {
     changePresence(entry, { checkInMethod: 'tag' });
   }
-  if (bag !== null && (!isPresent || bag !== ownBag)) takeBag(room, entry, bag);
+  if (bag !== null && (!isPresent || bag !== ownBag)) takeBag(entry, bag, room.now);
   if (!holdsPlace(entry)) changePlace(entry, { ...NO_PLACE, knownStart: room.startsAt });
   changePlace(entry, { status: 'checkedIn' });
   return null;

@@ -1,6 +1,8 @@
 import type { ReservationStatus } from '../../contracts/classes';
 import type { NoticeKind } from '../../contracts/notices';
 import { CHECK_IN_LEAD_MS } from '../classClock';
+import type { Attendance } from '../credit';
+import { presenceOf } from '../credit';
 import { MINUTE_MS } from '../time';
 
 export const NO_SHOW_AFTER_MS = 10 * MINUTE_MS;
@@ -22,18 +24,11 @@ export type Place = {
 };
 
 /** What the member, the gym and staff have said about being there. */
-export type Presence = {
+export type Presence = Attendance & {
   attended: boolean;
-  checkedInAt: number | null;
   checkInMethod: 'manual' | 'tag' | null;
-  leftAt: number | null;
-  bagMoves: { bag: number; at: number }[];
   gymListed: boolean;
-  gymBag: number | null;
-  gymLeftAt: number | null;
-  gymRemovedAt: number | null;
   staffRuling: 'added' | 'removed' | null;
-  staffRuledAt: number | null;
   staffRuledBy: string | null;
 };
 
@@ -75,6 +70,7 @@ export const NO_PRESENCE: Presence = {
   bagMoves: [],
   gymListed: false,
   gymBag: null,
+  gymArrivedAt: null,
   gymLeftAt: null,
   gymRemovedAt: null,
   staffRuling: null,
@@ -105,8 +101,8 @@ export function changePresence(entry: Entry, change: Partial<Presence>): void {
   entry.presence = { ...entry.presence, ...change };
 }
 
-export function takeBag(room: Room, entry: Entry, bag: number): void {
-  changePresence(entry, { bagMoves: [...entry.presence.bagMoves, { bag, at: room.now }] });
+export function takeBag(entry: Entry, bag: number, at: number): void {
+  changePresence(entry, { bagMoves: [...entry.presence.bagMoves, { bag, at }] });
 }
 
 export function holdsPlace({ place }: Entry): boolean {
@@ -121,8 +117,9 @@ export function hasFreePlace(room: Room): boolean {
   return room.entries.filter(holdsPlace).length < room.capacity;
 }
 
-export function holderOf(room: Room, bag: number): Entry | undefined {
-  return room.entries.find((entry) => holdsPlace(entry) && entry.place.bag === bag);
+export function isAnothersBag(room: Room, own: Entry, bag: number | null): boolean {
+  const holds = (entry: Entry): boolean => holdsPlace(entry) && entry.place.bag === bag;
+  return bag !== null && room.entries.some((entry) => entry !== own && holds(entry));
 }
 
 export function freeBags(room: Room): number[] {
@@ -137,17 +134,22 @@ export function waitlist(room: Room): Entry[] {
 }
 
 /** When the member's time stopped, if it has. */
-export function leftBy(
-  { leftAt, gymLeftAt }: Pick<Presence, 'leftAt' | 'gymLeftAt'>,
-  now: number,
-): number | null {
-  const earliest = Math.min(leftAt ?? Infinity, gymLeftAt ?? Infinity);
-  return leftAt !== null || earliest <= now ? earliest : null;
+export function leftBy(presence: Presence, now: number): number | null {
+  const { to } = presenceOf(presence);
+  return presence.leftAt !== null || to <= now ? to : null;
+}
+
+export function isListedByGym(presence: Presence): boolean {
+  return presence.gymListed && presence.gymRemovedAt === null;
+}
+
+export function bagByGym(presence: Presence): number | null {
+  return isListedByGym(presence) ? presence.gymBag : null;
 }
 
 /** Whether the gym or staff put the member in the class, whatever the member did. */
 export function isVouchedFor(presence: Presence): boolean {
-  return presence.staffRuling === 'added' || (presence.gymListed && presence.gymRemovedAt === null);
+  return presence.staffRuling === 'added' || isListedByGym(presence);
 }
 
 /** Null where undoing the check-in would not take the member out of the class. */

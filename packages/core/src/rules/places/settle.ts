@@ -2,12 +2,13 @@ import type { NoticeKind } from '../../contracts/notices';
 import { DAY_MS, HOUR_MS } from '../time';
 import type { Entry, Room } from './room';
 import {
+  bagByGym,
   changePlace,
   checkInOpensAt,
   freeBags,
   hasFreePlace,
-  holderOf,
   holdsPlace,
+  isAnothersBag,
   isExpected,
   isVouchedFor,
   leftBy,
@@ -65,8 +66,8 @@ function followAttendance(room: Room, entry: Entry): void {
 
   // Someone who never tapped stood at the bag that they had reserved.
   const reservedBag = place.booked && presence.bagMoves.length === 0 ? place.bag : null;
-  if (reservedBag !== null && (holderOf(room, reservedBag) ?? entry) === entry) {
-    takeBag(room, entry, reservedBag);
+  if (reservedBag !== null && !isAnothersBag(room, entry, reservedBag)) {
+    takeBag(entry, reservedBag, Math.min(room.now, room.runsFrom));
   }
   changePlace(entry, { status: 'checkedIn', knownStart: room.startsAt });
 }
@@ -98,9 +99,10 @@ function claimOf(room: Room, entry: Entry): Claim {
   if (room.bags === null) return { entry, bag: null, strength: 0 };
   if (place.status === 'reserved') return { entry, bag: place.bag, strength: 0 };
   if (leftBy(presence, room.now) !== null) return { entry, bag: null, strength: 0 };
-  if (presence.gymBag !== null) {
-    const incumbent = Number(place.bag === presence.gymBag);
-    return { entry, bag: presence.gymBag, strength: Number.MAX_SAFE_INTEGER - 1 + incumbent };
+  const gymBag = bagByGym(presence);
+  if (gymBag !== null) {
+    // Of two that the gym put on one bag, the one who has it keeps it.
+    return { entry, bag: gymBag, strength: Number.MAX_SAFE_INTEGER - Number(place.bag !== gymBag) };
   }
   const move = presence.bagMoves.at(-1);
   return { entry, bag: move?.bag ?? null, strength: move?.at ?? 0 };

@@ -1,0 +1,22 @@
+import {
+  addAttendee,
+  listAttendees,
+  removeAttendee,
+  searchRoster,
+} from '@gym/core/contracts/attendees';
+import type { FastifyInstance } from 'fastify';
+
+import { attendeesOf, rosterMatches, ruleOnAttendee } from '../../service/booking/attendees';
+import type { Context } from '../../service/context';
+import { route } from '../http/route';
+
+export function attendeeRoutes(app: FastifyInstance, ctx: Context): void {
+  route(app, listAttendees, ({ viewer, params }) => attendeesOf(ctx, viewer, params.id));
+  route(app, searchRoster, async ({ viewer, params, query }) => ({
+    items: await rosterMatches(ctx, viewer, params.id, query.search),
+  }));
+  route(app, addAttendee, ({ viewer, params }) => ruleOnAttendee(ctx, viewer, params, 'added'));
+  route(app, removeAttendee, ({ viewer, params }) =>
+    ruleOnAttendee(ctx, viewer, params, 'removed'),
+  );
+}

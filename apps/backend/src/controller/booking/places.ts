@@ -1,0 +1,21 @@
+import { deleteCheckIn, postCheckIn, postLeave } from '@gym/core/contracts/checkIn';
+import { deleteReservation, postReservation } from '@gym/core/contracts/reservations';
+import type { FastifyInstance } from 'fastify';
+
+import {
+  checkInMember,
+  giveUpPlace,
+  reservePlace,
+  stopMembersTime,
+  undoMembersCheckIn,
+} from '../../service/booking/places';
+import type { Context } from '../../service/context';
+import { route } from '../http/route';
+
+export function placeRoutes(app: FastifyInstance, ctx: Context): void {
+  route(app, postCheckIn, ({ viewer, body }) => checkInMember(ctx, viewer, body));
+  route(app, deleteCheckIn, ({ viewer, params }) => undoMembersCheckIn(ctx, viewer, params.id));
+  route(app, postLeave, ({ viewer, params }) => stopMembersTime(ctx, viewer, params.id));
+  route(app, postReservation, ({ viewer, body }) => reservePlace(ctx, viewer, body));
+  route(app, deleteReservation, ({ viewer, params }) => giveUpPlace(ctx, viewer, params.id));
+}

@@ -1,0 +1,118 @@
+import type {
+  AttendanceSource,
+  Attendee,
+  AttendeeList,
+  RosterMatch,
+} from '@gym/core/contracts/attendees';
+import { refuseStaffEdit, ruleOnAttendance } from '@gym/core/rules/places/actions';
+import type { Entry, Presence } from '@gym/core/rules/places/room';
+import { bagByGym, isListedByGym, leftBy } from '@gym/core/rules/places/room';
+import { toIso } from '@gym/core/rules/time';
+
+import { indexBy } from '../../model/collections';
+import { notFound } from '../../model/refusal';
+import type { Person } from '../../repository/booking/attendees';
+import { findPeople, findPeopleByName } from '../../repository/booking/attendees';
+import { findClasses } from '../../repository/classes';
+import type { Viewer } from '../access';
+import type { Context } from '../context';
+import type { StoredRoom } from './rooms';
+import { actOnPlace, readRooms } from './rooms';
+import { isoOrNull } from './schedule';
+import { placeRefusal } from './wording';
+
+const ROSTER_MATCHES = 20;
+const FORMER_STAFF = 'Former staff';
+
+async function roomOf(ctx: Context, { gym }: Viewer, classId: string): Promise<StoredRoom> {
+  const rows = (await findClasses(ctx.db, [classId])).filter((row) => row.gymId === gym.id);
+  const [stored] = await readRooms(ctx, ctx.db, gym, rows, []);
+  if (!stored) throw notFound('class');
+  return stored;
+}
+
+/** Null for someone who gave up their place. */
+function statusOf({ place: { status }, presence }: Entry): Attendee['status'] | null {
+  if (presence.attended) return 'attended';
+  if (presence.staffRuling === 'removed') return 'removed';
+  if (status !== 'cancelled' && status !== 'checkedIn') return status;
+  return presence.gymRemovedAt === null ? null : 'removed';
+}
+
+function sourcesOf(presence: Presence): AttendanceSource[] {
+  const sources: (AttendanceSource | null)[] = [
+    presence.checkInMethod,
+    isListedByGym(presence) ? 'gym' : null,
+    presence.staffRuling === 'added' ? 'staff' : null,
+  ];
+  return sources.filter((source) => source !== null);
+}
+
+function changeOf(presence: Presence, people: Map<string, Person>): Attendee['change'] {
+  const { staffRuledAt, staffRuledBy, gymRemovedAt, attended } = presence;
+  if (staffRuledAt !== null) {
+    return {
+      by: people.get(staffRuledBy ?? '')?.realName ?? FORMER_STAFF,
+      at: toIso(staffRuledAt),
+    };
+  }
+  return gymRemovedAt === null || attended ? null : { by: null, at: toIso(gymRemovedAt) };
+}
+
+export async function attendeesOf(
+  ctx: Context,
+  viewer: Viewer,
+  classId: string,
+): Promise<AttendeeList> {
+  const { room } = await roomOf(ctx, viewer, classId);
+  const ids = room.entries.flatMap(({ memberId, presence }) => [
+    memberId,
+    presence.staffRuledBy ?? memberId,
+  ]);
+  const people = indexBy(await findPeople(ctx.db, viewer.gym.id, ids), (one) => one.memberId);
+  const items = room.entries.flatMap((entry): Attendee[] => {
+    const { memberId, place, presence } = entry;
+    const person = people.get(memberId);
+    const status = statusOf(entry);
+    if (!person || !status) return [];
+    const bag = bagByGym(presence) ?? presence.bagMoves.at(-1)?.bag ?? place.bag;
+    return [
+      {
+        ...person,
+        status,
+        bagNumber: room.bags === null ? null : bag,
+        sources: sourcesOf(presence),
+        leftAt: isoOrNull(leftBy(presence, room.now)),
+        change: changeOf(presence, people),
+      },
+    ];
+  });
+  items.sort((a, b) => a.realName.localeCompare(b.realName));
+  return { items, editable: refuseStaffEdit(room) === null };
+}
+
+/** It shows real names, so it works only where it is of use: on a list that can be changed. */
+export async function rosterMatches(
+  ctx: Context,
+  viewer: Viewer,
+  classId: string,
+  search: string,
+): Promise<RosterMatch[]> {
+  const { room, row } = await roomOf(ctx, viewer, classId);
+  const refusal = refuseStaffEdit(room);
+  if (refusal) throw placeRefusal(refusal, row, viewer.gym, room.now);
+  return findPeopleByName(ctx.db, viewer.gym.id, search.split(/\s+/), ROSTER_MATCHES);
+}
+
+export async function ruleOnAttendee(
+  ctx: Context,
+  { gym, member: staff }: Viewer,
+  { id: classId, memberId }: { id: string; memberId: string },
+  ruling: 'added' | 'removed',
+): Promise<void> {
+  const [person] = await findPeople(ctx.db, gym.id, [memberId]);
+  if (!person) throw notFound('member');
+  await actOnPlace(ctx, gym, { classId, memberId: person.memberId }, (room, entry) =>
+    ruleOnAttendance(room, entry, ruling, staff.id),
+  );
+}

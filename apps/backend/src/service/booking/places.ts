@@ -1,0 +1,142 @@
+import type { CheckInRequest } from '@gym/core/contracts/checkIn';
+import type { ClassSession, Reservation } from '@gym/core/contracts/classes';
+import type { ReservationRequest } from '@gym/core/contracts/reservations';
+import { tagKey } from '@gym/core/rules/names';
+import { classForTag } from '@gym/core/rules/openClasses';
+import type { PlaceRefusal } from '@gym/core/rules/places/actions';
+import {
+  cancelReservation,
+  checkIn,
+  leaveClass,
+  reserve,
+  undoCheckIn,
+} from '@gym/core/rules/places/actions';
+import type { Entry, Room } from '@gym/core/rules/places/room';
+import { DAY_MS } from '@gym/core/rules/time';
+
+import { notFound, Refusal } from '../../model/refusal';
+import { findBag, findBagsByTag } from '../../repository/bags';
+import { findOwnReservation } from '../../repository/booking/rooms';
+import type { Viewer } from '../access';
+import { requireAccess } from '../access';
+import type { Context } from '../context';
+import type { PlaceAction } from './rooms';
+import { actOnPlace } from './rooms';
+import { classesBetween } from './schedule';
+
+// What a member can do with their own place in a class.
+
+function wrongGym(): Refusal {
+  return new Refusal(403, 'wrong_gym', "This bag isn't at your gym.");
+}
+
+async function chosenBag(
+  ctx: Context,
+  { gym }: Viewer,
+  id?: string | null,
+): Promise<number | null> {
+  if (!id) return null;
+  const bag = await findBag(ctx.db, id);
+  if (!bag) throw notFound('bag');
+  if (bag.gymId !== gym.id) throw wrongGym();
+  return bag.number;
+}
+
+async function tappedBag(ctx: Context, { gym }: Viewer, tagIds: string[]): Promise<number> {
+  const keys = tagIds.map(tagKey).filter(Boolean);
+  const bags = await findBagsByTag(ctx.db, keys);
+  const [own] = keys.flatMap((key) =>
+    bags.filter((bag) => bag.tagKey === key && bag.gymId === gym.id),
+  );
+  if (own) return own.number;
+  if (bags.length > 0) throw wrongGym();
+  throw new Refusal(
+    404,
+    'unknown_tag',
+    "That tag isn't one of your gym's bags. Choose your bag by number.",
+  );
+}
+
+/** With no bag class open, the refusal is about the one that the member most likely came for. */
+async function classForTap(ctx: Context, viewer: Viewer): Promise<string> {
+  const now = ctx.clock.now();
+  const nearby = await classesBetween(ctx, viewer, now - DAY_MS, now + DAY_MS);
+  const open = classForTag(nearby, now);
+  const bagClasses = nearby.filter((session) => session.type === 'bag');
+  const gap = ({ checkInOpensAt, endsAt }: ClassSession): number =>
+    Math.max(Date.parse(checkInOpensAt) - now, now - Date.parse(endsAt));
+  const meant = open ?? bagClasses.sort((a, b) => gap(a) - gap(b))[0];
+  if (!meant) throw new Refusal(409, 'no_open_class', 'No bag class is open for check-in now.');
+  return meant.id;
+}
+
+function act(
+  ctx: Context,
+  { gym, member }: Viewer,
+  classId: string,
+  action: PlaceAction,
+): Promise<Reservation | null> {
+  return actOnPlace(ctx, gym, { classId, memberId: member.id }, action);
+}
+
+/** A bag is passed on only where the class uses bags. */
+async function takePlace(
+  ctx: Context,
+  viewer: Viewer,
+  classId: string,
+  bag: number | null,
+  take: (room: Room, entry: Entry, bag: number | null) => PlaceRefusal | null,
+): Promise<Reservation> {
+  const reservation = await act(ctx, viewer, classId, (room, entry) =>
+    take(room, entry, room.bags === null ? null : bag),
+  );
+  if (!reservation) throw new Error('Taking a place left no reservation.');
+  return reservation;
+}
+
+export async function checkInMember(
+  ctx: Context,
+  viewer: Viewer,
+  { classId, bagId, tagId, otherTagIds = [] }: CheckInRequest,
+): Promise<Reservation> {
+  const bag = tagId
+    ? await tappedBag(ctx, viewer, [tagId, ...otherTagIds])
+    : await chosenBag(ctx, viewer, bagId);
+  return takePlace(ctx, viewer, classId ?? (await classForTap(ctx, viewer)), bag, (...place) =>
+    checkIn(...place, tagId ? 'tag' : 'manual'),
+  );
+}
+
+export async function undoMembersCheckIn(
+  ctx: Context,
+  viewer: Viewer,
+  classId: string,
+): Promise<void> {
+  await act(ctx, viewer, classId, undoCheckIn);
+}
+
+export async function stopMembersTime(
+  ctx: Context,
+  viewer: Viewer,
+  classId: string,
+): Promise<void> {
+  await act(ctx, viewer, classId, leaveClass);
+}
+
+export async function reservePlace(
+  ctx: Context,
+  viewer: Viewer,
+  { classId, bagId, waitlist = false }: ReservationRequest,
+): Promise<Reservation> {
+  return takePlace(ctx, viewer, classId, await chosenBag(ctx, viewer, bagId), (...place) =>
+    reserve(...place, waitlist),
+  );
+}
+
+/** A place reserved before the gym switched reservations off can still be given up. */
+export async function giveUpPlace(ctx: Context, viewer: Viewer, id: string): Promise<void> {
+  const reservation = await findOwnReservation(ctx.db, id, viewer.member.id);
+  if (!reservation?.booked) requireAccess(viewer, { access: 'member', feature: 'reservations' });
+  if (!reservation) throw notFound('reservation');
+  await act(ctx, viewer, reservation.classId, cancelReservation);
+}

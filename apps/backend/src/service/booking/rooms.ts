@@ -1,0 +1,156 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Reservation } from '@gym/core/contracts/classes';
+import { stateAt } from '@gym/core/rules/classClock';
+import type { PlaceRefusal } from '@gym/core/rules/places/actions';
+import type { Entry, Room } from '@gym/core/rules/places/room';
+import { entryOf, NO_PLACE, NO_PRESENCE, waitlist } from '@gym/core/rules/places/room';
+import { settle } from '@gym/core/rules/places/settle';
+import { expectedSpan } from '@gym/core/rules/runningTime';
+import { MINUTE_MS } from '@gym/core/rules/time';
+
+import type { Db } from '../../db/database';
+import type { ClassRow } from '../../db/schema/classes';
+import type { BagRow, GymRow } from '../../db/schema/gyms';
+import type { ReservationRow } from '../../db/schema/reservations';
+import type { Tx } from '../../db/transaction';
+import { afterCommit } from '../../db/transaction';
+import { groupBy, indexBy } from '../../model/collections';
+import { notFound } from '../../model/refusal';
+import { findBagsOfGym } from '../../repository/bags';
+import type { ClaimRow } from '../../repository/booking/rooms';
+import { findClaims, saveAppAttendances, saveReservations } from '../../repository/booking/rooms';
+import { lockClasses } from '../../repository/classes';
+import { announceChange } from '../announcements';
+import { classesChanged, transactAndScore } from '../classChanges';
+import type { Context } from '../context';
+import { draftNotices, sendNotices } from './notices';
+import { describeReservation } from './schedule';
+import { placeRefusal } from './wording';
+
+export const SETTLE_PLACES_DUTY = 'settle-places';
+
+/** The duty runs every minute by itself, and is woken for whatever falls due in between. */
+const WAKE_WITHIN_MS = 1.5 * MINUTE_MS;
+
+/** A room as it was read, with what is needed to write it back. */
+export type StoredRoom = { row: ClassRow; room: Room; claims: Map<string, ClaimRow> };
+
+function entryFrom({ member, reservation, attendance }: ClaimRow, ended: boolean): Entry {
+  const isDeleted = member.deletedAt !== null;
+  return {
+    memberId: member.id,
+    active: member.active && !isDeleted,
+    place: reservation ?? NO_PLACE,
+    presence: (isDeleted && !ended ? null : attendance) ?? NO_PRESENCE,
+  };
+}
+
+export async function readRooms(
+  ctx: Context,
+  db: Db,
+  gym: GymRow,
+  rows: ClassRow[],
+  bags: BagRow[],
+): Promise<StoredRoom[]> {
+  const ids = rows.map((row) => row.id);
+  const claimsByClass = groupBy(await findClaims(db, ids), (claim) => claim.classId);
+  const now = ctx.clock.now();
+  return rows.map((row) => {
+    const claims = claimsByClass.get(row.id) ?? [];
+    const runs = expectedSpan(row, now);
+    const ended = stateAt(row, row.clock, now) === 'ended';
+    const room: Room = {
+      now,
+      startsAt: row.startsAt,
+      runsFrom: runs.from,
+      runsTo: runs.to,
+      ended,
+      cancelled: row.cancelled,
+      capacity: row.capacity,
+      bags: row.type === 'bag' ? bags.map((bag) => bag.number) : null,
+      takesReservations: gym.features.reservations,
+      holdMs: gym.waitlistHoldMin * MINUTE_MS,
+      entries: claims.map((claim) => entryFrom(claim, ended)),
+      notices: [],
+    };
+    return { row, room, claims: indexBy(claims, (claim) => claim.member.id) };
+  });
+}
+
+export function wakeWhenDue(ctx: Context, dueAt: number | null): void {
+  if (dueAt !== null && dueAt < ctx.clock.now() + WAKE_WITHIN_MS) {
+    ctx.jobs.wake(SETTLE_PLACES_DUTY, dueAt);
+  }
+}
+
+/**
+ * Stores what the rules changed in these locked classes, and tells scoring, live rooms, open apps and
+ * the members concerned. Gives the reservations that changed.
+ */
+export async function writeRooms(
+  ctx: Context,
+  tx: Tx,
+  gym: GymRow,
+  rooms: StoredRoom[],
+): Promise<ReservationRow[]> {
+  const reservations: ReservationRow[] = [];
+  const attendances: Parameters<typeof saveAppAttendances>[1] = [];
+  const attendanceChangedIn = new Set<string>();
+  for (const { row, room, claims } of rooms) {
+    for (const { memberId, place, presence } of room.entries) {
+      const stored = claims.get(memberId);
+      const keys = { id: randomUUID(), classId: row.id, memberId };
+      if (place !== NO_PLACE && place !== stored?.reservation) {
+        reservations.push({ ...keys, createdAt: room.now, ...stored?.reservation, ...place });
+      }
+      if (presence !== NO_PRESENCE && presence !== stored?.attendance) {
+        attendances.push({ ...keys, ...presence });
+        attendanceChangedIn.add(row.id);
+      }
+    }
+  }
+  await saveReservations(tx, reservations);
+  await saveAppAttendances(tx, attendances);
+  const notices = rooms.flatMap(({ room, row }) => draftNotices(room, row, gym));
+  await sendNotices(ctx, tx, gym.id, notices);
+
+  const firstDueAt = reservations.reduce((at, { dueAt }) => Math.min(at, dueAt ?? at), Infinity);
+  afterCommit(tx, () => wakeWhenDue(ctx, firstDueAt));
+  if (attendanceChangedIn.size > 0) await classesChanged(ctx, tx, gym.id, [...attendanceChangedIn]);
+  else if (reservations.length > 0) announceChange(ctx, tx, gym.id, ['classes']);
+  return reservations;
+}
+
+export type PlaceAction = (room: Room, entry: Entry) => PlaceRefusal | null;
+
+/**
+ * Applies one action to one member's place, with the class locked and settled before and after.
+ * Gives the member's reservation as it then stands, if they have one.
+ */
+export async function actOnPlace(
+  ctx: Context,
+  gym: GymRow,
+  { classId, memberId }: { classId: string; memberId: string },
+  action: PlaceAction,
+): Promise<Reservation | null> {
+  const bags = await findBagsOfGym(ctx.db, gym.id);
+  return transactAndScore(ctx, async (tx) => {
+    const rows = (await lockClasses(tx, [classId])).filter((row) => row.gymId === gym.id);
+    const [stored] = await readRooms(ctx, tx, gym, rows, bags);
+    if (!stored) throw notFound('class');
+
+    const { room, row, claims } = stored;
+    settle(room);
+    const entry = entryOf(room, memberId);
+    const refusal = action(room, entry);
+    if (refusal) throw placeRefusal(refusal, row, gym, room.now);
+    settle(room);
+    const written = await writeRooms(ctx, tx, gym, [stored]);
+
+    const own =
+      written.find((saved) => saved.memberId === memberId) ?? claims.get(memberId)?.reservation;
+    const bagId = bags.find((bag) => bag.number === own?.bag)?.id ?? null;
+    return own ? describeReservation(own, bagId, waitlist(room).indexOf(entry) + 1) : null;
+  });
+}
