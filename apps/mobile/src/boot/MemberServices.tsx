@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useProgressSaved } from '../data/progress';
 import { keepQueriesFresh } from '../data/refreshing';
 import { useRecentSummariesSaved } from '../data/workouts';
+import { useNoticeDelivery } from '../features/notices/useNoticeDelivery';
 import { useClassRecording } from '../features/recording/useClassRecording';
 
 /** What runs for as long as a member is signed in, whichever screen is open. */
@@ -11,5 +12,6 @@ export function MemberServices(): null {
   useRecentSummariesSaved();
   useProgressSaved();
   useClassRecording();
+  useNoticeDelivery();
   return null;
 }

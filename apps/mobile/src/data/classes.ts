@@ -18,6 +18,7 @@ export function useClasses(): UseQueryResult<ClassSession[]> {
     queryKey: ['classes', 'current'],
     queryFn: async () => (await call(listCurrentClasses)).items,
     refetchInterval: CURRENT_REFETCH_MS,
+    meta: { saved: 'first' },
   });
 }
 

@@ -1,1 +1,1 @@
-export const notices = {} as const;
+export const notices = { toast: '{{title}}. {{body}}' } as const;

@@ -1,0 +1,79 @@
+import {
+  deleteCheckIn,
+  postCheckIn,
+  postLeave,
+  type CheckInRequest,
+} from '@gym/core/contracts/checkIn';
+import type { ClassSession, Reservation } from '@gym/core/contracts/classes';
+import {
+  deleteReservation,
+  postReservation,
+  type ReservationRequest,
+} from '@gym/core/contracts/reservations';
+import { toIso } from '@gym/core/rules/time';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import { call } from '../api/call';
+import { serverNow } from '../api/serverTime';
+import { queryClient } from './queryClient';
+import { refreshTopics } from './refreshing';
+
+// The signal may be lost straight after a write, at the gym's door. So what the server confirmed is
+// put into the cache at once, and heart-rate recording starts or stops without waiting for a refetch.
+function changeCachedClass(classId: string, change: Partial<ClassSession>): void {
+  const changed = (item: unknown): unknown =>
+    (item as Partial<ClassSession>).id === classId ? { ...(item as object), ...change } : item;
+  queryClient.setQueriesData({ queryKey: ['classes'] }, (data: unknown) =>
+    Array.isArray(data) ? data.map(changed) : data && changed(data),
+  );
+}
+
+/** Refetches after a failure too: a refusal usually means that the list was out of date. */
+function usePlaceChange<Request, Answer>(
+  send: (request: Request) => Promise<Answer>,
+  confirmed: (answer: Answer, request: Request) => void,
+): UseMutationResult<Answer, Error, Request> {
+  return useMutation({
+    mutationFn: send,
+    onSuccess: (answer, request) => confirmed(answer, request),
+    onSettled: () => void refreshTopics('classes'),
+  });
+}
+
+export function useCheckIn(): UseMutationResult<Reservation, Error, CheckInRequest> {
+  return usePlaceChange(
+    (body: CheckInRequest) => call(postCheckIn, { body }),
+    (reservation) =>
+      changeCachedClass(reservation.classId, { reservation, attending: true, leftAt: null }),
+  );
+}
+
+/** Takes the class's id. */
+export function useUndoCheckIn(): UseMutationResult<void, Error, string> {
+  return usePlaceChange(
+    (id: string) => call(deleteCheckIn, { params: { id } }),
+    (_, id) => changeCachedClass(id, { attending: false, undoUntil: null }),
+  );
+}
+
+/** Takes the class's id. */
+export function useLeaveClass(): UseMutationResult<void, Error, string> {
+  return usePlaceChange(
+    (id: string) => call(postLeave, { params: { id } }),
+    (_, id) => changeCachedClass(id, { attending: false, leftAt: toIso(serverNow()) }),
+  );
+}
+
+export function useReserve(): UseMutationResult<Reservation, Error, ReservationRequest> {
+  return usePlaceChange(
+    (body: ReservationRequest) => call(postReservation, { body }),
+    (reservation) => changeCachedClass(reservation.classId, { reservation }),
+  );
+}
+
+export function useCancelReservation(): UseMutationResult<void, Error, Reservation> {
+  return usePlaceChange(
+    ({ id }: Reservation) => call(deleteReservation, { params: { id } }),
+    (_, { classId }) => changeCachedClass(classId, { reservation: null }),
+  );
+}

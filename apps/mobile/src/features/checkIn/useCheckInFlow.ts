@@ -1,0 +1,99 @@
+import { OTHER_TAG_IDS, TAG_TEXT_LENGTH, type CheckInRequest } from '@gym/core/contracts/checkIn';
+import type { ClassSession } from '@gym/core/contracts/classes';
+import {
+  classForTag,
+  isOpenForCheckIn,
+  likeliestClass,
+  overlapOnJoining,
+  type Overlap,
+} from '@gym/core/rules/openClasses';
+import { useState } from 'react';
+
+import { errorMessage } from '../../api/errors';
+import { devices } from '../../device/devices';
+import { t } from '../../i18n';
+import { useMayTakePlace } from '../schedule/useMayTakePlace';
+import { useCheckingIn } from './useCheckingIn';
+import { useTagReading, type TagReading } from './useTagReading';
+
+type Warning = {
+  joining: ClassSession;
+  overlap: Overlap;
+  onConfirm: () => void;
+  onCancel: () => void;
+};
+
+export type CheckInFlow = {
+  open: ClassSession[];
+  selected: ClassSession | undefined;
+  /** The class that a tag or a bag's number would be for. */
+  bagClass: ClassSession | undefined;
+  select: (classId: string) => void;
+  join: (session: ClassSession, bagId?: string | null) => void;
+  allowed: boolean;
+  busy: boolean;
+  problem: string | null;
+  warning: Warning | null;
+  tags: TagReading;
+};
+
+export function useCheckInFlow(
+  sessions: ClassSession[],
+  now: number,
+  askedFor: string | undefined,
+): CheckInFlow {
+  const allowed = useMayTakePlace();
+  const { busy, checkIn } = useCheckingIn();
+  const [selectedId, setSelectedId] = useState(askedFor);
+  const [problem, setProblem] = useState<string | null>(null);
+  const [warning, setWarning] = useState<Warning | null>(null);
+
+  const open = sessions.filter((session) => isOpenForCheckIn(session, now));
+  const selected =
+    open.find(({ id }) => id === selectedId) ??
+    open.findLast(({ attending }) => attending) ??
+    likeliestClass(open, now);
+  const bagClass = selected?.type === 'bag' ? selected : classForTag(open, now);
+
+  function select(classId: string): void {
+    setSelectedId(classId);
+    setProblem(null);
+  }
+
+  function send(request: CheckInRequest): void {
+    setProblem(null);
+    setWarning(null);
+    checkIn(request).then(
+      ({ classId }) => select(classId),
+      (error: unknown) => setProblem(errorMessage(error)),
+    );
+  }
+
+  function sendAfterWarning(joining: ClassSession, request: CheckInRequest): void {
+    select(joining.id);
+    const overlap = overlapOnJoining(joining, sessions);
+    const confirmed = (): void => send({ ...request, classId: joining.id });
+    if (!overlap) return confirmed();
+    devices().haptics.play('warning');
+    setWarning({ joining, overlap, onConfirm: confirmed, onCancel: () => setWarning(null) });
+  }
+
+  function onUnreadable(): void {
+    devices().haptics.play('error');
+    setProblem(t('checkIn.tag.failed'));
+  }
+
+  function onTag(tagIds: string[]): void {
+    const [tagId, ...others] = tagIds
+      .map((text) => text.replace(/\p{C}/gu, '').trim())
+      .filter((text) => text.length > 0 && text.length <= TAG_TEXT_LENGTH);
+    if (!tagId) return onUnreadable();
+    // The chip's own id comes last, and must not be the one left out.
+    const request = { tagId, otherTagIds: others.slice(-OTHER_TAG_IDS) };
+    return bagClass ? sendAfterWarning(bagClass, request) : send(request);
+  }
+
+  const tags = useTagReading(allowed, { onTag, onUnreadable });
+  const join: CheckInFlow['join'] = (session, bagId) => sendAfterWarning(session, { bagId });
+  return { open, selected, bagClass, select, join, allowed, busy, problem, warning, tags };
+}

@@ -1,0 +1,75 @@
+import type { ClassSession } from '@gym/core/contracts/classes';
+import type { Standing } from '@gym/core/rules/openClasses';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { classTitle, classTypeName, dotted, formatDate, formatTime } from '../../i18n/format';
+import { Badge, Button, ClassTile, Row } from '../../ui';
+import { instructorWords, ownPlaceWords, roomWords } from './classWords';
+import { useReserving } from './useReserving';
+
+/** Below this, the tile gives its room to the words. */
+const ROOM_FOR_TILE = 360;
+
+type Props = {
+  session: ClassSession;
+  standing: Standing;
+  disabled: boolean;
+  onOpen: (classId: string) => void;
+};
+
+export const ScheduleRow = memo(function ScheduleRow({
+  session,
+  standing,
+  disabled,
+  onOpen,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { busy, reserve } = useReserving();
+  const { width, fontScale } = useWindowDimensions();
+  const { id: classId, type } = session;
+  const title = classTitle(session);
+  const time = formatTime(session.localTime);
+  const ownPlace = ownPlaceWords(session);
+  const lines = [
+    dotted(time, classTypeName(type), instructorWords(session)),
+    standing !== 'cancelled' && (ownPlace || roomWords(session)),
+  ];
+  const content = {
+    title,
+    detail: lines.filter(Boolean).join('\n'),
+    left: width / fontScale >= ROOM_FOR_TILE && <ClassTile type={type} />,
+  };
+
+  if (standing !== 'reservable' && standing !== 'waitable') {
+    const badge = standing === 'cancelled' && <Badge label={t('schedule.standing.cancelled')} />;
+    return (
+      <Row
+        {...content}
+        right={badge}
+        highlighted={ownPlace !== ''}
+        onPress={() => onOpen(classId)}
+      />
+    );
+  }
+
+  const waitlist = standing === 'waitable';
+  const name = `${title}, ${formatDate(session.localDate)}, ${time}`;
+  const action = (
+    <Button
+      small
+      variant="secondary"
+      label={t(waitlist ? 'schedule.joinWaitlist' : 'schedule.reserve')}
+      accessibilityLabel={t(waitlist ? 'schedule.joinWaitlistFor' : 'schedule.reserveFor', {
+        name,
+      })}
+      busy={busy}
+      disabled={disabled}
+      onPress={() =>
+        type === 'bag' && !waitlist ? onOpen(classId) : reserve({ classId, waitlist })
+      }
+    />
+  );
+  return <Row {...content} right={action} />;
+});

@@ -1,0 +1,55 @@
+import type { ClassSession } from '@gym/core/contracts/classes';
+import { MINUTE_MS } from '@gym/core/rules/time';
+
+import { t } from '../../i18n';
+import { dotted, formatTime } from '../../i18n/format';
+import { wallClock } from '../../utils/localDates';
+
+/** The gym's wall clock near a class, by that day's offset rather than today's. */
+export function wallClockNear(
+  session: ClassSession,
+  at: string | number,
+): { date: string; time: string } {
+  const offsetMs =
+    Date.parse(`${session.localDate}T${session.localTime}Z`) - Date.parse(session.startsAt);
+  return wallClock(new Date(at).getTime(), Math.ceil(offsetMs / MINUTE_MS));
+}
+
+export function timeNear(session: ClassSession, at: string | number): string {
+  return formatTime(wallClockNear(session, at).time);
+}
+
+/** The bag that the member has reserved or is standing at. */
+export function ownBag({ reservation }: ClassSession): number | null {
+  const holds = reservation?.status === 'reserved' || reservation?.status === 'checkedIn';
+  return holds ? reservation.bagNumber : null;
+}
+
+/** "Reserved · Bag 7", "Waitlist #2" and so on; empty where the member has no claim on the class. */
+export function ownPlaceWords(session: ClassSession): string {
+  const { reservation } = session;
+  const number = ownBag(session);
+  const bag = number !== null && t('schedule.bag', { number });
+  if (session.attending) return dotted(t('schedule.standing.attending'), bag);
+  if (session.leftAt !== null) return t('schedule.standing.left');
+  if (reservation?.position) {
+    return t('schedule.standing.waitlisted', { position: reservation.position });
+  }
+  if (reservation?.status !== 'reserved') return '';
+  const { holdUntil } = reservation;
+  return holdUntil
+    ? dotted(bag, t('schedule.checkInBy', { time: timeNear(session, holdUntil) }))
+    : dotted(t('schedule.standing.reserved'), bag);
+}
+
+export function roomWords({ type, freePlaces, waitlistLength }: ClassSession): string {
+  if (freePlaces > 0) {
+    return t(type === 'bag' ? 'schedule.freeBags' : 'schedule.freePlaces', { count: freePlaces });
+  }
+  const waiting = waitlistLength > 0 && t('schedule.waiting', { count: waitlistLength });
+  return dotted(t('schedule.standing.full'), waiting);
+}
+
+export function instructorWords({ instructorNickname: nickname }: ClassSession): string | null {
+  return nickname && t('schedule.with', { nickname });
+}
