@@ -83,7 +83,13 @@ export function openFloor(
     if (!next || next.startsAtMs - nowMs > ARRIVAL_MS) return;
     upcoming.shift();
     sessions.push(
-      await openSession(gym, asCoach, next, turnout(gym.plan, crowdOf(gym.roster), next), 'onTime'),
+      await openSession(
+        gym,
+        asCoach,
+        next,
+        turnout(gym.plan, crowdOf(gym.roster), next, nowMs),
+        'onTime',
+      ),
     );
   }
 

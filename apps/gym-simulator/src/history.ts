@@ -9,7 +9,7 @@ import { classRecord, type Format, type PlannedClass } from './formats';
 import type { GymPlan } from './gyms';
 import type { Person } from './roster';
 
-const RECENT_MS = 7 * DAY_MS;
+const RECENT_MS = { heartRate: 3 * DAY_MS, strikes: 31 * DAY_MS };
 // A reading holds for up to 60 s, so an archive this thin still covers the whole class.
 const ARCHIVE_STEP_SEC = 45;
 
@@ -28,7 +28,12 @@ export function takePlaces(people: Person[], planned: PlannedClass): Place[] {
 }
 
 /** Who comes to a timetabled class: people have habits, favourites and weeks away. */
-export function turnout(gym: GymPlan, roster: Person[], planned: PlannedClass): Person[] {
+export function turnout(
+  gym: GymPlan,
+  roster: Person[],
+  planned: PlannedClass,
+  nowMs: number,
+): Person[] {
   if (planned.cancelled) return [];
   const { startsAtMs, format } = planned;
   const fortnight = Math.floor(startsAtMs / (14 * DAY_MS));
@@ -37,6 +42,8 @@ export function turnout(gym: GymPlan, roster: Person[], planned: PlannedClass): 
     .filter((person) => {
       if (startsAtMs < person.joinedMs || startsAtMs > (person.leftMs ?? Infinity)) return false;
       if (person.id === planned.instructorId) return false;
+      // So that the regulars' Home has something to show on any day of the week.
+      if (person.account === 'regular' && nowMs - startsAtMs < DAY_MS * 1.2) return true;
       const spell = diceFor(person.id, fortnight);
       const keenness = !person.account && spell.chance(0.1) ? 0 : spell.around(1, 0.35);
       const share = (person.classesAWeek * keenness * person.liking[format.type]) / gym.week.length;
@@ -50,6 +57,17 @@ function momentAt({ roundSec, restSec }: Format, second: number): Moment {
   return { round: Math.floor(second / cycleSec) + 1, working: second % cycleSec < roundSec };
 }
 
+/** The archive keeps one strike for each stretch, with the stretch's whole score. */
+function archived(hits: Hit[]): Hit[] {
+  const kept: Hit[] = [];
+  for (const [ms, force, score] of hits) {
+    const last = kept.at(-1);
+    if (last && ms - last[0] < ARCHIVE_STEP_SEC * 1000) last[2] += score;
+    else kept.push([ms, force, score]);
+  }
+  return kept;
+}
+
 function record(
   records: Records,
   planned: PlannedClass,
@@ -59,7 +77,8 @@ function record(
   const { id: classId, format } = planned;
   const from = toIso(planned.startsAtMs);
   const body = athlete(person, planned);
-  const stepSec = person.account || nowMs - planned.startsAtMs < RECENT_MS ? 1 : ARCHIVE_STEP_SEC;
+  const ageMs = person.account ? 0 : nowMs - planned.startsAtMs;
+  const stepSec = ageMs < RECENT_MS.heartRate ? 1 : ARCHIVE_STEP_SEC;
   const endSec = plannedSec(format);
 
   const samples: [number, number][] = [];
@@ -75,7 +94,12 @@ function record(
   for (let second = 0; second < endSec; second += 1) {
     hits.push(...body.strike(momentAt(format, second), second));
   }
-  records.strikes.push({ classId, bag, from, hits });
+  records.strikes.push({
+    classId,
+    bag,
+    from,
+    hits: ageMs < RECENT_MS.strikes ? hits : archived(hits),
+  });
 }
 
 /** Everything that the gym recorded in classes that are over. */
@@ -92,7 +116,7 @@ export function historyOf(
     strikes: [],
   };
   for (const planned of classes) {
-    for (const place of takePlaces(turnout(gym, roster, planned), planned)) {
+    for (const place of takePlaces(turnout(gym, roster, planned, nowMs), planned)) {
       record(records, planned, place, nowMs);
     }
   }

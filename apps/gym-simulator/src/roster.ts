@@ -37,7 +37,7 @@ function emailOf(name: string): string {
 function invent(gym: GymPlan, name: string, nowMs: number): Person {
   const dice = diceFor(gym.key, name);
   const age = Math.round(dice.around(36, 19));
-  const daysAMember = dice.chance(0.45) ? HISTORY_DAYS : dice.between(20, HISTORY_DAYS);
+  const daysAMember = dice.chance(0.25) ? HISTORY_DAYS : dice.between(20, 180);
   return {
     id: String(Math.floor(dice.between(100_000, 1_000_000))),
     name,
@@ -46,25 +46,25 @@ function invent(gym: GymPlan, name: string, nowMs: number): Person {
     age,
     staff: false,
     joinedMs: nowMs - daysAMember * DAY_MS,
-    classesAWeek: dice.around(1.7, 1.2),
+    classesAWeek: dice.around(2.6, 1.5),
     liking: {
       bag: dice.around(1.1, 0.6),
       circuit: dice.around(1, 0.7),
       nobag: dice.around(0.9, 0.7),
     },
     strapChance: dice.chance(0.2) ? 0 : dice.between(0.75, 1),
-    drive: dice.around(0, 0.07),
+    drive: dice.around(0, 0.09),
     forceN: dice.around(400, 190),
     strikesASec: dice.around(0.27, 0.08),
   };
 }
 
 function accountTraits({ kind }: DemoAccount, nowMs: number): Partial<Person> {
-  const steady = { joinedMs: nowMs - HISTORY_DAYS * DAY_MS, strapChance: 0.9, drive: 0.02 };
+  const steady = { joinedMs: nowMs - HISTORY_DAYS * DAY_MS, strapChance: 0.9, drive: -0.01 };
   if (kind === 'newcomer') return { joinedMs: nowMs, classesAWeek: 0 };
   if (kind === 'instructor') return { ...steady, staff: true, classesAWeek: 0.8, forceN: 520 };
   const liking = { bag: 1.1, circuit: 0.8, nobag: 1 };
-  return { ...steady, liking, classesAWeek: 3, forceN: 440, strikesASec: 0.29 };
+  return { ...steady, liking, classesAWeek: 3, forceN: 410, strikesASec: 0.27 };
 }
 
 export function rosterOf(gym: GymPlan, nowMs: number): Person[] {
