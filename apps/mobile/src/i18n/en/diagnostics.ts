@@ -1,1 +1,22 @@
-export const diagnostics = {} as const;
+export const diagnostics = {
+  title: 'Diagnostics',
+  intro: 'Share this with support. It holds no tokens, names or health data.',
+  share: 'Share report',
+  shareFailed: "The report couldn't be shared. Try again.",
+  fact: {
+    version: 'App version',
+    system: 'System',
+    server: 'Server',
+    connection: 'Connection',
+    clock: 'Phone clock',
+    userId: 'Member id',
+    gymId: 'Gym id',
+    lastSync: 'Gym last sent data',
+    unsentReadings: 'Unsent readings',
+    healthStore: 'Health store',
+    lastError: 'Last failed request',
+  },
+  answeredIn: 'Answered in {{ms}} ms',
+  clockOff: "{{seconds}} s from the server's",
+  none: 'None',
+} as const;

@@ -1,0 +1,64 @@
+import { getHealth } from '@gym/core/contracts/status';
+import { Platform } from 'react-native';
+
+import { call } from '../../api/call';
+import { ClientError, errorMessage } from '../../api/errors';
+import { serverAddress } from '../../api/serverAddress';
+import { serverNow } from '../../api/serverTime';
+import { currentUserId } from '../../auth/signIn';
+import { gymQuery } from '../../data/gym';
+import { queryClient } from '../../data/queryClient';
+import { countUnsentReadings } from '../../data/unsentReadings';
+import { appVersion } from '../../device/appVersion';
+import { devices } from '../../device/devices';
+import { t } from '../../i18n';
+import type { diagnostics } from '../../i18n/en/diagnostics';
+import { dotted } from '../../i18n/format';
+
+export type Fact = { label: string; value: string };
+
+function tryServer(): Promise<string> {
+  const started = performance.now();
+  return call(getHealth).then(
+    () => t('diagnostics.answeredIn', { ms: Math.round(performance.now() - started) }),
+    errorMessage,
+  );
+}
+
+/** Its request id finds the line in the server's log. */
+function lastFailure(): string | undefined {
+  const [latest] = queryClient
+    .getQueryCache()
+    .findAll({ predicate: ({ state }) => state.error instanceof ClientError })
+    .sort((a, b) => b.state.errorUpdatedAt - a.state.errorUpdatedAt);
+  const error = latest?.state.error;
+  return error instanceof ClientError ? dotted(error.code, error.requestId) : undefined;
+}
+
+/** Each fact is picked by name, so nothing secret or personal can slip in. */
+export async function gatherFacts(): Promise<Fact[]> {
+  const gym = queryClient.getQueryData(gymQuery.queryKey);
+  const { health } = devices();
+  const facts: Record<keyof typeof diagnostics.fact, string | number | null | undefined> = {
+    version: appVersion(),
+    system: Platform.OS === 'web' ? navigator.userAgent : `${Platform.OS} ${Platform.Version}`,
+    server: serverAddress(),
+    connection: await tryServer(),
+    clock: t('diagnostics.clockOff', { seconds: Math.round((Date.now() - serverNow()) / 1000) }),
+    userId: currentUserId(),
+    gymId: gym?.id,
+    lastSync: gym?.lastSyncAt,
+    unsentReadings: await countUnsentReadings(),
+    healthStore: health.kind === 'none' ? null : t(`health.store.${health.kind}`),
+    lastError: lastFailure(),
+  };
+  return (Object.keys(facts) as (keyof typeof facts)[]).map((name) => ({
+    label: t(`diagnostics.fact.${name}`),
+    value: String(facts[name] ?? t('diagnostics.none')),
+  }));
+}
+
+export function shareFacts(facts: Fact[]): Promise<void> {
+  const lines = facts.map(({ label, value }) => `${label}: ${value}\n`);
+  return devices().sharing.shareText(lines.join(''), 'diagnostics.txt');
+}
