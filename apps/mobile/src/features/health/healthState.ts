@@ -29,7 +29,10 @@ export function explainTrouble(trouble: HealthTrouble): string {
 export function useHealthAvailable(): boolean | undefined {
   return useQuery({
     queryKey: ['me', 'health-store'],
-    queryFn: () => devices().health.isAvailable().catch(() => false),
+    queryFn: () =>
+      devices()
+        .health.isAvailable()
+        .catch(() => false),
     networkMode: 'always',
     meta: { saved: false },
   }).data;

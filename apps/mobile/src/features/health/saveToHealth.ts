@@ -19,7 +19,9 @@ async function removeWithdrawn(ids: string[], wanted: () => boolean): Promise<Sy
   for (const id of ids) {
     const outcome = before.has(id)
       ? 'removed'
-      : await devices().health.removeWorkout(id).catch(() => 'failed');
+      : await devices()
+          .health.removeWorkout(id)
+          .catch(() => 'failed');
     if (outcome === 'denied') return 'denied';
     if (outcome === 'removed') gone.push(id);
   }
@@ -43,7 +45,9 @@ export async function saveToHealth(wanted: () => boolean): Promise<SyncResult> {
       if (!wanted()) return result;
       const { id, revision } = workout;
       tried.add(id);
-      const outcome = await devices().health.saveWorkout(workout).catch(() => 'failed');
+      const outcome = await devices()
+        .health.saveWorkout(workout)
+        .catch(() => 'failed');
       if (outcome === 'denied') return 'denied';
       if (outcome === 'failed') result = 'failed';
       else await call(markSavedToHealth, { params: { id }, body: { revision } });

@@ -16,7 +16,8 @@ import { wallClock } from '../../utils/localDates';
 function DownloadRow({ job }: { job: ExportJob }): ReactElement {
   const { t } = useTranslation();
   const utcOffsetMin = useGym().data?.utcOffsetMin ?? 0;
-  const dayOf = (at: string): string => formatDayMonth(wallClock(Date.parse(at), utcOffsetMin).date);
+  const dayOf = (at: string): string =>
+    formatDayMonth(wallClock(Date.parse(at), utcOffsetMin).date);
   const download = useMutation({
     mutationFn: () =>
       devices().sharing.shareDownload(serverAddress() + job.filePath, EXPORT_FILE_NAME),

@@ -13,7 +13,7 @@ type Props = { onOpenWorkout: (workoutId: string) => void };
 
 export function Milestones({ onOpenWorkout }: Props): ReactElement {
   const { t } = useTranslation();
-  const unit = useGym().data?.forceUnit;
+  const unit = useGym().data?.forceUnit ?? '';
   return (
     <QueryView
       query={useMilestones()}

@@ -44,7 +44,11 @@ export function TrainingSection({ goalMin, onOpenWorkout, onOpenRewards }: Props
         />
       )}
       <GoalEditor visible={open === 'goal'} onClose={close} />
-      <Sheet visible={open === 'milestones'} title={t('profile.training.milestones')} onClose={close}>
+      <Sheet
+        visible={open === 'milestones'}
+        title={t('profile.training.milestones')}
+        onClose={close}
+      >
         <Milestones onOpenWorkout={openWorkout} />
       </Sheet>
     </Section>

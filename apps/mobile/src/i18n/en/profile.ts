@@ -37,7 +37,8 @@ export const profile = {
   },
   body: {
     birthYear: 'Birth year',
-    birthYearAbout: 'Sets your heart-rate zones, for past classes too. Leave it empty to remove it.',
+    birthYearAbout:
+      'Sets your heart-rate zones, for past classes too. Leave it empty to remove it.',
     birthYearInvalid: 'Enter a year like 1996.',
     fromGym: '{{year}}, from your gym',
     weight: 'Weight',
