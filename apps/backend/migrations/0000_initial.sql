@@ -49,6 +49,25 @@ CREATE TABLE "code_ledgers" (
 	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "export_jobs" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"position" integer GENERATED ALWAYS AS IDENTITY (sequence name "export_jobs_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"member_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"attempt" integer NOT NULL,
+	"claimable_at" timestamp with time zone NOT NULL,
+	"requested_at" timestamp with time zone NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "export_parts" (
+	"job_id" uuid NOT NULL,
+	"attempt" integer NOT NULL,
+	"part" integer NOT NULL,
+	"content" "bytea" NOT NULL,
+	CONSTRAINT "export_parts_job_id_attempt_part_pk" PRIMARY KEY("job_id","attempt","part")
+);
+--> statement-breakpoint
 CREATE TABLE "bags" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"gym_id" uuid NOT NULL,
@@ -95,7 +114,7 @@ CREATE TABLE "members" (
 	"created_at" timestamp with time zone NOT NULL,
 	"history_from" timestamp with time zone,
 	"deleted_at" timestamp with time zone,
-	"erased_at" timestamp with time zone,
+	"erase_at" timestamp with time zone,
 	"email_fingerprint" text,
 	"birth_fingerprint" text
 );
@@ -213,6 +232,8 @@ ALTER TABLE "attendances" ADD CONSTRAINT "attendances_member_id_members_id_fk" F
 ALTER TABLE "attendances" ADD CONSTRAINT "attendances_staff_ruled_by_members_id_fk" FOREIGN KEY ("staff_ruled_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "classes" ADD CONSTRAINT "classes_gym_id_gyms_id_fk" FOREIGN KEY ("gym_id") REFERENCES "public"."gyms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "classes" ADD CONSTRAINT "classes_instructor_id_members_id_fk" FOREIGN KEY ("instructor_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "export_jobs" ADD CONSTRAINT "export_jobs_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "export_parts" ADD CONSTRAINT "export_parts_job_id_export_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."export_jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bags" ADD CONSTRAINT "bags_gym_id_gyms_id_fk" FOREIGN KEY ("gym_id") REFERENCES "public"."gyms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_gym_id_gyms_id_fk" FOREIGN KEY ("gym_id") REFERENCES "public"."gyms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -232,13 +253,15 @@ CREATE INDEX "classes_by_start" ON "classes" USING btree ("gym_id","starts_at");
 CREATE INDEX "classes_by_run" ON "classes" USING btree ("gym_id","runs_from");--> statement-breakpoint
 CREATE INDEX "classes_due" ON "classes" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
 CREATE INDEX "classes_stale" ON "classes" USING btree ("stale_at") WHERE stale_at is not null;--> statement-breakpoint
+CREATE INDEX "export_jobs_by_member" ON "export_jobs" USING btree ("member_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "export_jobs_one_queued" ON "export_jobs" USING btree ("member_id") WHERE status = 'queued';--> statement-breakpoint
 CREATE UNIQUE INDEX "bags_by_number" ON "bags" USING btree ("gym_id","number");--> statement-breakpoint
 CREATE INDEX "bags_by_tag" ON "bags" USING btree ("tag_key");--> statement-breakpoint
 CREATE INDEX "members_by_external_id" ON "members" USING btree ("gym_id","external_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_one_account" ON "members" USING btree ("gym_id","external_id") WHERE deleted_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "members_one_nickname" ON "members" USING btree ("gym_id","nickname_key") WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX "members_by_email" ON "members" USING btree ("email");--> statement-breakpoint
-CREATE INDEX "members_to_erase" ON "members" USING btree ("deleted_at") WHERE deleted_at is not null and erased_at is null;--> statement-breakpoint
+CREATE INDEX "members_to_erase" ON "members" USING btree ("erase_at") WHERE erase_at is not null;--> statement-breakpoint
 CREATE INDEX "notices_by_member" ON "notices" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "notices_by_expiry" ON "notices" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "notices_to_mail" ON "notices" USING btree ("mail_at") WHERE mail_at is not null;--> statement-breakpoint

@@ -56,6 +56,15 @@ export async function findOwnWorkout(
   return (await findListed(db, and(eq(workouts.id, id), eq(workouts.memberId, memberId)), 1))[0];
 }
 
+export function findUnsavedToHealth(
+  db: Db,
+  memberId: string,
+  limit: number,
+): Promise<ListedWorkout[]> {
+  const unsaved = sql`${workouts.healthRevision} is distinct from ${workouts.revision}`;
+  return findListed(db, and(eq(workouts.memberId, memberId), unsaved), limit);
+}
+
 export async function findStandingBefore(
   db: Db,
   memberId: string,

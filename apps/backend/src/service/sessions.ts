@@ -7,7 +7,7 @@ import type { Db } from '../db/database';
 import type { Tx } from '../db/transaction';
 import { transact } from '../db/transaction';
 import { unauthorized } from '../model/refusal';
-import { deleteLapsedLedgers } from '../repository/codeLedgers';
+import { deleteLapsedLedgers } from '../repository/account/codeLedgers';
 import {
   deleteExpiredSessions,
   deleteSessionByRefreshToken,

@@ -4,6 +4,7 @@ import { useProgressSaved } from '../data/progress';
 import { keepQueriesFresh } from '../data/refreshing';
 import { useRecentSummariesSaved } from '../data/workouts';
 import { useNoticeDelivery } from '../features/notices/useNoticeDelivery';
+import { useHealthSync } from '../features/health/useHealthSync';
 import { useClassRecording } from '../features/recording/useClassRecording';
 
 /** What runs for as long as a member is signed in, whichever screen is open. */
@@ -13,5 +14,6 @@ export function MemberServices(): null {
   useProgressSaved();
   useClassRecording();
   useNoticeDelivery();
+  useHealthSync();
   return null;
 }

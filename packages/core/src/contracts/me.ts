@@ -100,7 +100,7 @@ export const changeMe = endpoint({
 export const deleteMe = endpoint({
   method: 'DELETE',
   path: '/me',
-  summary: 'Delete the account, confirmed by its nickname',
+  summary: 'Delete the account, confirmed by its nickname. 400 `nickname_mismatch`',
   access: 'member',
   body: z.object({ nickname: text(200) }),
 });

@@ -55,7 +55,8 @@ export const members = pgTable(
     /** For someone who deleted an account and rejoined: earlier classes belonged to that account. */
     historyFrom: instant('history_from'),
     deletedAt: instant('deleted_at'),
-    erasedAt: instant('erased_at'),
+    /** When erasure is next due. Null before a deletion, and once erasure is complete. */
+    eraseAt: instant('erase_at'),
     // Written at deletion by `memberFingerprints`, so that an import without ids cannot undo it.
     emailFingerprint: text('email_fingerprint'),
     birthFingerprint: text('birth_fingerprint'),
@@ -70,8 +71,8 @@ export const members = pgTable(
       .where(sql`deleted_at is null`),
     index('members_by_email').on(table.email),
     index('members_to_erase')
-      .on(table.deletedAt)
-      .where(sql`deleted_at is not null and erased_at is null`),
+      .on(table.eraseAt)
+      .where(sql`erase_at is not null`),
   ],
 );
 export type MemberRow = typeof members.$inferSelect;

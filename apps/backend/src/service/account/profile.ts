@@ -1,18 +1,20 @@
 import type { ProfileChange, User } from '@gym/core/contracts/me';
+import { user } from '@gym/core/contracts/me';
 import { monthOf } from '@gym/core/rules/calendar';
 import { goalForMonth, withGoal } from '@gym/core/rules/goalHistory';
-import { nicknameKey } from '@gym/core/rules/names';
+import { displayName, nicknameKey } from '@gym/core/rules/names';
 import { toIso } from '@gym/core/rules/time';
 import { ageOn, heartProfileFor, YOUNGEST_AGE } from '@gym/core/rules/zones';
 
 import { violates } from '../../db/queries';
 import type { MemberRow } from '../../db/schema/members';
-import { transact } from '../../db/transaction';
+import type { Tx } from '../../db/transaction';
 import { Refusal, unauthorized } from '../../model/refusal';
-import type { Account } from '../../repository/codeLedgers';
-import { lockProfile, updateProfile } from '../../repository/profiles';
+import type { Account } from '../../repository/account/profiles';
+import { lockProfile, updateProfile } from '../../repository/account/profiles';
 import { accessChanged } from '../access';
 import { announceChange } from '../announcements';
+import { rescoreMembers, transactAndScore } from '../classChanges';
 import type { Context } from '../context';
 import { todayAt } from '../gyms';
 import { isAllowedNickname } from './nicknameFilter';
@@ -20,7 +22,8 @@ import { isAllowedNickname } from './nicknameFilter';
 export async function describeUser(ctx: Context, { member, gym }: Account): Promise<User> {
   const today = todayAt(ctx, gym);
   const gymHasBirthDate = ageOn({ birthDate: member.birthDate, birthYear: null }, today) !== null;
-  return {
+  // The contract drops the row's other columns.
+  return user.parse({
     ...member,
     birthYearConfirmed: member.ageConfirmed,
     gymHasBirthDate,
@@ -29,7 +32,7 @@ export async function describeUser(ctx: Context, { member, gym }: Account): Prom
     heartProfile: heartProfileFor(ageOn(member, today), member.restingHr),
     blockedUserIds: [],
     createdAt: toIso(member.createdAt),
-  };
+  });
 }
 
 function requireBelievable(birthYear: number, today: string): void {
@@ -55,6 +58,23 @@ function columnsFor(member: MemberRow, change: ProfileChange, today: string): Pa
   };
 }
 
+/** Tells all that shows the profile, or was worked out from it. */
+async function spreadChange(
+  ctx: Context,
+  tx: Tx,
+  before: MemberRow,
+  after: MemberRow,
+): Promise<void> {
+  const { id, gymId } = after;
+  if (after.birthYear !== before.birthYear) await rescoreMembers(ctx, tx, [id]);
+  accessChanged(ctx, tx, [id]);
+  const newGoal = after.goalChanges !== before.goalChanges;
+  announceChange(ctx, tx, gymId, newGoal ? ['me', 'workouts', 'rewards'] : ['me'], id);
+  if (displayName(after) !== displayName(before)) {
+    announceChange(ctx, tx, gymId, ['classes', 'compete', 'chat']);
+  }
+}
+
 export async function changeProfile(
   ctx: Context,
   account: Account,
@@ -62,14 +82,14 @@ export async function changeProfile(
 ): Promise<User> {
   if (Object.keys(change).length === 0) return describeUser(ctx, account);
   const { gym } = account;
-  const member = await transact(ctx.db, async (tx) => {
+  const member = await transactAndScore(ctx, async (tx) => {
     const before = await lockProfile(tx, account.member.id);
     if (!before) throw unauthorized();
     const columns = columnsFor(before, change, todayAt(ctx, gym));
     await updateProfile(tx, before.id, columns);
-    accessChanged(ctx, tx, [before.id]);
-    announceChange(ctx, tx, gym.id, ['me'], before.id);
-    return { ...before, ...columns };
+    const after = { ...before, ...columns };
+    await spreadChange(ctx, tx, before, after);
+    return after;
   }).catch((error: unknown) => {
     if (!violates(error, 'members_one_nickname')) throw error;
     throw new Refusal(409, 'nickname_taken', 'Someone at your gym has that nickname.');

@@ -21,8 +21,8 @@ import {
 } from '../../model/codeLedger';
 import { distinct } from '../../model/collections';
 import { Refusal } from '../../model/refusal';
-import type { Account } from '../../repository/codeLedgers';
-import { findMailbox, swapLedger } from '../../repository/codeLedgers';
+import type { Account } from '../../repository/account/profiles';
+import { findMailbox, swapLedger } from '../../repository/account/codeLedgers';
 import { networkOf } from '../../security/networks';
 import { drawDigits, keyedHash } from '../../security/secrets';
 import type { Context } from '../context';

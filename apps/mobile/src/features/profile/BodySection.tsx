@@ -56,7 +56,10 @@ export function BodySection({ user }: { user: User }): ReactElement {
     <Section label={t('profile.zones.title')}>
       <ZonesCard heart={user.heartProfile} />
       {user.gymHasBirthDate ? (
-        <Row title={t('profile.body.birthYear')} detail={t('profile.body.fromGym', { year: String(year) })} />
+        <Row
+          title={t('profile.body.birthYear')}
+          detail={t('profile.body.fromGym', { year: String(year) })}
+        />
       ) : (
         <EditableRow
           title={t('profile.body.birthYear')}

@@ -48,7 +48,10 @@ describe('asking for a code', () => {
   it('stores and logs neither the code nor the email', async () => {
     const { email } = await enrol();
     const code = await codeFor(email);
-    const kept = JSON.stringify([await backend.ctx.db.select().from(codeLedgers), backend.logLines]);
+    const kept = JSON.stringify([
+      await backend.ctx.db.select().from(codeLedgers),
+      backend.logLines,
+    ]);
     expect(kept).not.toContain(email);
     expect(kept).not.toMatch(new RegExp(`\\b${code}\\b`));
   });

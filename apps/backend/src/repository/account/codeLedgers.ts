@@ -1,15 +1,14 @@
 import { MOST_ACCOUNTS_PER_EMAIL } from '@gym/core/contracts/auth';
 import { and, eq, isNull, lte, sql } from 'drizzle-orm';
 
-import type { Db } from '../db/database';
-import { codeLedgers } from '../db/schema/codeLedgers';
-import { gyms } from '../db/schema/gyms';
-import { members } from '../db/schema/members';
-import type { CodeLedger } from '../model/codeLedger';
-import { oncePer } from '../model/collections';
-import type { Viewer } from './viewers';
+import type { Db } from '../../db/database';
+import { codeLedgers } from '../../db/schema/codeLedgers';
+import { gyms } from '../../db/schema/gyms';
+import { members } from '../../db/schema/members';
+import type { CodeLedger } from '../../model/codeLedger';
+import { oncePer } from '../../model/collections';
+import type { Account } from './profiles';
 
-export type Account = Pick<Viewer, 'member' | 'gym'>;
 export type Mailbox = { accounts: Account[]; ledger: CodeLedger | null };
 
 const mailboxQuery = oncePer((db: Db) =>

@@ -1,0 +1,131 @@
+import { toIso } from '@gym/core/rules/time';
+import type { SQL } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+
+import type { Db } from '../../db/database';
+import { selectRows } from '../../db/queries';
+import { attendances } from '../../db/schema/attendances';
+import { classes } from '../../db/schema/classes';
+import { exportJobs } from '../../db/schema/exports';
+import { notices } from '../../db/schema/notices';
+import { reservations } from '../../db/schema/reservations';
+import { sessions } from '../../db/schema/sessions';
+
+/** Rows that name a member, and what export and erasure do with them. */
+export type Holding = {
+  /** Its key in the export file. */
+  section: string;
+  owner: PgColumn;
+  /** Named one by one, so that a secret or another member's data cannot slip in. */
+  fields: Record<string, PgColumn | SQL>;
+  /** `kept` rows are the gym's own record, and point only at the emptied member. */
+  erasure: 'deleted' | 'kept';
+};
+
+function pick<T extends Parameters<typeof getTableColumns>[0]>(
+  table: T,
+  ...names: (keyof T['_']['columns'] & string)[]
+): Record<string, PgColumn> {
+  const columns = getTableColumns(table);
+  return Object.fromEntries(names.map((name) => [name, columns[name] as PgColumn]));
+}
+
+/** Workouts, readings and strikes are not here: see `exportFile` and `erasure` in the services. */
+export const HOLDINGS: Holding[] = [
+  {
+    section: 'attendance',
+    owner: attendances.memberId,
+    fields: pick(
+      attendances,
+      'classId',
+      'attended',
+      'checkedInAt',
+      'checkInMethod',
+      'leftAt',
+      'bagMoves',
+      'gymListed',
+      'gymBag',
+      'gymArrivedAt',
+      'gymLeftAt',
+      'gymRemovedAt',
+      'staffRuling',
+      'staffRuledAt',
+    ),
+    erasure: 'kept',
+  },
+  {
+    section: 'attendanceChangesMade',
+    owner: attendances.staffRuledBy,
+    fields: pick(attendances, 'classId', 'staffRuling', 'staffRuledAt'),
+    erasure: 'kept',
+  },
+  {
+    section: 'classesTaught',
+    owner: classes.instructorId,
+    fields: pick(classes, 'id', 'title', 'type', 'startsAt'),
+    erasure: 'kept',
+  },
+  {
+    section: 'reservations',
+    owner: reservations.memberId,
+    fields: pick(reservations, 'id', 'classId', 'status', 'bag', 'holdUntil', 'createdAt'),
+    erasure: 'deleted',
+  },
+  {
+    section: 'notices',
+    owner: notices.memberId,
+    fields: pick(notices, 'classId', 'kind', 'title', 'body', 'createdAt'),
+    erasure: 'deleted',
+  },
+  {
+    section: 'signIns',
+    owner: sessions.memberId,
+    fields: pick(sessions, 'kind', 'createdAt', 'expiresAt'),
+    erasure: 'deleted',
+  },
+  {
+    section: 'exports',
+    owner: exportJobs.memberId,
+    fields: pick(exportJobs, 'requestedAt'),
+    erasure: 'deleted',
+  },
+];
+
+function isInstant(field: PgColumn | SQL): boolean {
+  return 'getSQLType' in field && field.getSQLType().startsWith('timestamp');
+}
+
+/** With instants as ISO text. */
+export async function readHolding(
+  db: Db,
+  { owner, fields }: Holding,
+  memberId: string,
+): Promise<object[]> {
+  const rows = await db.select(fields).from(owner.table).where(eq(owner, memberId));
+  const instants = Object.entries(fields).filter(([, field]) => isInstant(field));
+  for (const row of rows as Record<string, unknown>[]) {
+    for (const [name] of instants) if (row[name] !== null) row[name] = toIso(Number(row[name]));
+  }
+  return rows;
+}
+
+export async function deleteHoldings(db: Db, memberId: string): Promise<void> {
+  for (const { owner, erasure } of HOLDINGS) {
+    if (erasure === 'deleted') await db.delete(owner.table).where(eq(owner, memberId));
+  }
+}
+
+/** Every class that the member booked, attended or sent readings for, oldest first. */
+export async function findClassIdsOf(db: Db, memberId: string): Promise<string[]> {
+  const rows = await selectRows<{ id: string }>(
+    db,
+    sql`
+      select id from classes where id in (
+        select class_id from attendances where member_id = ${memberId}
+        union select class_id from heart_traces where member_id = ${memberId}
+        union select class_id from reservations where member_id = ${memberId}
+      ) order by starts_at, id`,
+  );
+  return rows.map((row) => row.id);
+}
