@@ -18,7 +18,10 @@ export const nickname = text(200)
     const { length } = [...value];
     return length >= NICKNAME_LENGTH.shortest && length <= NICKNAME_LENGTH.longest;
   }, 'A nickname has 3 to 20 characters.')
-  .regex(/^[\p{L}\p{M}\p{N} .'’_-]*$/u, 'Use letters, digits, spaces and . _ - only.');
+  .regex(/^[\p{L}\p{M}\p{N} .'’_-]*$/u, 'Use letters, digits, spaces and . _ - only.')
+  .regex(/[\p{L}\p{N}]/u, 'A nickname needs a letter or a digit.')
+  // Some letters and marks are invisible, and would let one nickname pass for another.
+  .regex(/^\P{Default_Ignorable_Code_Point}*$/u, 'Holds a character that cannot be seen.');
 
 export const monthlyGoalMin = z.int().min(GOAL_MIN.lowest).max(GOAL_MIN.highest);
 export const birthYear = z.int().min(1900).max(2199);
