@@ -14,6 +14,7 @@ import { tombstoneId } from '../../repository/roster';
 import { memberFingerprints } from '../../security/fingerprints';
 import type { Viewer } from '../access';
 import { announceChange } from '../announcements';
+import { releasePlacesOf } from '../booking/settling';
 import { transactAndScore } from '../classChanges';
 import type { Context } from '../context';
 import { signOutEverywhere } from '../sessions';
@@ -71,6 +72,7 @@ export async function deleteAccount(ctx: Context, viewer: Viewer, typed: string)
     }
     await updateProfile(tx, member.id, tombstoneOf(ctx, member));
     await signOutEverywhere(ctx, tx, [member.id]);
+    await releasePlacesOf(ctx, tx, member.gymId, [member.id]);
     await deleteExportsOf(tx, member.id);
     announceChange(ctx, tx, member.gymId, ['classes', 'compete', 'chat']);
   });
@@ -89,6 +91,7 @@ async function erase(ctx: Context, member: MemberRow): Promise<void> {
     }),
   );
   await transactAndScore(ctx, async (tx) => {
+    await releasePlacesOf(ctx, tx, member.gymId, [member.id]);
     await deleteHoldings(tx, member.id);
     const secondPassAt = (member.deletedAt ?? 0) + SECOND_PASS_AFTER_MS;
     await updateProfile(tx, member.id, { eraseAt: startedAt < secondPassAt ? secondPassAt : null });

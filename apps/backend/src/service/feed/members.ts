@@ -17,6 +17,7 @@ import {
 } from '../../repository/roster';
 import { accessChanged } from '../access';
 import { announceChange } from '../announcements';
+import { releasePlacesOf } from '../booking/settling';
 import { rescoreMembers } from '../classChanges';
 import { signOutEverywhere } from '../sessions';
 import { warnOfDeletedMember } from './references';
@@ -107,6 +108,8 @@ async function applyMembers(
 
   await giveNicknames(tx, gym.id, newcomers);
   await saveRosterRows(tx, [...newcomers, ...changed]);
+  const lapsedIds = changedIn('active').flatMap((member) => (member.active ? [] : member.id));
+  await releasePlacesOf(ctx, tx, gym.id, lapsedIds);
   await signOutEverywhere(ctx, tx, idsChangedIn('email'));
   accessChanged(ctx, tx, idsChangedIn('role', 'active', 'realName', 'birthDate'));
   await rescoreMembers(ctx, tx, idsChangedIn('birthDate'));

@@ -115,7 +115,11 @@ describe('zones', () => {
   it("follow the gym's birth date over a typed year", async () => {
     const { me } = await joined(['m1']);
     const user = (await me.patch('/me', { birthYear: 1970 })).body;
-    expect(user).toMatchObject({ gymHasBirthDate: true, birthYear: 1996, heartProfile: { age: 30 } });
+    expect(user).toMatchObject({
+      gymHasBirthDate: true,
+      birthYear: 1996,
+      heartProfile: { age: 30 },
+    });
   });
 
   it('take a resting rate for future classes only, and return to 60 when that is off', async () => {
