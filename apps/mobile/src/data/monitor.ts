@@ -1,4 +1,5 @@
 import type { HeartRatePacket } from '@gym/core/rules/heartRatePacket';
+import { HIGHEST_BPM, LOWEST_BPM } from '@gym/core/rules/heartTrace';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { EventEmitter } from 'eventemitter3';
 import { useEffect } from 'react';
@@ -106,7 +107,8 @@ class MonitorLink {
   }
 
   private receive({ bpm, contact }: HeartRatePacket): void {
-    if (contact === 'lost' || bpm < 30 || bpm > 230) return this.update({ bpm: null });
+    if (contact === 'lost' || bpm < LOWEST_BPM || bpm > HIGHEST_BPM)
+      return this.update({ bpm: null });
     this.readings.emit('bpm', bpm);
     this.update({ bpm });
     clearTimeout(this.staleTimer);

@@ -10,6 +10,7 @@ const AFTER_END_MS = 3000;
  * The server cuts the readings to the credited time.
  */
 export function isRecordingTime(session: ClassSession, nowMs: number): boolean {
+  if (!session.attending || session.cancelled) return false;
   if (nowMs < Date.parse(session.checkInOpensAt)) return false;
   const pastEndMs = nowMs - Date.parse(session.endsAt);
   if (session.state === 'ended') return pastEndMs < AFTER_END_MS;

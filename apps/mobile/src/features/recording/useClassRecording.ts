@@ -2,7 +2,7 @@ import type { ClassSession } from '@gym/core/contracts/classes';
 import { useEffect, useRef } from 'react';
 
 import { serverNow } from '../../api/serverTime';
-import { useAttendedClasses } from '../../data/attendedClasses';
+import { useClasses } from '../../data/classes';
 import { monitorLink, usePairedMonitor } from '../../data/monitor';
 import { refreshTopics } from '../../data/refreshing';
 import { keepSendingReadings, recordReading, sendUnsentReadings } from '../../data/unsentReadings';
@@ -17,24 +17,24 @@ const END_CHECK_MS = 60_000;
 /** Records the paired monitor in every class that the member attends, whichever screen is open. */
 export function useClassRecording(): void {
   const isPaired = Boolean(usePairedMonitor());
-  const attended = useAttendedClasses(isPaired).data ?? [];
+  const classes = useClasses().data ?? [];
   const nowMs = useServerNow(WINDOW_CHECK_MS);
-  const isRecording = isPaired && attended.some((session) => isRecordingTime(session, nowMs));
+  const isRecording = isPaired && classes.some((session) => isRecordingTime(session, nowMs));
 
-  const latest = useRef(attended);
+  const latest = useRef(classes);
   useEffect(() => {
-    latest.current = attended;
+    latest.current = classes;
   });
   useEffect(keepSendingReadings, []);
   useEffect(() => (isRecording ? record(() => latest.current) : undefined), [isRecording]);
 }
 
-function record(attended: () => ClassSession[]): () => void {
+function record(classes: () => ClassSession[]): () => void {
   let endCheckedMs = serverNow();
   const stops = [
     monitorLink().hold((bpm) => {
       const nowMs = serverNow();
-      const running = attended().filter((session) => isRecordingTime(session, nowMs));
+      const running = classes().filter((session) => isRecordingTime(session, nowMs));
       for (const { id } of running) void recordReading(id, [Math.floor(nowMs / 1000), bpm]);
 
       // In a locked pocket the stream that announces the end may be dead.
