@@ -1,0 +1,243 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { attended, type Visit } from '../../../../backend/src/__tests__/support/attended';
+import { aClass, aMember, backendForFile, openApp } from '../../__tests__/support/app';
+import { navigationRef } from '../../navigation/navigationRef';
+
+const backend = backendForFile();
+
+const evening = (day: string, extra: Partial<Visit> = {}): Visit => ({
+  startsAt: `${day}T18:00-05:00`,
+  ...extra,
+});
+
+async function memberWith(...visits: Visit[]) {
+  const gym = await backend.addGym();
+  await gym.feed({ members: [aMember('m1')], ...attended(...visits) });
+  return { gym, member: await gym.member('m1') };
+}
+
+const press = async (name: string | RegExp, role = 'button') =>
+  userEvent.press(await screen.findByRole(role, { name }));
+
+describe('Home', () => {
+  test('shows the goal with its pace, and the week in power and cardio', async () => {
+    const { member } = await memberWith(
+      evening('2027-01-04'),
+      evening('2027-01-18', { type: 'bag', bpm: 155, score: 620 }),
+    );
+    await openApp(backend, { member });
+    expect(await screen.findByRole('button', { name: /^90 of 360/ })).toHaveAccessibleName(
+      '90 of 360 active min · Behind · 45 measured · 45 estimated · Even pace 232 · 270 to go: about 6 classes by 31 January.',
+    );
+    const week = await screen.findByRole('slider', { name: /this week/ });
+    expect(week).toHaveAccessibilityValue({ text: 'This week: 6 power points, 45 cardio points' });
+    fireEvent(week, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+    expect(week).toHaveAccessibilityValue({ text: 'Monday: 6 power points, 45 cardio points' });
+  });
+
+  test('leads to Rewards and Run class only where they apply', async () => {
+    const { gym, member } = await memberWith();
+    await openApp(backend, { member });
+    await screen.findByText('Take your first class to see your stats.');
+    expect(screen.queryByText(/^(Rewards|Run class)$/)).toBeNull();
+
+    await gym.feed({
+      settings: { features: { reservations: false, rewards: true, compete: false } },
+      members: [aMember('m1', { role: 'staff' })],
+    });
+    expect(await screen.findByRole('button', { name: /Rewards/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /Run class/ })).toBeOnTheScreen();
+  });
+});
+
+describe('the goal editor', () => {
+  const field = () => screen.getByLabelText('Active minutes a month');
+
+  test('suggests a goal from the last three months, and steps from it', async () => {
+    const { member } = await memberWith(evening('2026-11-02'), evening('2026-12-02'));
+    await openApp(backend, { member });
+    await press('Change goal');
+    await press(/Suggested: 60.*averaged 45 over the last 2 months/, 'checkbox');
+    await press('Raise the goal');
+    expect(screen.getByText('About 2 classes a month for you.')).toBeOnTheScreen();
+    await press('Save goal');
+    expect(await screen.findByRole('button', { name: /^0 of 90 active min/ })).toBeOnTheScreen();
+  });
+
+  test('refuses a goal out of bounds, and keeps what was typed when saving fails', async () => {
+    const { member } = await memberWith();
+    const phone = await openApp(backend, { member });
+    await press('Change goal');
+    for (const typed of ['29', '3001', '45.5', '']) {
+      fireEvent.changeText(field(), typed);
+      await press('Save goal');
+      expect(await screen.findByText('Choose a whole number from 30 to 3,000.')).toBeOnTheScreen();
+    }
+
+    fireEvent.changeText(field(), '500');
+    phone.network.fail('PATCH /me', 'dropRequest');
+    await press('Save goal');
+    expect(await screen.findByText(/try again/i)).toBeOnTheScreen();
+    expect(field()).toHaveDisplayValue('500');
+    expect((await member.read('/goal')).goalMin).toBe(360);
+  });
+});
+
+describe('the goal screen', () => {
+  test('traces the total to its classes, and judges earlier months by the goal they had', async () => {
+    const { member } = await memberWith(
+      evening('2026-11-02', { rounds: 1, roundSec: 3600 }),
+      ...['07', '08'].map((day) => evening(`2026-12-${day}`, { rounds: 40 })),
+      evening('2027-01-04', { title: 'Engine Room' }),
+      evening('2027-01-06', { title: 'Shadow Flow', type: 'nobag', rounds: 6, bpm: 140 }),
+    );
+    await member.patch('/me', { monthlyGoalMin: 600 });
+    await openApp(backend, { member });
+    await press(/^75 of 600/);
+
+    expect(await screen.findByRole('button', { name: /Engine Room.*45 estimated.*\+45/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /Shadow Flow.*\+30/ })).toBeOnTheScreen();
+    expect(screen.getByText('75 active min')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^2 days trained. Mon 4 Jan, 45 active min/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Current streak: 1, month')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /November 2026.*60 of 360.*Missed/ })).toBeOnTheScreen();
+
+    await press(/December 2026.*400 of 360.*Met/);
+    expect(await screen.findByText('Goal reached, and 40 min beyond it.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Change goal' })).toBeNull();
+  });
+});
+
+describe('reaching the goal', () => {
+  test('is celebrated once, even when a correction moves it to another class', async () => {
+    const days = ['2027-01-04', '2027-01-06', '2027-01-08'];
+    const { gym, member } = await memberWith(...days.map((day) => evening(day)));
+    await member.patch('/me', { monthlyGoalMin: 90 });
+    const [third, second] = (await member.read('/workouts')).items;
+    const phone = await openApp(backend, { member });
+    const cheers = () => phone.devices.haptics.played.filter((kind) => kind === 'success');
+
+    phone.navigate('Summary', { workoutId: second.id });
+    expect(await screen.findByText('You did it!')).toBeOnTheScreen();
+    expect(screen.getByText('This class took you to 90 of 90 active min.')).toBeOnTheScreen();
+
+    await phone.restart();
+    await screen.findByRole('tab', { name: 'Home' });
+    phone.navigate('Summary', { workoutId: third.id });
+    expect(await screen.findByText('135 of 90 active min after this class')).toBeOnTheScreen();
+
+    await gym.feed(attended(evening(days[0]!, { bpm: 100 })));
+    expect(await screen.findByText('January goal reached')).toBeOnTheScreen();
+    await act(async () => {});
+    expect(screen.queryByText('You did it!')).toBeNull();
+    expect(cheers()).toHaveLength(1);
+  });
+});
+
+describe('History', () => {
+  const bagWork = ['11', '13', '15'].map((day) =>
+    evening(`2027-01-${day}`, { type: 'bag', title: 'Heavy Hands' }),
+  );
+
+  test('shows the ring beside the period before, and a tap on a type filters the list', async () => {
+    const { member } = await memberWith(
+      ...bagWork,
+      evening('2027-01-18', { title: 'Engine Room' }),
+      evening('2026-12-01', { title: 'Engine Room' }),
+    );
+    await openApp(backend, { member });
+    await press('History', 'tab');
+    await press('Bag: 75%, 3 classes, 135 minutes, up 75 on the 30 days before', 'checkbox');
+    await waitFor(() => expect(screen.queryAllByText('Engine Room')).toHaveLength(0));
+    expect(screen.getAllByText('Heavy Hands')).toHaveLength(3);
+
+    await press('Show all');
+    expect(await screen.findAllByText('Engine Room')).toHaveLength(2);
+    expect(screen.getByText('+300% on the 30 days before')).toBeOnTheScreen();
+  });
+
+  test('labels calories as an estimate, and compares the member with the gym', async () => {
+    const { gym, member } = await memberWith(evening('2027-01-04', { bpm: 150 }));
+    const others = ['o1', 'o2', 'o3', 'o4', 'o5'];
+    await gym.feed({
+      members: others.map((id) => aMember(id)),
+      ...attended(evening('2027-01-05', { by: others, rounds: 6 }), evening('2027-01-06', { by: ['o1'] })),
+    });
+    await openApp(backend, { member });
+    await press('History', 'tab');
+    expect(await screen.findByText('Ahead of 80% of your gym')).toBeOnTheScreen();
+    expect(screen.getByText('Gym median 30 · among 5 other members')).toBeOnTheScreen();
+
+    await press('Trend metric: Active minutes');
+    await press(/^Calories \(estimate\)/, 'radio');
+    expect(await screen.findByText(/^\d+ kcal \(estimate\)$/)).toBeOnTheScreen();
+    expect(screen.getByText(/appears once five other members/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['its page', '2027-01-21T18:00:00-05:00', 'tomorrow 6:00 pm', 'BagPicker'],
+    ['check-in once that is open', '2027-01-20T12:20:00-05:00', 'today 12:20 pm', 'CheckIn'],
+  ])('suggests a class of the neglected type, and opens %s', async (_, startsAt, when, route) => {
+    const { gym, member } = await memberWith(...bagWork);
+    await gym.feed({ classes: [aClass('next', startsAt, { title: 'Engine Room' })] });
+    await openApp(backend, { member });
+    await press('History', 'tab');
+    await press(new RegExp(`Light on circuit. Engine Room, ${when}, would add about 45 active min.`));
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: route,
+      params: { classId: await gym.classId('next') },
+    });
+  });
+});
+
+describe('offline', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  async function savedThenCut() {
+    const { member } = await memberWith(evening('2027-01-18'), evening('2026-06-01'));
+    const phone = await openApp(backend, { member });
+    await waitFor(async () =>
+      expect((await AsyncStorage.getAllKeys()).join()).toContain('"comparison","all"'),
+    );
+    await phone.quit();
+    await phone.network.cut();
+    return phone;
+  }
+
+  function skipAhead(hours: number) {
+    const realNow = Date.now;
+    const realSteady = performance.now.bind(performance);
+    jest.spyOn(Date, 'now').mockImplementation(() => realNow() + hours * 3_600_000);
+    jest.spyOn(performance, 'now').mockImplementation(() => realSteady() + hours * 3_600_000);
+  }
+
+  test('every range and the goal stay readable without having been opened, with their age', async () => {
+    const phone = await savedThenCut();
+    skipAhead(2);
+    await phone.launch();
+    expect(await screen.findByText('Last updated 2 hours ago')).toBeOnTheScreen();
+    await press(/^45 of 360/);
+    expect(await screen.findByText('Total')).toBeOnTheScreen();
+    await press('Back');
+
+    await press('History', 'tab');
+    await press('All', 'radio');
+    expect(await screen.findByRole('checkbox', { name: /^Circuit: 100%, 2 classes/ })).toBeOnTheScreen();
+    expect(screen.getByText('90 active min')).toBeOnTheScreen();
+    expect(screen.getByText('Last updated 2 hours ago')).toBeOnTheScreen();
+  });
+
+  test('a saved month or week is not shown as the current one after it turns', async () => {
+    const phone = await savedThenCut();
+    skipAhead(12 * 24);
+    await phone.launch();
+    expect(await screen.findByText('February goal')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getAllByText('Not saved on this phone yet')).toHaveLength(2));
+    expect(screen.queryByText(/of 360/)).toBeNull();
+
+    await press('History', 'tab');
+    expect(await screen.findByText('Training balance · Last 30 days, as of 20 Jan')).toBeOnTheScreen();
+  });
+});
