@@ -7,7 +7,7 @@ import { useServerNow } from '../../data/useServerNow';
 import { t } from '../../i18n';
 import { classTitle, formatDate, formatTime } from '../../i18n/format';
 import { colors, sizes, space } from '../../theme';
-import { Badge, ClassTile, Icon, Tappable, Text } from '../../ui';
+import { ClassTile, Column, Icon, Tappable, Text } from '../../ui';
 
 const RECHECK_MS = 15_000;
 
@@ -62,14 +62,17 @@ export function NextClass({ advice, today, onOpen, onOutdated }: Props): ReactEl
   return (
     <Tappable onPress={() => onOpen(offered.id, checkInOpen)} style={styles.offer}>
       <ClassTile type={offered.type} />
-      <Text quiet style={styles.words}>
-        <Text variant="strong">{verdictOf(advice)}</Text> {offerOf(offered, today)}
-      </Text>
-      {checkInOpen ? (
-        <Badge label={t('history.advice.checkIn')} color={colors.accent} />
-      ) : (
-        <Icon name="chevron-forward" size={18} />
-      )}
+      <Column grow gap="xs">
+        <Text quiet>
+          <Text variant="strong">{verdictOf(advice)}</Text> {offerOf(offered, today)}
+        </Text>
+        {checkInOpen && (
+          <Text variant="label" color={colors.accent}>
+            {t('history.advice.checkInOpen')}
+          </Text>
+        )}
+      </Column>
+      <Icon name="chevron-forward" size={18} />
     </Tappable>
   );
 }
@@ -83,5 +86,4 @@ const styles = StyleSheet.create({
     minHeight: sizes.touch,
     paddingTop: space.xs,
   },
-  words: { flex: 1 },
 });

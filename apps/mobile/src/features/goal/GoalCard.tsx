@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { t } from '../../i18n';
 import { dotted, formatMonth, formatNumber } from '../../i18n/format';
-import { colors, radius } from '../../theme';
-import { Badge, Card, Icon, Inline, Text } from '../../ui';
+import { colors, radius, space } from '../../theme';
+import { Badge, Card, Column, Divider, Icon, Inline, Text } from '../../ui';
 import { Dot, LegendEntry } from '../charts/Legend';
 import { Fill, GoalBar, Marker } from './GoalBar';
 
@@ -46,6 +46,7 @@ export function GoalCard({ goal, today, onPress }: Props): ReactElement {
   const measured = t('goal.measured', { minutes: formatNumber(measuredMin) });
   const estimated = t('goal.estimated', { minutes: formatNumber(goal.estimatedMin) });
   const evenPace = running && t('goal.evenPace', { minutes: formatNumber(pace.evenPaceMin) });
+  const marked = goal.activeMin > goal.goalMin ? t('goal.marker') : evenPace;
   const outlook = outlookOf(goal, pace);
   const streak = goal.streakMonths > 0 && t('goal.streak', { count: goal.streakMonths });
   const spoken = dotted(`${total} ${ofGoal}`, verdict, measured, estimated, evenPace, outlook);
@@ -72,7 +73,7 @@ export function GoalCard({ goal, today, onPress }: Props): ReactElement {
         paceMin={running ? pace.evenPaceMin : undefined}
         summary={dotted(measured, estimated, evenPace)}
       />
-      <Inline wrap gap="md">
+      <Inline wrap gap="md" style={styles.legend}>
         <LegendEntry mark={<Dot color={color} />} label={measured} />
         <LegendEntry
           mark={
@@ -82,20 +83,24 @@ export function GoalCard({ goal, today, onPress }: Props): ReactElement {
           }
           label={estimated}
         />
-        {evenPace && <LegendEntry mark={<Marker height={SWATCH} />} label={evenPace} />}
+        {marked && <LegendEntry mark={<Marker height={SWATCH} />} label={marked} />}
       </Inline>
-      <Inline spread>
-        <Text style={styles.shrinks}>{outlook}</Text>
+      <Divider />
+      <Inline>
+        <Column grow gap="xs">
+          <Text>{outlook}</Text>
+          {streak && onPress && (
+            <LegendEntry mark={<Icon name="flame" size={14} color={colors.accent} />} label={streak} />
+          )}
+        </Column>
         {onPress && <Icon name="chevron-forward" size={18} />}
       </Inline>
-      {streak && onPress && (
-        <LegendEntry mark={<Icon name="flame" size={14} color={colors.accent} />} label={streak} />
-      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   shrinks: { flexShrink: 1 },
+  legend: { marginBottom: space.xs },
   swatch: { overflow: 'hidden', borderRadius: radius.round },
 });

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { dotted, formatNumber } from '../../i18n/format';
-import { colors, radius, space, wash } from '../../theme';
+import { colors, space } from '../../theme';
 import { Column, Text } from '../../ui';
 
-const KNOB = 14;
+const TICKS = 21;
 
 type Props = { standings: GymStanding[]; metric: TrendMetric; color: string };
 
@@ -31,7 +31,7 @@ export function GymComparison({ standings, metric, color }: Props): ReactElement
       ) : (
         <>
           <Text variant="strong">{t(`history.comparison.${place}`, { percent })}</Text>
-          <Track percent={percent} color={color} />
+          <Lineup percent={percent} color={color} />
         </>
       )}
       <Text variant="caption" quiet>
@@ -44,34 +44,27 @@ export function GymComparison({ standings, metric, color }: Props): ReactElement
   );
 }
 
-/** The gym in a line from lowest to highest, with a notch at its median. */
-function Track({ percent, color }: { percent: number; color: string }): ReactElement {
+/** The gym in a row from lowest to highest, lit as far as the member. The tall one is its median. */
+function Lineup({ percent, color }: { percent: number; color: string }): ReactElement {
   return (
-    <View aria-hidden style={styles.track}>
-      <View style={styles.line} />
-      <View style={[styles.line, { width: `${percent}%`, backgroundColor: wash(color, 0.55) }]} />
-      <View style={styles.median} />
-      <View style={[styles.knob, { left: `${percent}%`, backgroundColor: color }]} />
+    <View aria-hidden style={styles.lineup}>
+      {Array.from({ length: TICKS }, (_, index) => (
+        <View
+          key={index}
+          style={[
+            styles.tick,
+            (100 * (index + 0.5)) / TICKS <= percent && { backgroundColor: color },
+            index === TICKS >> 1 && styles.median,
+          ]}
+        />
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   block: { paddingTop: space.xs },
-  track: { height: KNOB, marginHorizontal: KNOB / 2, justifyContent: 'center' },
-  line: {
-    position: 'absolute',
-    width: '100%',
-    height: 4,
-    borderRadius: radius.round,
-    backgroundColor: colors.fill,
-  },
-  median: { alignSelf: 'center', width: 2, height: KNOB, backgroundColor: colors.quiet },
-  knob: {
-    position: 'absolute',
-    width: KNOB,
-    height: KNOB,
-    marginLeft: -KNOB / 2,
-    borderRadius: radius.round,
-  },
+  lineup: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  tick: { flex: 1, height: 8, borderRadius: 2, backgroundColor: colors.fill },
+  median: { flex: 0, flexBasis: 2, height: 18, backgroundColor: colors.text },
 });

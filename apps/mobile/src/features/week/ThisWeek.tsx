@@ -2,10 +2,10 @@ import type { Week } from '@gym/core/contracts/progress';
 import { weekdayOf } from '@gym/core/rules/calendar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatDay, formatNumber, formatWeekday } from '../../i18n/format';
-import { colors } from '../../theme';
+import { colors, space } from '../../theme';
 import { Card, Inline, Text } from '../../ui';
 import { AxisLabels } from '../charts/Axes';
 import { Bars } from '../charts/Bars';
@@ -22,6 +22,7 @@ export function ThisWeek({ week, today }: { week: Week; today: string }): ReactE
   const [day, scrub] = useChosen(week.days);
   const shown = day ?? week.totals;
   const columns = week.days.map(({ powerPts, cardioPts }) => [powerPts, cardioPts]);
+  const top = Math.max(...columns.flat());
   const spokenValue = t('home.points', {
     period: day ? formatWeekday(day.first, 'long') : t('home.thisWeek'),
     power: shown.powerPts,
@@ -39,6 +40,11 @@ export function ThisWeek({ week, today }: { week: Week; today: string }): ReactE
         </Text>
       </Inline>
       <View>
+        {top === 0 && week.totals.classes > 0 && (
+          <Text variant="caption" quiet align="center" maxFontSizeMultiplier={1.3} style={styles.hint}>
+            {t('home.noPoints')}
+          </Text>
+        )}
         <ChartFrame
           height={CHART_HEIGHT}
           summary={t('home.weekSummary')}
@@ -50,7 +56,7 @@ export function ThisWeek({ week, today }: { week: Week; today: string }): ReactE
               height={CHART_HEIGHT}
               columns={columns}
               palette={PALETTE}
-              top={Math.max(...columns.flat())}
+              top={top}
               chosen={scrub.chosen}
             />
           )}
@@ -77,3 +83,7 @@ function Points({ label, value, color }: PointsProps): ReactElement {
     </Inline>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { position: 'absolute', top: space.lg, left: space.xxl, right: space.xxl },
+});

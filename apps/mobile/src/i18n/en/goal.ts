@@ -6,6 +6,7 @@ export const goal = {
   metPercent: 'Met · {{percent}}%',
   measured: '{{minutes}} measured',
   estimated: '{{minutes}} estimated',
+  marker: 'Goal',
   evenPace: 'Even pace {{minutes}}',
   toGo: '{{minutes}} to go by {{deadline}}.',
   toGoInClasses_one: '{{minutes}} to go: about 1 class by {{deadline}}.',

@@ -42,8 +42,8 @@ export const history = {
     onlyType: 'Your gym runs one type of class.',
     nothingScheduled: 'Your gym has no classes on its schedule.',
     tooLittleHistory: 'Too few classes to suggest one.',
-    classesNeeded_one: 'It takes 1 more in this period.',
-    classesNeeded_other: 'It takes {{count}} more in this period.',
+    classesNeeded_one: 'Take 1 more in this period.',
+    classesNeeded_other: 'Take {{count}} more in this period.',
     wouldAdd: '{{title}}, {{day}} {{time}}, would add about {{minutes}} active min.',
     hasRoom: '{{title}}, {{day}} {{time}}, has room.',
     today: 'today',
@@ -53,7 +53,7 @@ export const history = {
       circuit: 'No circuit class has room in the next two weeks.',
       nobag: 'No no-bag class has room in the next two weeks.',
     },
-    checkIn: 'Check in',
+    checkInOpen: 'Check-in is open',
   },
 
   trend: {
@@ -87,7 +87,7 @@ export const history = {
     ahead: 'Ahead of {{percent}}% of your gym',
     higher: 'Higher than {{percent}}% of your gym',
     median: 'Gym median {{median}}',
-    among: 'among {{members}} other members',
+    among: '{{members}} other members',
     tooFew: 'The gym comparison appears once five other members have a figure for this period.',
     noClass: 'Take a class in this period to see where you stand.',
     noFigure: 'Wear a heart-rate monitor to see where you stand.',

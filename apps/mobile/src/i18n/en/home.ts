@@ -4,8 +4,9 @@ export const home = {
   cardio: 'Cardio',
   weekSummary: 'Power and cardio points this week, by day',
   points: '{{period}}: {{power}} power points, {{cardio}} cardio points',
+  noPoints: 'Points come from bag work, and from heart rate in zone 3 and up.',
   rewards: 'Rewards',
-  rewardsHint: 'Your points, and what they get you',
+  rewardsHint: 'See what your points get you',
   runClass: 'Run class',
   runClassHint: 'Start, pause and skip rounds',
 } as const;

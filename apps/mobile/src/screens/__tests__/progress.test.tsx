@@ -18,6 +18,7 @@ async function memberWith(...visits: Visit[]) {
   return { gym, member: await gym.member('m1') };
 }
 
+const row = (name: string) => screen.findByRole('button', { name });
 const press = async (name: string | RegExp, role = 'button') =>
   userEvent.press(await screen.findByRole(role, { name }));
 
@@ -59,7 +60,8 @@ describe('the goal editor', () => {
     const { member } = await memberWith(evening('2026-11-02'), evening('2026-12-02'));
     await openApp(backend, { member });
     await press('Change goal');
-    await press(/Suggested: 60.*averaged 45 over the last 2 months/, 'checkbox');
+    await press('Suggested: 60', 'checkbox');
+    expect(screen.getByText('You averaged 45 over the last 2 months')).toBeOnTheScreen();
     await press('Raise the goal');
     expect(screen.getByText('About 2 classes a month for you.')).toBeOnTheScreen();
     await press('Save goal');
@@ -97,14 +99,16 @@ describe('the goal screen', () => {
     await openApp(backend, { member });
     await press(/^75 of 600/);
 
-    expect(await screen.findByRole('button', { name: /Engine Room.*45 estimated.*\+45/ })).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: /Shadow Flow.*\+30/ })).toBeOnTheScreen();
+    await screen.findByText('Total');
+    expect(await row('Engine Room')).toHaveTextContent(/45 estimated\+45 min/);
+    expect(await row('Shadow Flow')).toHaveTextContent(/6 Jan\+30 min/);
     expect(screen.getByText('75 active min')).toBeOnTheScreen();
     expect(screen.getByLabelText(/^2 days trained. Mon 4 Jan, 45 active min/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Current streak: 1, month')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: /November 2026.*60 of 360.*Missed/ })).toBeOnTheScreen();
+    expect(await row('November 2026')).toHaveTextContent(/60 of 360 active minMissed/);
+    expect(await row('December 2026')).toHaveTextContent(/400 of 360 active minMet/);
 
-    await press(/December 2026.*400 of 360.*Met/);
+    await press('December 2026');
     expect(await screen.findByText('Goal reached, and 40 min beyond it.')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Change goal' })).toBeNull();
   });
@@ -168,12 +172,28 @@ describe('History', () => {
     await openApp(backend, { member });
     await press('History', 'tab');
     expect(await screen.findByText('Ahead of 80% of your gym')).toBeOnTheScreen();
-    expect(screen.getByText('Gym median 30 · among 5 other members')).toBeOnTheScreen();
+    expect(screen.getByText('Gym median 30 · 5 other members')).toBeOnTheScreen();
 
     await press('Trend metric: Active minutes');
     await press(/^Calories \(estimate\)/, 'radio');
     expect(await screen.findByText(/^\d+ kcal \(estimate\)$/)).toBeOnTheScreen();
     expect(screen.getByText(/appears once five other members/)).toBeOnTheScreen();
+  });
+
+  test.each([0, 1])('draws every chart of every range with %i workouts', async (count) => {
+    const { member } = await memberWith(...[evening('2027-01-18', { bpm: 155 })].slice(0, count));
+    await openApp(backend, { member });
+    await press('History', 'tab');
+    for (const range of ['7d', '30d', '1y', 'All']) {
+      await press(range, 'radio');
+      await screen.findByRole('slider', { name: /^Active minutes/ });
+      for (const chart of screen.getAllByRole('slider')) {
+        fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 230 } } });
+        const bars = chart.findAll((node) => (node.type as string) === 'RNSVGRect');
+        expect(bars.length).toBeGreaterThan(4);
+        for (const { props } of bars) expect(props.x + props.y + props.height).not.toBeNaN();
+      }
+    }
   });
 
   test.each([
@@ -193,7 +213,8 @@ describe('History', () => {
 });
 
 describe('offline', () => {
-  afterEach(() => jest.restoreAllMocks());
+  const realNow = Date.now;
+  afterEach(() => void (Date.now = realNow));
 
   async function savedThenCut() {
     const { member } = await memberWith(evening('2027-01-18'), evening('2026-06-01'));
@@ -207,10 +228,7 @@ describe('offline', () => {
   }
 
   function skipAhead(hours: number) {
-    const realNow = Date.now;
-    const realSteady = performance.now.bind(performance);
-    jest.spyOn(Date, 'now').mockImplementation(() => realNow() + hours * 3_600_000);
-    jest.spyOn(performance, 'now').mockImplementation(() => realSteady() + hours * 3_600_000);
+    Date.now = () => realNow() + hours * 3_600_000;
   }
 
   test('every range and the goal stay readable without having been opened, with their age', async () => {
