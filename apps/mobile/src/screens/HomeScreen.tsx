@@ -6,6 +6,7 @@ import { useGym, useToday } from '../data/gym';
 import { useMe } from '../data/me';
 import { useGoal, useWeekAround } from '../data/progress';
 import { refreshEverything } from '../data/refreshing';
+import { HomeClassCard } from '../features/checkIn/HomeClassCard';
 import { GoalCard } from '../features/goal/GoalCard';
 import { GoalEditor } from '../features/goal/GoalEditor';
 import { DataAge } from '../features/query/DataAge';
@@ -34,6 +35,7 @@ export function HomeScreen({ navigation }: TabProps<'Home'>): ReactElement {
   return (
     <Screen title={t('common.tabs.Home')} onRefresh={refreshEverything}>
       <DataAge queries={[goal, week]} />
+      <HomeClassCard />
       {me?.role === 'staff' && me.active && (
         <Row
           left={<IconTile icon="stopwatch" />}

@@ -3,6 +3,7 @@ import type { Range } from '@gym/core/contracts/common';
 import type { Advice } from '@gym/core/contracts/progress';
 import { whatToTakeNext } from '@gym/core/rules/advice';
 import { plannedSec } from '@gym/core/rules/classClock';
+import { hasRoomFor } from '@gym/core/rules/openClasses';
 import { DAY_MS } from '@gym/core/rules/time';
 
 import { findTypesScheduledSince } from '../../repository/scheduledTypes';
@@ -16,9 +17,9 @@ const LOOK_AHEAD_MS = 14 * DAY_MS;
 /** A type that has not run for this long, and is not planned, has been dropped by the gym. */
 const STILL_SCHEDULED_MS = 28 * DAY_MS;
 
-function hasRoom(session: ClassSession): boolean {
-  if (session.cancelled || session.state !== 'scheduled' || session.attending) return false;
-  return session.freePlaces > 0 || session.reservation?.status === 'reserved';
+function canStillTake(session: ClassSession): boolean {
+  const isAhead = !session.cancelled && session.state === 'scheduled';
+  return isAhead && !session.attending && hasRoomFor(session);
 }
 
 export async function adviseNextClass(ctx: Context, viewer: Viewer, range: Range): Promise<Advice> {
@@ -30,7 +31,7 @@ export async function adviseNextClass(ctx: Context, viewer: Viewer, range: Range
     findRecentClasses(ctx.db, viewer.member.id, RECENT_CLASSES),
   ]);
   const openClasses = upcoming
-    .filter(hasRoom)
+    .filter(canStillTake)
     .map((session) => ({ ...session, durationSec: plannedSec(session) }));
   return whatToTakeNext({ shares: balance.types, scheduledTypes, openClasses, recentClasses });
 }

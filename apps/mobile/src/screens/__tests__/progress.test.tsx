@@ -3,6 +3,7 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 
 import { attended, type Visit } from '../../../../backend/src/__tests__/support/attended';
 import { aClass, aMember, backendForFile, openApp } from '../../__tests__/support/app';
+import { serverNow } from '../../api/serverTime';
 import { navigationRef } from '../../navigation/navigationRef';
 
 const backend = backendForFile();
@@ -249,8 +250,12 @@ describe('offline', () => {
 
   test('a saved month or week is not shown as the current one after it turns', async () => {
     const phone = await savedThenCut();
-    skipAhead(12 * 24);
     await phone.launch();
+    await screen.findByRole('button', { name: /^45 of 360/ });
+    await phone.leaveApp();
+    serverNow();
+    skipAhead(12 * 24);
+    await phone.returnToApp();
     expect(await screen.findByText('February goal')).toBeOnTheScreen();
     await waitFor(() => expect(screen.getAllByText('Not saved on this phone yet')).toHaveLength(2));
     expect(screen.queryByText(/of 360/)).toBeNull();
