@@ -15,8 +15,9 @@ import {
 } from '@gym/core/contracts/progress';
 import { listWorkouts, type Workout } from '@gym/core/contracts/workouts';
 import { mondayOf, monthOf } from '@gym/core/rules/calendar';
+import { useFocusEffect } from '@react-navigation/native';
 import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 
 import { call } from '../api/call';
 import { useToday } from './gym';
@@ -66,10 +67,9 @@ const comparisonQuery = (range: Range) =>
     queryFn: () => call(getComparison, { query: { range } }),
   });
 
-// It follows the schedule as well as the workouts, and a workout refreshes both topics.
 const adviceQuery = (range: Range) =>
   queryOptions({
-    queryKey: ['classes', 'advice', range],
+    queryKey: ['workouts', 'advice', range],
     queryFn: () => call(getAdvice, { query: { range } }),
   });
 
@@ -101,7 +101,14 @@ export function useComparison(range: Range): UseQueryResult<Comparison> {
   return useQuery(comparisonQuery(range));
 }
 
+/** It follows the schedule only on coming into view, since every reservation in the gym changes that. */
 export function useAdvice(range: Range): UseQueryResult<Advice> {
+  useFocusEffect(
+    useCallback(
+      () => void queryClient.prefetchQuery({ ...adviceQuery(range), staleTime: 0 }),
+      [range],
+    ),
+  );
   return useQuery(adviceQuery(range));
 }
 
@@ -116,7 +123,7 @@ export function useProgressSaved(): void {
     const dayTurned = savedFor.current !== today;
     savedFor.current = today;
     const steps = [
-      async () => dayTurned && refreshTopics('workouts', 'classes', 'gym'),
+      async () => dayTurned && refreshTopics('workouts', 'gym'),
       () => queryClient.prefetchQuery(goalQuery(monthOf(today))),
       () => queryClient.prefetchQuery(monthWorkoutsQuery(monthOf(today))),
       ...RANGES.flatMap((range) => [
