@@ -70,9 +70,11 @@ export const attendanceImporter: Importer<Field, FeedAttendance> = {
       const visits = readRows(job, rows, (row) => {
         const status = readStatus(row);
         if (status === 'absent') return undefined;
+        const startsAt = readStart?.(row);
+        if (readStart && !startsAt) throw new RowError('It does not say when the class started.');
         return {
           person: readPerson?.(row),
-          startsAt: readStart?.(row),
+          startsAt,
           title: table.cell(row, 'title'),
           memberId: requiredId(row, 'memberId'),
           classId: requiredId(row, 'classId'),

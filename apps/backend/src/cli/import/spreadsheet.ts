@@ -38,11 +38,13 @@ function splitText(text: string, delimiter: string, limit = 0): Row[] {
 function textReadings(bytes: Buffer, chosenEncoding?: string): Reading[] {
   const plainUtf8 = isUtf8(bytes) && !bytes.includes(0);
   const encoding = chosenEncoding ?? (plainUtf8 ? 'UTF-8' : (chardet.detect(bytes) ?? 'unknown'));
-  const label = `${encoding} text`;
   if (!iconv.encodingExists(encoding)) {
-    throw new Error(`Cannot read ${label}. Name the encoding: --encoding windows-1252.`);
+    throw new Error(`Cannot read ${encoding} text. Name the encoding: --encoding windows-1252.`);
   }
   const text = iconv.decode(bytes, encoding).replace(/\r+\n?/g, '\n');
+  // Detection can be wrong, which a person sees at once in a word with an accent.
+  const [sample] = /\w{0,20}\P{ASCII}[\p{L}\p{M}]{0,20}/u.exec(plainUtf8 ? '' : text) ?? [];
+  const label = `${encoding} text${sample ? ` (if "${sample}" looks wrong, use --encoding)` : ''}`;
   return DELIMITERS.map((delimiter) => ({
     label,
     rows: (limit) => splitText(text, delimiter, limit),
@@ -54,7 +56,8 @@ function cellText(cell: unknown): string {
   if (!(cell instanceof Date)) return String(cell ?? '');
   const stamp = new Date(Math.round(cell.getTime() / 1000) * 1000).toISOString();
   const [date, time] = [stamp.slice(0, 10), stamp.slice(11, 19)];
-  if (date < '1900') return time;
+  // A time of day falls on the workbook's day zero, which is in 1899 or, from a Mac, in 1904.
+  if (date < '1900' || (date === '1904-01-01' && time !== '00:00:00')) return time;
   return time === '00:00:00' ? date : `${date} ${time}`;
 }
 
