@@ -1,6 +1,7 @@
 import type { Figures } from '@gym/core/contracts/progress';
 import type { Period } from '@gym/core/rules/calendar';
 import { figuresOf } from '@gym/core/rules/tallies';
+import { DAY_MS } from '@gym/core/rules/time';
 import { LRUCache } from 'lru-cache';
 
 import { inSlices, oncePer } from '../../model/collections';
@@ -14,6 +15,7 @@ import type { Context } from '../context';
 
 /** About 40 MB. */
 const MOST_MEMBERS_KEPT = 200_000;
+const UNUSED_KEPT_MS = DAY_MS;
 const MEMBERS_PER_QUERY = 100;
 
 /** Each member's figures for one period, exact as of one event in the gym's stream. */
@@ -22,6 +24,8 @@ type Snapshot = { seq: number; byMember: Map<string, Figures> };
 const stateOf = oncePer((_ctx: Context) => ({
   snapshots: new LRUCache<string, Snapshot>({
     maxSize: MOST_MEMBERS_KEPT,
+    ttl: UNUSED_KEPT_MS,
+    ttlAutopurge: true,
     sizeCalculation: (snapshot) => snapshot.byMember.size + 1,
   }),
   updating: new Map<string, Promise<unknown>>(),
@@ -69,7 +73,7 @@ export async function figuresByMember(
   const release = (): boolean => updating.delete(key);
   updating.set(key, update.then(release, release));
 
-  const byMember = new Map((await update).byMember);
+  const { byMember } = await update;
   for (const memberId of await findMemberIds(ctx.db, gymId, 'deleted')) byMember.delete(memberId);
-  return byMember;
+  return new Map(byMember);
 }

@@ -90,7 +90,10 @@ export function GoalCard({ goal, today, onPress }: Props): ReactElement {
         <Column grow gap="xs">
           <Text>{outlook}</Text>
           {streak && onPress && (
-            <LegendEntry mark={<Icon name="flame" size={14} color={colors.accent} />} label={streak} />
+            <LegendEntry
+              mark={<Icon name="flame" size={14} color={colors.accent} />}
+              label={streak}
+            />
           )}
         </Column>
         {onPress && <Icon name="chevron-forward" size={18} />}

@@ -92,6 +92,7 @@ function OpenEditor({
               aria-invalid={Boolean(invalid)}
               inputMode="numeric"
               maxLength={5}
+              maxFontSizeMultiplier={1.3}
               selectTextOnFocus
               value={typed}
               onChangeText={set}

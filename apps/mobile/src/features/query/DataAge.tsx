@@ -28,11 +28,11 @@ function Age({ since }: { since: number }): ReactElement {
   return (
     <Inline gap="xs" style={styles.line}>
       <Icon name="time-outline" size={14} />
-      <Text variant="caption" quiet>
+      <Text variant="caption" quiet style={styles.words}>
         {t('history.updated', { ago })}
       </Text>
     </Inline>
   );
 }
 
-const styles = StyleSheet.create({ line: { justifyContent: 'center' } });
+const styles = StyleSheet.create({ line: { justifyContent: 'center' }, words: { flexShrink: 1 } });

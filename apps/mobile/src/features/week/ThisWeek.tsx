@@ -41,7 +41,13 @@ export function ThisWeek({ week, today }: { week: Week; today: string }): ReactE
       </Inline>
       <View>
         {top === 0 && week.totals.classes > 0 && (
-          <Text variant="caption" quiet align="center" maxFontSizeMultiplier={1.3} style={styles.hint}>
+          <Text
+            variant="caption"
+            quiet
+            align="center"
+            maxFontSizeMultiplier={1.3}
+            style={styles.hint}
+          >
             {t('home.noPoints')}
           </Text>
         )}

@@ -2,7 +2,7 @@ export const goal = {
   title: '{{month}} goal',
   change: 'Change goal',
   ofGoal: 'of {{goal}} active min',
-  status: { met: 'Met', onPace: 'On pace', behind: 'Behind', missed: 'Missed' },
+  status: { met: 'Met', onPace: 'On pace', behind: 'Behind pace', missed: 'Missed' },
   metPercent: 'Met · {{percent}}%',
   measured: '{{minutes}} measured',
   estimated: '{{minutes}} estimated',
@@ -50,7 +50,7 @@ export const goal = {
     inClasses_other: 'About {{count}} classes a month for you.',
     suggested: 'Suggested: {{minutes}}',
     suggestedFrom_one: 'You did {{average}} last month',
-    suggestedFrom_other: 'You averaged {{average}} over the last {{count}} months',
+    suggestedFrom_other: 'Your {{count}}-month average is {{average}}',
     save: 'Save goal',
   },
 

@@ -44,7 +44,7 @@ export const history = {
     tooLittleHistory: 'Too few classes to suggest one.',
     classesNeeded_one: 'Take 1 more in this period.',
     classesNeeded_other: 'Take {{count}} more in this period.',
-    wouldAdd: '{{title}}, {{day}} {{time}}, would add about {{minutes}} active min.',
+    wouldAdd: '{{title}}, {{day}} {{time}}, would add about {{minutes}} active\u00a0min.',
     hasRoom: '{{title}}, {{day}} {{time}}, has room.',
     today: 'today',
     tomorrow: 'tomorrow',

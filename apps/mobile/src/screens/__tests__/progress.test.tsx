@@ -31,7 +31,7 @@ describe('Home', () => {
     );
     await openApp(backend, { member });
     expect(await screen.findByRole('button', { name: /^90 of 360/ })).toHaveAccessibleName(
-      '90 of 360 active min · Behind · 45 measured · 45 estimated · Even pace 232 · 270 to go: about 6 classes by 31 January.',
+      '90 of 360 active min · Behind pace · 45 measured · 45 estimated · Even pace 232 · 270 to go: about 6 classes by 31 January.',
     );
     const week = await screen.findByRole('slider', { name: /this week/ });
     expect(week).toHaveAccessibilityValue({ text: 'This week: 6 power points, 45 cardio points' });
@@ -62,7 +62,7 @@ describe('the goal editor', () => {
     await openApp(backend, { member });
     await press('Change goal');
     await press('Suggested: 60', 'checkbox');
-    expect(screen.getByText('You averaged 45 over the last 2 months')).toBeOnTheScreen();
+    expect(screen.getByText('Your 2-month average is 45')).toBeOnTheScreen();
     await press('Raise the goal');
     expect(screen.getByText('About 2 classes a month for you.')).toBeOnTheScreen();
     await press('Save goal');
@@ -168,7 +168,10 @@ describe('History', () => {
     const others = ['o1', 'o2', 'o3', 'o4', 'o5'];
     await gym.feed({
       members: others.map((id) => aMember(id)),
-      ...attended(evening('2027-01-05', { by: others, rounds: 6 }), evening('2027-01-06', { by: ['o1'] })),
+      ...attended(
+        evening('2027-01-05', { by: others, rounds: 6 }),
+        evening('2027-01-06', { by: ['o1'] }),
+      ),
     });
     await openApp(backend, { member });
     await press('History', 'tab');
@@ -205,7 +208,9 @@ describe('History', () => {
     await gym.feed({ classes: [aClass('next', startsAt, { title: 'Engine Room' })] });
     await openApp(backend, { member });
     await press('History', 'tab');
-    await press(new RegExp(`Light on circuit. Engine Room, ${when}, would add about 45 active min.`));
+    await press(
+      new RegExp(`Light on circuit. Engine Room, ${when}, would add about 45 active min.`),
+    );
     expect(navigationRef.getCurrentRoute()).toMatchObject({
       name: route,
       params: { classId: await gym.classId('next') },
@@ -243,7 +248,9 @@ describe('offline', () => {
 
     await press('History', 'tab');
     await press('All', 'radio');
-    expect(await screen.findByRole('checkbox', { name: /^Circuit: 100%, 2 classes/ })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('checkbox', { name: /^Circuit: 100%, 2 classes/ }),
+    ).toBeOnTheScreen();
     expect(screen.getByText('90 active min')).toBeOnTheScreen();
     expect(screen.getByText('Last updated 2 hours ago')).toBeOnTheScreen();
   });
@@ -261,6 +268,8 @@ describe('offline', () => {
     expect(screen.queryByText(/of 360/)).toBeNull();
 
     await press('History', 'tab');
-    expect(await screen.findByText('Training balance · Last 30 days, as of 20 Jan')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Training balance · Last 30 days, as of 20 Jan'),
+    ).toBeOnTheScreen();
   });
 });

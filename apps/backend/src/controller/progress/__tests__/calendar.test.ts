@@ -53,7 +53,10 @@ test.each(MIDNIGHTS)('a gym in %s turns the day at %s', async (timezone, _, open
 
   const minutesIn = (parts: any[], date: string) =>
     parts.find(({ first, last }) => first <= date && date <= last).activeMin;
-  for (const [range, count] of [['7d', 7], ['30d', 30]] as const) {
+  for (const [range, count] of [
+    ['7d', 7],
+    ['30d', 30],
+  ] as const) {
     const { buckets } = await member.read(`/trends?range=${range}`);
     expect(buckets).toHaveLength(count);
     expect(buckets.slice(-2)).toMatchObject([

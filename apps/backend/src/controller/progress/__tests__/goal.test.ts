@@ -11,7 +11,11 @@ async function newcomer() {
   return { gym, member: await gym.member('m1') };
 }
 
-const lasting = (startsAt: string, minutes: number) => ({ startsAt, rounds: 1, roundSec: minutes * 60 });
+const lasting = (startsAt: string, minutes: number) => ({
+  startsAt,
+  rounds: 1,
+  roundSec: minutes * 60,
+});
 
 test('a newcomer has the standard goal and an empty week', async () => {
   const { member } = await newcomer();
@@ -50,7 +54,9 @@ test('the month splits into measured and estimated minutes, day by day', async (
 
 test("January at 400 of 360 stays met when February's goal becomes 600", async () => {
   const { gym, member } = await newcomer();
-  await gym.feed(attended(lasting('2027-01-04T09:00-05:00', 200), lasting('2027-01-05T09:00-05:00', 200)));
+  await gym.feed(
+    attended(lasting('2027-01-04T09:00-05:00', 200), lasting('2027-01-05T09:00-05:00', 200)),
+  );
   await backend.setTime('2027-02-02T17:00Z');
   await member.patch('/me', { monthlyGoalMin: 600 });
 
@@ -92,13 +98,15 @@ test('a late correction moves the total, the crossing class and its achievement 
   expect(await standing()).toEqual({ met: false, streakMonths: 0, activeMin: 45, crossings: [] });
 });
 
-test.each(['/goal?month=2027-13', '/week?date=2027-02-30', '/balance?range=90d', '/compare?range='])(
-  '%s is refused as a bad request',
-  async (path) => {
-    const { member } = await newcomer();
-    expect(await member.get(path)).toMatchObject({ status: 400, body: { code: 'invalid_request' } });
-  },
-);
+test.each([
+  '/goal?month=2027-13',
+  '/week?date=2027-02-30',
+  '/balance?range=90d',
+  '/compare?range=',
+])('%s is refused as a bad request', async (path) => {
+  const { member } = await newcomer();
+  expect(await member.get(path)).toMatchObject({ status: 400, body: { code: 'invalid_request' } });
+});
 
 test.each(['1000-01', '2999-12'])('the far month %s is simply empty', async (month) => {
   const { member } = await newcomer();

@@ -58,7 +58,11 @@ test('rows, buckets, the ring, the week, the comparison and the goal add up to e
       ...(visit.type === 'bag' && { score }),
       startsAt: toIso(Date.parse(TEST_NOW) - hoursAgo * HOUR_MS),
     }));
-    await gym.feed({ members: [aMember('m1')], bags: [{ number: 1, tagId: 'A1' }], ...attended(...visits) });
+    await gym.feed({
+      members: [aMember('m1')],
+      bags: [{ number: 1, tagId: 'A1' }],
+      ...attended(...visits),
+    });
     const member = await gym.member('m1');
     const everything = (await member.read('/workouts')).items;
     expect(everything).toHaveLength(history.length);
@@ -74,7 +78,12 @@ test('rows, buckets, the ring, the week, the comparison and the goal add up to e
       expect(types).toMatchObject(sharesOf(rows));
       expect(sum(types, 'percent')).toBe(rows.length > 0 ? 100 : 0);
       for (const part of mix) expect(part.types).toMatchObject(sharesOf(within(rows, part)));
-      expect(sum(mix.flatMap((part: any) => part.types), 'minutes')).toBe(sum(types, 'minutes'));
+      expect(
+        sum(
+          mix.flatMap((part: any) => part.types),
+          'minutes',
+        ),
+      ).toBe(sum(types, 'minutes'));
 
       const { metrics } = await member.read(`/compare?range=${range}`);
       for (const { metric, value } of metrics) expect(value).toBe(totals[metric]);
