@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 
 import { classTypeName, dotted, formatNumber } from '../../i18n/format';
 import { CLASS_LOOK } from '../../theme';
-import { Card, Inline, Text } from '../../ui';
+import { Card, Text } from '../../ui';
 import { roundTop, Scale } from '../charts/Axes';
 import { Bars } from '../charts/Bars';
 import { ChartFrame } from '../charts/ChartFrame';
-import { Dot, LegendEntry } from '../charts/Legend';
+import { Dot, Legend, LegendEntry } from '../charts/Legend';
 import { periodName, Timeline } from '../charts/Timeline';
 import { useChosen } from '../charts/useChosen';
 import { rangeName } from '../trends/wording';
@@ -35,11 +35,11 @@ export function MixOverTime({ balance, today }: { balance: Balance; today: strin
   return (
     <Card>
       <Text variant="strong">{heading}</Text>
-      <Inline wrap gap="md">
+      <Legend>
         {entries.map(({ color, label }) => (
           <LegendEntry key={color} mark={<Dot color={color} size={8} />} label={label} />
         ))}
-      </Inline>
+      </Legend>
       <Scale height={CHART_HEIGHT} top={top}>
         <ChartFrame
           height={CHART_HEIGHT}

@@ -8,6 +8,15 @@ export function Dot({ color, size = 10 }: { color: string; size?: number }): Rea
   return <View style={[styles.dot, { width: size, height: size, backgroundColor: color }]} />;
 }
 
+/** Entries side by side, on as many lines as large text needs. */
+export function Legend({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Inline wrap gap="md" style={styles.legend}>
+      {children}
+    </Inline>
+  );
+}
+
 /** One entry of a legend: a sample of the mark, then what it stands for. */
 export function LegendEntry({ mark, label }: { mark: ReactNode; label: string }): ReactElement {
   return (
@@ -20,4 +29,7 @@ export function LegendEntry({ mark, label }: { mark: ReactNode; label: string })
   );
 }
 
-const styles = StyleSheet.create({ dot: { borderRadius: radius.round } });
+const styles = StyleSheet.create({
+  legend: { maxWidth: '100%' },
+  dot: { borderRadius: radius.round },
+});

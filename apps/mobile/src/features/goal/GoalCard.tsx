@@ -7,7 +7,7 @@ import { t } from '../../i18n';
 import { dotted, formatMonth, formatNumber } from '../../i18n/format';
 import { colors, radius, space } from '../../theme';
 import { Badge, Card, Column, Divider, Icon, Inline, Text } from '../../ui';
-import { Dot, LegendEntry } from '../charts/Legend';
+import { Dot, Legend, LegendEntry } from '../charts/Legend';
 import { Fill, GoalBar, Marker } from './GoalBar';
 
 const SWATCH = 10;
@@ -52,7 +52,7 @@ export function GoalCard({ goal, today, onPress }: Props): ReactElement {
   const spoken = dotted(`${total} ${ofGoal}`, verdict, measured, estimated, evenPace, outlook);
 
   return (
-    <Card onPress={onPress} accessibilityLabel={dotted(spoken, streak)}>
+    <Card onPress={onPress} accessibilityLabel={dotted(spoken, streak)} style={styles.card}>
       <Inline spread wrap>
         <Text quiet style={styles.shrinks}>
           <Text variant="title">{total}</Text> {ofGoal}
@@ -73,7 +73,7 @@ export function GoalCard({ goal, today, onPress }: Props): ReactElement {
         paceMin={running ? pace.evenPaceMin : undefined}
         summary={dotted(measured, estimated, evenPace)}
       />
-      <Inline wrap gap="md" style={styles.legend}>
+      <Legend>
         <LegendEntry mark={<Dot color={color} />} label={measured} />
         <LegendEntry
           mark={
@@ -84,7 +84,7 @@ export function GoalCard({ goal, today, onPress }: Props): ReactElement {
           label={estimated}
         />
         {marked && <LegendEntry mark={<Marker height={SWATCH} />} label={marked} />}
-      </Inline>
+      </Legend>
       <Divider />
       <Inline>
         <Column grow gap="xs">
@@ -104,6 +104,6 @@ export function GoalCard({ goal, today, onPress }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   shrinks: { flexShrink: 1 },
-  legend: { marginBottom: space.xs },
+  card: { gap: space.sm + 2 },
   swatch: { overflow: 'hidden', borderRadius: radius.round },
 });

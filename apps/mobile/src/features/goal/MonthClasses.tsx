@@ -41,8 +41,11 @@ export function MonthClasses({ month, today, onOpen }: Props): ReactElement {
                     t('goal.estimated', { minutes: workout.estimatedMin }),
                 )}
                 right={
-                  <Text variant="strong">{t('goal.added', { minutes: workout.activeMin })}</Text>
+                  <Text variant="strong" maxFontSizeMultiplier={1.3}>
+                    {t('goal.added', { minutes: workout.activeMin })}
+                  </Text>
                 }
+                chevron={false}
                 onPress={() => onOpen(workout.id)}
               />
             ))}

@@ -12,7 +12,7 @@ import { Card, Inline, Text } from '../../ui';
 import { roundTop, Scale } from '../charts/Axes';
 import { ChartFrame } from '../charts/ChartFrame';
 import { Grow } from '../charts/Grow';
-import { Dot, LegendEntry } from '../charts/Legend';
+import { Dot, Legend, LegendEntry } from '../charts/Legend';
 import { Timeline } from '../charts/Timeline';
 import { useChosen } from '../charts/useChosen';
 
@@ -44,7 +44,7 @@ export function RunningTotal({ goal, today }: Props): ReactElement {
     <Card>
       <Inline spread wrap>
         <Text variant="strong">{day}</Text>
-        <Inline wrap gap="md">
+        <Legend>
           <LegendEntry mark={<Dot color={color} />} label={t('goal.you', { minutes })} />
           <LegendEntry
             mark={
@@ -54,7 +54,7 @@ export function RunningTotal({ goal, today }: Props): ReactElement {
             }
             label={t('goal.evenPace', { minutes: pace })}
           />
-        </Inline>
+        </Legend>
       </Inline>
       <Scale height={CHART_HEIGHT} top={top}>
         <ChartFrame

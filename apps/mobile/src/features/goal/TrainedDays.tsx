@@ -8,7 +8,7 @@ import { classTypeName, formatDate, formatWeekday } from '../../i18n/format';
 import { CLASS_LOOK, colors, edge, radius, space, wash } from '../../theme';
 import { Card, Inline, Text } from '../../ui';
 import { AxisLabels } from '../charts/Axes';
-import { Dot, LegendEntry } from '../charts/Legend';
+import { Dot, Legend, LegendEntry } from '../charts/Legend';
 
 type Props = { goal: GoalProgress; today: string };
 
@@ -27,7 +27,7 @@ export function TrainedDays({ goal, today }: Props): ReactElement {
     <Card>
       <Inline spread wrap>
         <Text variant="strong">{count}</Text>
-        <Inline wrap gap="md">
+        <Legend>
           {types.map((type) => (
             <LegendEntry
               key={type}
@@ -35,7 +35,7 @@ export function TrainedDays({ goal, today }: Props): ReactElement {
               label={classTypeName(type)}
             />
           ))}
-        </Inline>
+        </Legend>
       </Inline>
       <AxisLabels perColumn labels={weekdays.map(({ first }) => formatWeekday(first).charAt(0))} />
       <View

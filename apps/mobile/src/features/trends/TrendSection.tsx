@@ -27,11 +27,12 @@ type Props = {
 export function TrendSection({ trend, comparison, metric, onMetric, today }: Props): ReactElement {
   const { t } = useTranslation();
   const [choosing, setChoosing] = useState(false);
-  const label = t(`history.trend.metric.${metric}`);
   const toggle = {
-    label,
+    label: t(`history.trend.shortMetric.${metric}`),
     icon: 'caret-down' as const,
-    accessibilityLabel: t('history.trend.chooseSpoken', { metric: label }),
+    accessibilityLabel: t('history.trend.chooseSpoken', {
+      metric: t(`history.trend.metric.${metric}`),
+    }),
     onPress: () => setChoosing(true),
   };
   return (

@@ -10,7 +10,7 @@ import { Card, Inline, Text } from '../../ui';
 import { AxisLabels } from '../charts/Axes';
 import { Bars } from '../charts/Bars';
 import { ChartFrame } from '../charts/ChartFrame';
-import { Dot } from '../charts/Legend';
+import { Dot, Legend } from '../charts/Legend';
 import { useChosen } from '../charts/useChosen';
 import { classCount } from '../trends/wording';
 
@@ -31,10 +31,10 @@ export function ThisWeek({ week, today }: { week: Week; today: string }): ReactE
   return (
     <Card>
       <Inline spread wrap>
-        <Inline gap="lg" wrap>
+        <Legend>
           <Points label={t('home.power')} value={shown.powerPts} color={colors.power} />
           <Points label={t('home.cardio')} value={shown.cardioPts} color={colors.cardio} />
-        </Inline>
+        </Legend>
         <Text variant="caption" quiet>
           {day ? formatDay(day.first, today) : classCount(shown.classes)}
         </Text>

@@ -68,6 +68,14 @@ export const history = {
       avgHr: 'Average heart rate',
       classes: 'Classes',
     },
+    shortMetric: {
+      activeMin: 'Active minutes',
+      powerPts: 'Power points',
+      cardioPts: 'Cardio points',
+      calories: 'Calories (est.)',
+      avgHr: 'Heart rate',
+      classes: 'Classes',
+    },
     unit: {
       activeMin: 'active min',
       powerPts: 'power points',
