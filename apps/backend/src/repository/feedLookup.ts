@@ -50,17 +50,13 @@ export function findClassesStarting(
     .where(and(eq(classes.gymId, gymId), isAnyOf(startsAt, starts.map(toIso))));
 }
 
-export async function unknownExternalIds(
+export function findClassIds(
   db: Db,
-  kind: 'members' | 'classes',
   gymId: string,
-  ids: string[],
-): Promise<string[]> {
-  const table = { members, classes }[kind];
-  const rows = await db
-    .select({ id: table.externalId })
-    .from(table)
-    .where(and(eq(table.gymId, gymId), isAnyOf(table.externalId, ids)));
-  const known = new Set(rows.map(({ id }) => id));
-  return ids.filter((id) => !known.has(id));
+  externalIds: string[],
+): Promise<Pick<ClassRow, 'externalId'>[]> {
+  return db
+    .select({ externalId: classes.externalId })
+    .from(classes)
+    .where(and(eq(classes.gymId, gymId), isAnyOf(classes.externalId, externalIds)));
 }

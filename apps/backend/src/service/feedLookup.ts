@@ -7,8 +7,9 @@ import {
   findByEmailOrBirthDate,
   findClassesStarting,
   listTombstones,
-  unknownExternalIds,
+  findClassIds,
 } from '../repository/feedLookup';
+import { findRosterIds } from '../repository/roster';
 import { memberFingerprints } from '../security/fingerprints';
 import type { Context } from './context';
 
@@ -84,9 +85,14 @@ export async function classesStarting(
   }));
 }
 
+function without(ids: string[], rows: { externalId: string }[]): string[] {
+  const known = new Set(rows.map(({ externalId }) => externalId));
+  return ids.filter((id) => !known.has(id));
+}
+
 export async function unknownIds(ctx: Context, gymId: string, ids: IdLists): Promise<IdLists> {
   return {
-    memberIds: await unknownExternalIds(ctx.db, 'members', gymId, ids.memberIds),
-    classIds: await unknownExternalIds(ctx.db, 'classes', gymId, ids.classIds),
+    memberIds: without(ids.memberIds, await findRosterIds(ctx.db, gymId, ids.memberIds)),
+    classIds: without(ids.classIds, await findClassIds(ctx.db, gymId, ids.classIds)),
   };
 }
