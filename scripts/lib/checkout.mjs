@@ -58,5 +58,7 @@ export function ensureWebBuild() {
   const builtMs = statSync(join(WEB_BUILD, 'index.html'), { throwIfNoEntry: false })?.mtimeMs ?? 0;
   if (WEB_SOURCES.every((source) => lastChangeMs(join(ROOT, source)) <= builtMs)) return;
   console.error('Building the app for the browser…');
+  // The build needs nothing from Expo's servers.
+  Object.assign(process.env, { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' });
   npm(['run', '--silent', 'build:web', '--workspace', '@gym/mobile']);
 }

@@ -68,7 +68,7 @@ async function rehearse(
         section,
         index,
         code: 'unknown_class',
-        message: `No class has the id "${classId}".`,
+        message: `The gym has sent no class with the id ${classId}.`,
       };
     const memberId = unknown.memberIds.find((id) => id === memberOf(record));
     if (memberId)
@@ -76,7 +76,7 @@ async function rehearse(
         section,
         index,
         code: 'unknown_member',
-        message: `No member has the id "${memberId}".`,
+        message: `The gym has sent no member with the id ${memberId}.`,
       };
     return [];
   });
