@@ -1,11 +1,9 @@
 import type { AccountChoice, verifyCode } from '@gym/core/contracts/auth';
-import { CODE_DIGITS, CODE_LIFETIME_MIN } from '@gym/core/contracts/auth';
+import { CODE_DIGITS } from '@gym/core/contracts/auth';
 import type { ParsedRequestOf, ResponseOf } from '@gym/core/contracts/endpoint';
 import { MINUTE_MS } from '@gym/core/rules/time';
 import { ageOn, YOUNGEST_AGE } from '@gym/core/rules/zones';
 
-import { composeMail } from '../../gateway/mailLayout';
-import type { Mail } from '../../gateway/mailer';
 import type { CodeLedger, SentCode } from '../../model/codeLedger';
 import {
   EMPTY_LEDGER,
@@ -19,7 +17,6 @@ import {
   withoutCode,
   withWrongTry,
 } from '../../model/codeLedger';
-import { distinct } from '../../model/collections';
 import { Refusal } from '../../model/refusal';
 import type { Account } from '../../repository/account/profiles';
 import { findMailbox, swapLedger } from '../../repository/account/codeLedgers';
@@ -30,6 +27,7 @@ import { todayAt } from '../gyms';
 import type { RateLimit } from '../rateLimits';
 import { mustWait, requireAllowance, spendAllowance } from '../rateLimits';
 import { openSession } from '../sessions';
+import { codeMail } from './codeMail';
 import { describeUser } from './profile';
 
 const UNKNOWN_EMAILS: RateLimit = {
@@ -72,20 +70,6 @@ function requireTriesLeft(ledger: CodeLedger, now: number): void {
   if (waitMs > 0) throw mustWait(waitMs, 'Too many wrong codes for this email. Try again later.');
 }
 
-function codeMail(to: string, code: string, accounts: Account[]): Mail {
-  return composeMail({
-    to,
-    subject: `${code} is your sign-in code`,
-    sender: distinct(accounts.map(({ gym }) => gym.name)).join(', '),
-    heading: 'Your sign-in code',
-    highlight: code,
-    paragraphs: [
-      `Enter it in the app within ${CODE_LIFETIME_MIN} minutes. It works once.`,
-      'Your gym will never ask you for this code. If you did not request it, ignore this email.',
-    ],
-  });
-}
-
 export async function sendCode(ctx: Context, email: string, address: string): Promise<void> {
   const network = networkOf(address);
   await requireAllowance(ctx, UNKNOWN_EMAILS, network);
@@ -95,8 +79,9 @@ export async function sendCode(ctx: Context, email: string, address: string): Pr
     const waitMs = waitForCodeMs(ledger, now);
     if (waitMs > 0) throw mustWait(waitMs, 'Too many codes were requested. Try again later.');
     const hashes = accounts.map((account) => codeHash(ctx, account, code));
+    const gymNames = accounts.map(({ gym }) => gym.name);
     const sent: SentCode = { sentAt: now, hashes };
-    return { next: withCode(ledger, sent), outcome: { sent, accounts } };
+    return { next: withCode(ledger, sent), outcome: { sent, gymNames } };
   });
   if (!issued) {
     await spendAllowance(ctx, UNKNOWN_EMAILS, network);
@@ -108,7 +93,7 @@ export async function sendCode(ctx: Context, email: string, address: string): Pr
   }
 
   try {
-    await ctx.mailer.send(codeMail(email, code, issued.accounts));
+    await ctx.mailer.send(codeMail(email, code, issued.gymNames));
   } catch (err) {
     ctx.log.warn({ err }, 'could not mail a sign-in code');
     await decideOnLedger(ctx, email, (ledger) => ({
