@@ -3,6 +3,7 @@ import type { Socket } from 'node:net';
 import { connect } from 'node:net';
 
 import { createTransport } from 'nodemailer';
+import MailComposer from 'nodemailer/lib/mail-composer';
 
 export type Mail = { to: string; subject: string; text: string; html: string };
 
@@ -31,32 +32,32 @@ async function connectWithoutDelay({ host, port, secure }: Server): Promise<Sock
 }
 
 export function createSmtpMailer(url: string, from: string): Mailer {
-  const transport = createTransport(
-    {
-      url,
-      pool: true,
-      maxMessages: 1000,
-      greetingTimeout: STEP_TIMEOUT_MS,
-      socketTimeout: SEND_TIMEOUT_MS,
-      getSocket: (
-        server: Server,
-        done: (error: Error | null, made?: { connection: Socket }) => void,
-      ) => {
-        connectWithoutDelay(server).then((connection) => done(null, { connection }), done);
-      },
+  const transport = createTransport({
+    url,
+    pool: true,
+    maxMessages: 1000,
+    greetingTimeout: STEP_TIMEOUT_MS,
+    socketTimeout: SEND_TIMEOUT_MS,
+    getSocket: (
+      server: Server,
+      done: (error: Error | null, made?: { connection: Socket }) => void,
+    ) => {
+      connectWithoutDelay(server).then((connection) => done(null, { connection }), done);
     },
-    { from },
-  );
+  });
+  const deliver = async ({ to, ...content }: Mail): Promise<void> => {
+    // Built whole first: streamed, a mail leaves in a dozen packets.
+    const message = new MailComposer({ ...content, from, to: { name: '', address: to } }).compile();
+    await transport.sendMail({ envelope: message.getEnvelope(), raw: await message.build() });
+  };
   return {
     // The deadline also covers the wait in the pool's queue, which no socket timeout does.
-    send: ({ to, ...content }) =>
+    send: (mail) =>
       new Promise((resolve, reject) => {
         const deadline = setTimeout(() => reject(new Error('No answer')), SEND_TIMEOUT_MS);
-        transport.sendMail({ ...content, to: { name: '', address: to } }, (error) => {
-          clearTimeout(deadline);
-          if (error) reject(error);
-          else resolve();
-        });
+        deliver(mail)
+          .then(resolve, reject)
+          .finally(() => clearTimeout(deadline));
       }),
     close: () => transport.close(),
   };

@@ -1,9 +1,8 @@
 import { toIso } from '@gym/core/rules/time';
-import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { lte, sql } from 'drizzle-orm';
 
 import type { Db } from '../db/database';
 import { rateCounters } from '../db/schema/rateCounters';
-import { oncePer } from '../model/collections';
 
 export type RateCount = { used: number; resetsAt: number };
 
@@ -27,23 +26,6 @@ export async function countUse(
     })
     .returning();
   return counter;
-}
-
-const usesQuery = oncePer((db: Db) =>
-  db
-    .select()
-    .from(rateCounters)
-    .where(
-      and(
-        eq(rateCounters.key, sql.placeholder('key')),
-        gt(rateCounters.resetsAt, sql.placeholder('now')),
-      ),
-    )
-    .prepare('rate_uses'),
-);
-
-export async function findUses(db: Db, key: string, now: number): Promise<RateCount | undefined> {
-  return (await usesQuery(db).execute({ key, now: toIso(now) }))[0];
 }
 
 export async function deleteLapsedCounters(db: Db, now: number): Promise<void> {

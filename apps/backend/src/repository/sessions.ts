@@ -1,57 +1,14 @@
 import { toIso } from '@gym/core/rules/time';
 import type { SQL } from 'drizzle-orm';
-import { and, eq, gt, isNull, lte, or, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, or, sql } from 'drizzle-orm';
 
 import type { Db } from '../db/database';
 import { isAnyOf } from '../db/queries';
 import { members } from '../db/schema/members';
-import type { SessionRow } from '../db/schema/sessions';
 import { sessions } from '../db/schema/sessions';
-import { oncePer } from '../model/collections';
 
 export async function insertSession(db: Db, session: typeof sessions.$inferInsert): Promise<void> {
   await db.insert(sessions).values(session);
-}
-
-const signInQuery = oncePer((db: Db) => {
-  const admitted = db.$with('admitted').as(
-    db
-      .update(members)
-      .set({ ageConfirmed: true })
-      .where(
-        and(
-          eq(members.id, sql.placeholder('memberId')),
-          eq(members.codeEpoch, sql`coalesce(${sql.placeholder('codeEpoch')}, code_epoch)`),
-          isNull(members.deletedAt),
-        ),
-      )
-      .returning({ id: members.id }),
-  );
-  const value = (name: string): SQL => sql`${sql.placeholder(name)}`;
-  return db
-    .with(admitted)
-    .insert(sessions)
-    .select(
-      sql`select ${value('id')}::uuid, id, 'phone', ${value('tokenHash')}::text, null,
-        ${value('createdAt')}::timestamptz, ${value('expiresAt')}::timestamptz from admitted`,
-    )
-    .returning({ id: sessions.id })
-    .prepare('sign_in');
-});
-
-export type NewSession = Omit<SessionRow, 'kind' | 'previousHash'>;
-
-/**
- * Adds the session and notes the confirmed age, unless the member's codes were voided since
- * `codeEpoch` was read. It takes the member's row, so it cannot slip past `voidCodesOf`.
- */
-export async function insertSignIn(
-  db: Db,
-  session: NewSession,
-  codeEpoch: number | null,
-): Promise<boolean> {
-  const times = { createdAt: toIso(session.createdAt), expiresAt: toIso(session.expiresAt) };
-  return (await signInQuery(db).execute({ ...session, ...times, codeEpoch })).length > 0;
 }
 
 function hasRefreshToken(hash: string): SQL | undefined {

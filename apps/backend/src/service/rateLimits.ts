@@ -2,7 +2,7 @@ import { SECOND_MS } from '@gym/core/rules/time';
 
 import { Refusal } from '../model/refusal';
 import type { RateCount } from '../repository/rateCounters';
-import { countUse, findUses } from '../repository/rateCounters';
+import { countUse } from '../repository/rateCounters';
 import { keyedHash } from '../security/secrets';
 import type { Context } from './context';
 
@@ -14,7 +14,7 @@ export type RateLimit = {
   code?: string;
 };
 
-function keyOf(ctx: Context, limit: RateLimit, subject: string): string {
+export function rateKeyOf(ctx: Context, limit: RateLimit, subject: string): string {
   return keyedHash(ctx.settings.TOKEN_SECRET, 'rate', limit.name, subject);
 }
 
@@ -33,16 +33,18 @@ export async function spendAllowance(
   limit: RateLimit,
   subject: string,
 ): Promise<void> {
-  const count = await countUse(ctx.db, keyOf(ctx, limit, subject), ctx.clock.now(), limit.windowMs);
+  const count = await countUse(
+    ctx.db,
+    rateKeyOf(ctx, limit, subject),
+    ctx.clock.now(),
+    limit.windowMs,
+  );
   if (count && count.used > limit.uses) throw tooMany(ctx, limit, count);
 }
 
-/** Refuses if the limit is used up, without counting a use. */
-export async function requireAllowance(
-  ctx: Context,
-  limit: RateLimit,
-  subject: string,
-): Promise<void> {
-  const count = await findUses(ctx.db, keyOf(ctx, limit, subject), ctx.clock.now());
-  if (count && count.used >= limit.uses) throw tooMany(ctx, limit, count);
+/** For a counter that another query has read. It counts no use. */
+export function refuseIfUsedUp(ctx: Context, limit: RateLimit, count?: RateCount | null): void {
+  if (count && count.used >= limit.uses && count.resetsAt > ctx.clock.now()) {
+    throw tooMany(ctx, limit, count);
+  }
 }

@@ -4,6 +4,7 @@ import type { TokenPair } from '@gym/core/contracts/auth';
 import { DAY_MS } from '@gym/core/rules/time';
 
 import type { Db } from '../db/database';
+import type { SessionRow } from '../db/schema/sessions';
 import type { Tx } from '../db/transaction';
 import { transact } from '../db/transaction';
 import { unauthorized } from '../model/refusal';
@@ -12,7 +13,7 @@ import {
   deleteExpiredSessions,
   deleteSessionByRefreshToken,
   deleteSessionsOf,
-  insertSignIn,
+  insertSession,
   rotateRefreshToken,
   voidCodesOf,
 } from '../repository/sessions';
@@ -23,28 +24,34 @@ import type { Context } from './context';
 const REFRESH_LIFETIME_MS = 90 * DAY_MS;
 const REFRESH_PREFIX = 'refresh';
 
-/** Refuses if the member was signed out everywhere, or deleted, since `codeEpoch` was read. */
-export async function openSession(
-  ctx: Context,
-  db: Db,
-  memberId: string,
-  codeEpoch: number | null = null,
-): Promise<TokenPair> {
+export type DraftSession = { row: Omit<SessionRow, 'previousHash'>; refreshToken: string };
+
+export function draftSession(ctx: Context, memberId: string): DraftSession {
   const refreshToken = drawSecret(REFRESH_PREFIX);
   const now = ctx.clock.now();
-  const session = {
-    id: randomUUID(),
-    memberId,
-    tokenHash: hashSecret(refreshToken),
-    createdAt: now,
-    expiresAt: now + REFRESH_LIFETIME_MS,
+  return {
+    refreshToken,
+    row: {
+      id: randomUUID(),
+      memberId,
+      kind: 'phone',
+      tokenHash: hashSecret(refreshToken),
+      createdAt: now,
+      expiresAt: now + REFRESH_LIFETIME_MS,
+    },
   };
-  const [opened, accessToken] = await Promise.all([
-    insertSignIn(db, session, codeEpoch),
-    ctx.accessTokens.issue(session.id),
-  ]);
-  if (!opened) throw unauthorized();
-  return { accessToken, refreshToken };
+}
+
+export async function tokensOf(ctx: Context, draft: DraftSession): Promise<TokenPair> {
+  const accessToken = await ctx.accessTokens.issue(draft.row.id);
+  return { accessToken, refreshToken: draft.refreshToken };
+}
+
+/** Signs a member in without a code. No route leads here. */
+export async function openSession(ctx: Context, db: Db, memberId: string): Promise<TokenPair> {
+  const draft = draftSession(ctx, memberId);
+  await insertSession(db, draft.row);
+  return tokensOf(ctx, draft);
 }
 
 /**

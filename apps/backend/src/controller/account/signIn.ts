@@ -1,7 +1,8 @@
 import { refreshTokens, requestCode, signOut, verifyCode } from '@gym/core/contracts/auth';
 import type { FastifyInstance } from 'fastify';
 
-import { redeemCode, sendCode } from '../../service/account/signIn';
+import { redeemCode } from '../../service/account/redeemCode';
+import { sendCode } from '../../service/account/sendCode';
 import type { Context } from '../../service/context';
 import { closeSession, refreshSession } from '../../service/sessions';
 import { route } from '../http/route';
