@@ -1,0 +1,88 @@
+import { aMember } from '../../../__tests__/support/records';
+import { backendForFile } from '../../../__tests__/support/testBackend';
+import { bookingGym, iso, minutes, refusalOf, START } from './bookingGym';
+
+const backend = backendForFile();
+const WEEK_MIN = 7 * 24 * 60;
+
+test('the list gives real names, sources and who is still expected, to staff alone', async () => {
+  const elsewhere = await bookingGym(backend);
+  const { ann, bob, cat, coach, path, gymSays } = await bookingGym(backend, { type: 'bag' });
+  await cat.reserve(3);
+  await backend.setTime(START);
+  await ann.tap(7);
+  await gymSays('ann');
+  await gymSays('bob', { removed: true });
+  expect(await coach.read(`${path}/attendees`)).toMatchObject({
+    editable: true,
+    items: [
+      {
+        realName: 'Person ann',
+        status: 'attended',
+        bagNumber: 7,
+        sources: ['tag', 'gym'],
+        change: null,
+      },
+      { realName: 'Person bob', status: 'removed', change: { by: null, at: iso(START) } },
+      { realName: 'Person cat', status: 'reserved', bagNumber: 3, sources: [] },
+    ],
+  });
+
+  for (const [method, route] of [
+    ['GET', `${path}/attendees`],
+    ['GET', `${path}/roster?search=person`],
+    ['PUT', `${path}/attendees/${bob.id}`],
+    ['DELETE', `${path}/attendees/${ann.id}`],
+  ] as const) {
+    expect(refusalOf(await ann.send(method, route))).toBe('403 staff_only');
+    expect(refusalOf(await elsewhere.coach.send(method, route))).toBe('404 not_found');
+  }
+  expect(refusalOf(await coach.put(`${path}/attendees/${elsewhere.ann.id}`))).toBe('404 not_found');
+});
+
+test('staff add someone whose phone died, to a full class, from check-in until 7 days after', async () => {
+  const { ann, bob, coach, path } = await bookingGym(backend, { capacity: 0 });
+  expect(refusalOf(await coach.put(`${path}/attendees/${ann.id}`))).toBe('409 too_early');
+  await backend.setTime(minutes(45 + WEEK_MIN));
+  await coach.put(`${path}/attendees/${ann.id}`);
+  expect(await ann.workouts()).toMatchObject([{ activeMin: 45 }]);
+
+  await backend.advance(1);
+  expect(refusalOf(await coach.put(`${path}/attendees/${bob.id}`))).toBe('409 attendees_closed');
+  expect(refusalOf(await coach.get(`${path}/roster?search=person`))).toBe('409 attendees_closed');
+  expect(await coach.read(`${path}/attendees`)).toMatchObject({
+    editable: false,
+    items: [
+      { sources: ['staff'], change: { by: 'Person coach', at: iso(minutes(45 + WEEK_MIN)) } },
+    ],
+  });
+});
+
+test("a removal frees the place and survives the gym's record and the member's tap", async () => {
+  const { ann, bob, coach, path, gymSays } = await bookingGym(backend, { capacity: 1 });
+  await backend.setTime(minutes(-5));
+  await gymSays('ann');
+  await bob.wait();
+  await coach.delete(`${path}/attendees/${ann.id}`);
+  expect((await bob.place()).status).toBe('reserved');
+  await gymSays('ann', { arrivedAt: iso(START) });
+  expect(refusalOf(await ann.checkIn())).toBe('409 removed_by_staff');
+  await backend.setTime(minutes(45));
+  expect(await ann.workouts()).toEqual([]);
+
+  await coach.put(`${path}/attendees/${ann.id}`);
+  expect(await ann.workouts()).toHaveLength(1);
+});
+
+test('the roster search ignores case, accents and word order, and takes % as text', async () => {
+  const { coach, gym, path } = await bookingGym(backend);
+  await gym.feed({ members: [aMember('jo', { name: 'José Núñez' })] });
+  await backend.setTime(START);
+  const found = async (search: string) =>
+    (await coach.read(`${path}/roster?search=${encodeURIComponent(search)}`)).items.map(
+      (one: any) => one.realName,
+    );
+  expect(await found('nunez JOSÉ')).toEqual(['José Núñez']);
+  expect(await found('person')).toHaveLength(4);
+  expect(await found('%%')).toEqual([]);
+});

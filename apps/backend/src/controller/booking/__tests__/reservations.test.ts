@@ -1,0 +1,244 @@
+import { randomUUID } from 'node:crypto';
+
+import { aClass } from '../../../__tests__/support/records';
+import { backendForFile } from '../../../__tests__/support/testBackend';
+import { bookingGym, iso, minutes, refusalOf, START } from './bookingGym';
+
+const backend = backendForFile();
+
+/** Ann holds the only place, with Bob and then Cat waiting. */
+async function fullClass(plan = {}) {
+  const setting = await bookingGym(backend, { type: 'bag', capacity: 1, ...plan });
+  await setting.ann.reserve(7);
+  await setting.bob.wait();
+  await setting.cat.wait();
+  return setting;
+}
+
+const kindsOf = (notices: { kind: string }[]) => notices.map(({ kind }) => kind);
+
+describe('the schedule', () => {
+  test("lists classes between two instants in the gym's time, also with reservations off", async () => {
+    const { ann, coach, gym } = await bookingGym(backend, {}, {});
+    await gym.feed({ classes: [aClass('before', minutes(-61)), aClass('after', minutes(60))] });
+    const { items } = await ann.read(`/classes?from=${iso(minutes(-60))}&to=${iso(minutes(60))}`);
+    expect(items.map((one: any) => one.externalId)).toEqual(['c1', 'after']);
+    expect(items[0]).toMatchObject({
+      localDate: '2027-01-20',
+      localTime: '18:00',
+      localEndTime: '18:45',
+      state: 'scheduled',
+      freePlaces: 20,
+      instructorNickname: (await coach.read('/me')).nickname,
+      reservation: null,
+    });
+    expect(refusalOf(await ann.get('/classes?from=tomorrow'))).toBe('400 invalid_request');
+  });
+
+  test("the current classes include the member's own later reservations alone", async () => {
+    const { ann, bob, gym } = await bookingGym(backend);
+    await gym.feed({ classes: [aClass('later', minutes(30 * 24 * 60))] });
+    await ann.post('/reservations', { classId: await gym.classId('later') });
+    expect((await ann.read('/classes/current')).items).toHaveLength(2);
+    expect((await bob.read('/classes/current')).items).toHaveLength(1);
+  });
+});
+
+describe('reserving', () => {
+  test('Acceptance check 3: a reserved bag is taken for everyone else', async () => {
+    const { ann, bob, takenBags } = await bookingGym(backend, { type: 'bag' });
+    expect((await ann.reserve(7)).body).toMatchObject({
+      status: 'reserved',
+      bagId: await ann.bagId(7),
+      position: null,
+    });
+    expect(await takenBags()).toEqual([7]);
+    expect(refusalOf(await bob.reserve(7))).toBe('409 bag_taken');
+  });
+
+  test('a member has one reservation, which a repeat keeps and another bag moves', async () => {
+    const { ann, takenBags } = await bookingGym(backend, { type: 'bag', capacity: 1 });
+    const first = (await ann.reserve(7)).body;
+    expect((await ann.reserve()).body).toEqual(first);
+    expect((await ann.reserve(2)).body).toMatchObject({ id: first.id, bagNumber: 2 });
+    expect(await takenBags()).toEqual([2]);
+  });
+
+  test('only its owner can cancel a reservation, and twice is harmless', async () => {
+    const { ann, bob } = await bookingGym(backend);
+    const { id } = (await ann.reserve()).body;
+    expect(refusalOf(await bob.delete(`/reservations/${id}`))).toBe('404 not_found');
+    expect([(await ann.cancel()).status, (await ann.cancel()).status]).toEqual([204, 204]);
+    expect((await ann.view()).freePlaces).toBe(20);
+    expect((await ann.reserve()).body.status).toBe('reserved');
+  });
+
+  test('it is a no-show 10 minutes after the start, and may still check in if there is room', async () => {
+    const { ann, bob, cat } = await bookingGym(backend, { capacity: 2 });
+    await Promise.all([ann.reserve(), bob.reserve()]);
+    await backend.setTime(minutes(10) - 1);
+    expect((await ann.place()).status).toBe('reserved');
+    await backend.setTime(minutes(10));
+    expect((await ann.place()).status).toBe('noShow');
+    expect(refusalOf(await cat.reserve())).toBe('409 reservations_closed');
+    expect((await ann.checkIn()).body.status).toBe('checkedIn');
+    await cat.checkIn();
+    expect(refusalOf(await bob.checkIn())).toBe('409 class_full');
+  });
+
+  test('a class shorter than that makes its no-shows when it ends', async () => {
+    const { ann, bob } = await fullClass({ rounds: 1, roundSec: 120 });
+    await backend.setTime(minutes(2));
+    expect([(await ann.place()).status, (await bob.place()).status]).toEqual([
+      'noShow',
+      'cancelled',
+    ]);
+    expect(bob.mails()).toEqual([]);
+  });
+});
+
+describe('the waitlist', () => {
+  test('Acceptance check 4: a cancellation promotes the first member, who is told and mailed', async () => {
+    const { ann, bob, cat, coach } = await fullClass();
+    expect(refusalOf(await coach.reserve())).toBe('409 class_full');
+    expect(await bob.wait()).toMatchObject({ status: 'waitlisted', position: 1 });
+    expect((await cat.place()).position).toBe(2);
+
+    await ann.cancel();
+    await backend.runDuties();
+    await backend.runDuties();
+    const deadline = iso(minutes(-15));
+    expect(await bob.place()).toMatchObject({
+      status: 'reserved',
+      bagNumber: 7,
+      holdUntil: deadline,
+    });
+    expect((await cat.place()).position).toBe(1);
+    const body =
+      "You're off the waitlist, with bag 7 at 6:00 pm on Wednesday 20 January. Check in by 5:45 pm to keep your place.";
+    expect(await bob.notices()).toMatchObject([{ kind: 'promoted', deadline, body }]);
+    expect(bob.mails()).toMatchObject([
+      { subject: "You're in: Engine Room", text: expect.stringContaining(body) },
+    ]);
+  });
+
+  test('leaving it closes the gap, and joining again is at the back', async () => {
+    const { bob, cat } = await fullClass();
+    await bob.cancel();
+    expect((await cat.place()).position).toBe(1);
+    expect((await bob.wait()).position).toBe(2);
+  });
+
+  test('asking to wait for a class with room reserves a place', async () => {
+    const { ann } = await bookingGym(backend);
+    expect((await ann.wait()).status).toBe('reserved');
+  });
+
+  test('a hold that runs out passes on, and the next runs from that promotion', async () => {
+    const { ann, bob, cat } = await fullClass();
+    await ann.cancel();
+    await backend.setTime(minutes(-15) - 1);
+    expect((await bob.place()).status).toBe('reserved');
+    await backend.setTime(minutes(-15));
+    expect((await bob.place()).status).toBe('cancelled');
+    expect(kindsOf(await bob.notices())).toEqual(['hold_released']);
+    expect((await cat.place()).holdUntil).toBe(iso(START));
+    await cat.checkIn();
+    await backend.setTime(minutes(20));
+    expect((await cat.place()).status).toBe('checkedIn');
+  });
+
+  test("a no-show's place is held for the next member past the no-show time", async () => {
+    const { bob, coach } = await fullClass();
+    await backend.setTime(minutes(10));
+    await backend.setTime(minutes(24));
+    expect(refusalOf(await coach.checkIn(1))).toBe('409 class_full');
+    expect((await bob.checkIn()).body).toMatchObject({ status: 'checkedIn', bagNumber: 7 });
+  });
+
+  test('more capacity promotes in order; less takes no place away', async () => {
+    const { ann, bob, cat, reschedule } = await fullClass();
+    await reschedule({ capacity: 2 });
+    await reschedule({ capacity: 1 });
+    expect((await bob.place()).status).toBe('reserved');
+    await ann.cancel();
+    expect((await cat.place()).status).toBe('waitlisted');
+  });
+
+  test('a lapsed member loses their places and their turn', async () => {
+    const { ann, bob, cat, gym } = await fullClass();
+    await gym.feed({ members: ['ann', 'bob'].map((id) => ({ id, name: id, active: false })) });
+    expect((await cat.place()).status).toBe('reserved');
+    expect(kindsOf(await bob.notices())).toEqual(['membership_lapsed']);
+    expect(refusalOf(await ann.reserve())).toBe('403 membership_lapsed');
+  });
+
+  test("a deleted member's place passes on", async () => {
+    const { ann, bob } = await fullClass();
+    await ann.delete('/me', { nickname: (await ann.read('/me')).nickname });
+    expect((await bob.place()).status).toBe('reserved');
+  });
+
+  test('with reservations switched off, places are kept, none is given, and nothing is lost', async () => {
+    const { ann, bob, coach, gym } = await fullClass();
+    await gym.feed({ settings: { features: { reservations: false } } });
+    expect(refusalOf(await coach.reserve())).toBe('403 feature_disabled');
+    expect(refusalOf(await coach.delete(`/reservations/${randomUUID()}`))).toBe(
+      '403 feature_disabled',
+    );
+    expect((await ann.cancel()).status).toBe(204);
+    expect((await bob.place()).status).toBe('waitlisted');
+    await gym.feed({ settings: { features: { reservations: true } } });
+    expect((await bob.place()).status).toBe('reserved');
+  });
+});
+
+describe('notices', () => {
+  test('a cancelled class tells and mails everyone once, with its title as text', async () => {
+    const title = '<b>Jab</b> &\r\nBcc: x@example.com';
+    const { ann, bob, coach, reschedule } = await fullClass({ title });
+    await reschedule({ cancelled: true });
+    await reschedule({ cancelled: true, capacity: 5 });
+    await backend.runDuties();
+    expect((await ann.place()).status).toBe('cancelled');
+    expect(kindsOf(await bob.notices())).toEqual(['class_cancelled']);
+    expect(await coach.notices()).toEqual([]);
+    const [mail, ...more] = ann.mails();
+    expect([mail?.to.length, more.length]).toEqual([1, 0]);
+    expect(mail?.html).toContain('&lt;b&gt;Jab&lt;/b&gt; &amp;');
+  });
+
+  test('a class that moves tells its members, and moves the hold with it', async () => {
+    const { ann, bob, cat, reschedule } = await fullClass();
+    await ann.cancel();
+    await reschedule({ startsAt: iso(minutes(60)) });
+    expect((await bob.place()).holdUntil).toBe(iso(minutes(45)));
+    expect((await cat.notices())[0].body).toBe('It now starts at 7:00 pm on Wednesday 20 January.');
+    await backend.setTime(minutes(44));
+    expect((await bob.notices()).map((one: any) => one.deadline)).toEqual([iso(minutes(45))]);
+    expect((await bob.place()).status).toBe('reserved');
+  });
+
+  test('a mail that the server refuses is sent later, once', async () => {
+    const { ann, bob } = await fullClass();
+    backend.mail.refuse(true);
+    await ann.cancel();
+    await backend.runDuties();
+    backend.mail.refuse(false);
+    expect(bob.mails()).toHaveLength(0);
+    await backend.advance(60_000);
+    await backend.advance(3_600_000);
+    expect(bob.mails()).toHaveLength(1);
+    expect(backend.logLines.join()).not.toContain('bob.');
+  });
+
+  test('a notice is kept until its own member has been shown it', async () => {
+    const { ann, bob } = await fullClass();
+    await ann.cancel();
+    const ids = (await bob.notices()).map((one: any) => one.id);
+    await ann.post('/notices/shown', { ids });
+    expect(await bob.notices()).toHaveLength(1);
+    await bob.post('/notices/shown', { ids });
+    expect(await bob.notices()).toEqual([]);
+  });
+});
