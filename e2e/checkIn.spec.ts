@@ -11,7 +11,10 @@ test.use({ backendOptions: { env: { DEMO: 'true' } } });
 
 const NOON = { at: minutes(-360) };
 
-test('Acceptance check 3: a reserved bag is greyed out for other members', async ({ backend, openPhone }) => {
+test('Acceptance check 3: a reserved bag is greyed out for other members', async ({
+  backend,
+  openPhone,
+}) => {
   const { ann, bob, classId, annsView } = await classGym(backend, [heavyHitters()], NOON);
   const other = await openPhone({ member: bob, path: `/app/classes/${classId}/bags` });
   await expect(other.page.getByRole('radio', { name: 'Bag 7' })).toBeEnabled();
@@ -30,8 +33,15 @@ test('Acceptance check 3: a reserved bag is greyed out for other members', async
   await expectAccessible(other.page);
 });
 
-test('Acceptance check 4: the first on the waitlist is promoted and told', async ({ backend, openPhone }) => {
-  const { ann, bob, classId, annsView } = await classGym(backend, [heavyHitters({ capacity: 1 })], NOON);
+test('Acceptance check 4: the first on the waitlist is promoted and told', async ({
+  backend,
+  openPhone,
+}) => {
+  const { ann, bob, classId, annsView } = await classGym(
+    backend,
+    [heavyHitters({ capacity: 1 })],
+    NOON,
+  );
   await bob.post('/reservations', { classId });
   const { page } = await openPhone({ member: ann, path: '/app/schedule' });
   await page.getByRole('button', { name: 'Join waitlist' }).click();
@@ -47,7 +57,10 @@ test('Acceptance check 4: the first on the waitlist is promoted and told', async
   await expect.poll(() => backend.mail.mailTo('ann@example.com')).toHaveLength(1);
 });
 
-test("Acceptance check 5: a tap on the reserved bag's tag checks in", async ({ backend, openPhone }) => {
+test("Acceptance check 5: a tap on the reserved bag's tag checks in", async ({
+  backend,
+  openPhone,
+}) => {
   const { ann, classId, bagId, annsView } = await classGym(backend, [heavyHitters()]);
   await ann.post('/reservations', { classId, bagId: await bagId(7) });
   const { page } = await openPhone({ member: ann });
@@ -58,7 +71,10 @@ test("Acceptance check 5: a tap on the reserved bag's tag checks in", async ({ b
   await expectAccessible(page);
 });
 
-test('Acceptance check 6: a no-bag class without a monitor counts in full', async ({ backend, openPhone }) => {
+test('Acceptance check 6: a no-bag class without a monitor counts in full', async ({
+  backend,
+  openPhone,
+}) => {
   const { ann } = await classGym(backend, [shadowFlow(), engineRoom()], { reservations: false });
   const { page } = await openPhone({ member: ann });
   await page.getByRole('button', { name: 'Check in', exact: true }).click();

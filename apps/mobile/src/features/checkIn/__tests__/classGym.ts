@@ -15,12 +15,22 @@ export const engineRoom = (extra: Partial<FeedClass> = {}) =>
 export const shadowFlow = (extra: Partial<FeedClass> = {}) =>
   aClass('shadow', minutes(-50), { title: 'Shadow Flow', type: 'nobag', ...extra });
 export const heavyHitters = (extra: Partial<FeedClass> = {}) =>
-  aClass('heavy', SIX_PM, { title: 'Heavy Hitters', type: 'bag', capacity: 12, instructorId: 'coach', ...extra });
+  aClass('heavy', SIX_PM, {
+    title: 'Heavy Hitters',
+    type: 'bag',
+    capacity: 12,
+    instructorId: 'coach',
+    ...extra,
+  });
 
 type Options = { at?: number; reservations?: boolean };
 
 /** A gym with 12 bags, two members, a coach and these classes, by default at 5:50 pm. */
-export async function classGym(backend: RemoteBackend, classes: FeedClass[], options: Options = {}) {
+export async function classGym(
+  backend: RemoteBackend,
+  classes: FeedClass[],
+  options: Options = {},
+) {
   const { at = minutes(-10), reservations = true } = options;
   await backend.setTime(at);
   const gym = await backend.addGym();
@@ -38,7 +48,11 @@ export async function classGym(backend: RemoteBackend, classes: FeedClass[], opt
     classes,
   });
   const classId = await gym.classId(classes[0]?.id ?? '');
-  const [ann, bob, coach] = await Promise.all([gym.member('ann'), gym.member('bob'), gym.member('coach')]);
+  const [ann, bob, coach] = await Promise.all([
+    gym.member('ann'),
+    gym.member('bob'),
+    gym.member('coach'),
+  ]);
   /** The first class, as Ann sees it. */
   const annsView = () => ann.read(`/classes/${classId}`);
   const bagId = async (number: number) => (await annsView()).bags[number - 1].id as string;

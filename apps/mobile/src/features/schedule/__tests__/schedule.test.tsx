@@ -38,7 +38,10 @@ test('a picked bag that someone else takes first is unpicked', async () => {
 });
 
 test("with reservations off there is no Schedule, and a class's page offers none", async () => {
-  const { ann, classId } = await classGym(backend, [heavyHitters()], { ...NOON, reservations: false });
+  const { ann, classId } = await classGym(backend, [heavyHitters()], {
+    ...NOON,
+    reservations: false,
+  });
   const phone = await openApp(backend, { member: ann });
   expect(screen.queryByRole('tab', { name: 'Schedule' })).toBeNull();
   phone.navigate('BagPicker', { classId });
