@@ -19,7 +19,7 @@ test('a circuit class is reserved from the list, and cancelled from its page', a
   await screen.findByText('Your place is reserved.');
   expect(phone.devices.push.registered).toBe(true);
 
-  await press(/Engine Room.*Reserved/s);
+  await press(/Reserved$/);
   await screen.findByText(/Check in between 5:30 pm and 6:10 pm/);
   await press('Cancel reservation');
   await userEvent.press(screen.getAllByRole('button', { name: 'Cancel reservation' }).at(-1)!);
