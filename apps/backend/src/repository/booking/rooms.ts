@@ -9,6 +9,7 @@ import { members } from '../../db/schema/members';
 import type { ReservationRow } from '../../db/schema/reservations';
 import { reservations } from '../../db/schema/reservations';
 import type { Tx } from '../../db/transaction';
+import { oncePer } from '../../model/collections';
 
 export type ClaimRow = {
   classId: string;
@@ -17,12 +18,12 @@ export type ClaimRow = {
   attendance: AttendanceRow | null;
 };
 
-/** Everyone with a reservation or an attendance in these classes. */
-export function findClaims(db: Db, classIds: string[]): Promise<ClaimRow[]> {
+const claimsQuery = oncePer((db: Db) => {
+  const classIds = sql.placeholder('classIds');
   const claims = sql`(
-    select class_id, member_id from ${reservations} where ${isAnyOf(reservations.classId, classIds)}
+    select class_id, member_id from ${reservations} where class_id = any(${classIds})
     union
-    select class_id, member_id from ${attendances} where ${isAnyOf(attendances.classId, classIds)}
+    select class_id, member_id from ${attendances} where class_id = any(${classIds})
   ) claims`;
   return db
     .select({
@@ -40,7 +41,13 @@ export function findClaims(db: Db, classIds: string[]): Promise<ClaimRow[]> {
     .leftJoin(
       attendances,
       sql`${attendances.classId} = claims.class_id and ${attendances.memberId} = claims.member_id`,
-    );
+    )
+    .prepare('claims_on_classes');
+});
+
+/** Everyone with a reservation or an attendance in these classes. */
+export function findClaims(db: Db, classIds: string[]): Promise<ClaimRow[]> {
+  return claimsQuery(db).execute({ classIds });
 }
 
 export async function saveReservations(tx: Tx, rows: ReservationRow[]): Promise<void> {

@@ -1,6 +1,6 @@
 import { toIso } from '@gym/core/rules/time';
 import type { SQL } from 'drizzle-orm';
-import { and, asc, eq, isNull, sql } from 'drizzle-orm';
+import { and, asc, eq, getTableColumns, isNotNull, isNull, or, sql } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
 import type { AttendanceRow } from '../../db/schema/attendances';
@@ -12,66 +12,99 @@ import { members } from '../../db/schema/members';
 import type { ReservationRow } from '../../db/schema/reservations';
 import { reservations } from '../../db/schema/reservations';
 import { workouts } from '../../db/schema/workouts';
-import { oncePer } from '../../model/collections';
+import { indexBy, oncePer } from '../../model/collections';
 
 export const MOST_CLASSES_LISTED = 10_000;
 
-/** A class as one member sees it. */
-export type SessionRow = {
-  row: ClassRow;
-  instructorNickname: string | null;
-  reservation: ReservationRow | null;
-  bagId: string | null;
-  attendance: AttendanceRow | null;
-  workoutId: string | null;
-  counts: [held: number, waiting: number, position: number];
-};
-
 type Asker = { gymId: string; memberId: string };
-type SessionQuery = (db: Db, values: Asker & Record<string, string>) => Promise<SessionRow[]>;
 
 const memberId = sql.placeholder('memberId');
 const gymId = sql.placeholder('gymId');
 const startsInRange = sql`${classes.startsAt} between ${sql.placeholder('from')} and ${sql.placeholder('to')}`;
 
-const COUNTS = sql<SessionRow['counts']>`(
-  select json_build_array(
-    count(*) filter (where status in ('reserved', 'checkedIn')),
-    count(*) filter (where status = 'waitlisted'),
-    count(*) filter (where status = 'waitlisted' and ticket <= ${reservations.ticket})
-  ) from reservations everyone where everyone.class_id = ${classes.id}
-)`;
+// Each condition matches a partial index, so counting reads no rows.
+function countPlaces(condition: SQL): SQL<number> {
+  return sql`(select count(*)::int from reservations others where ${condition})`;
+}
+const IS_HELD = sql`status in ('reserved', 'checkedIn')`;
+const IS_WAITING = sql`status = 'waitlisted'`;
+
+const { state, dueAt, runsFrom, runsTo, staleAt, liveSeq, foldedSeq, ...SHOWN } =
+  getTableColumns(classes);
+
+export type ListedClass = Pick<ClassRow, keyof typeof SHOWN> & {
+  instructorNickname: string | null;
+  held: number;
+  waiting: number;
+};
+
+export type OwnClaim = {
+  classId: string;
+  reservation: ReservationRow | null;
+  bagId: string | null;
+  position: number;
+  attendance: AttendanceRow | null;
+  workoutId: string | null;
+};
+
+/** A class as one member sees it. */
+export type SessionRow = { row: ListedClass; own: OwnClaim | undefined };
+
+// Apart from the list, since a member has a claim on few of its classes.
+const ownClaimsQuery = oncePer((db: Db) => {
+  const classIds = sql.placeholder('classIds');
+  return db
+    .select({
+      classId: sql<string>`listed.id`,
+      reservation: reservations,
+      bagId: bags.id,
+      position: countPlaces(
+        sql`class_id = listed.id and ${IS_WAITING} and ticket <= ${reservations.ticket}`,
+      ),
+      attendance: attendances,
+      workoutId: sql<string | null>`(select id from ${workouts} where id = ${attendances.id})`,
+    })
+    .from(sql`unnest(${classIds}::uuid[]) listed(id)`)
+    .leftJoin(
+      reservations,
+      sql`${reservations.classId} = listed.id and ${reservations.memberId} = ${memberId}`,
+    )
+    .leftJoin(
+      attendances,
+      sql`${attendances.classId} = listed.id and ${attendances.memberId} = ${memberId}`,
+    )
+    .leftJoin(bags, and(eq(bags.gymId, gymId), eq(bags.number, reservations.bag)))
+    .where(or(isNotNull(reservations.id), isNotNull(attendances.id)))
+    .prepare('own_claims');
+});
+
+type SessionQuery = (db: Db, values: Asker & Record<string, string>) => Promise<SessionRow[]>;
 
 function sessionsWhere(name: string, condition: SQL): SessionQuery {
   const query = oncePer((db: Db) =>
     db
       .select({
-        row: classes,
+        ...SHOWN,
         instructorNickname: members.nickname,
-        reservation: reservations,
-        bagId: bags.id,
-        attendance: attendances,
-        workoutId: workouts.id,
-        counts: COUNTS,
+        held: countPlaces(sql`class_id = ${classes.id} and ${IS_HELD}`),
+        waiting: countPlaces(sql`class_id = ${classes.id} and ${IS_WAITING}`),
       })
       .from(classes)
       .leftJoin(members, and(eq(members.id, classes.instructorId), isNull(members.deletedAt)))
-      .leftJoin(
-        reservations,
-        and(eq(reservations.classId, classes.id), eq(reservations.memberId, memberId)),
-      )
-      .leftJoin(bags, and(eq(bags.gymId, gymId), eq(bags.number, reservations.bag)))
-      .leftJoin(
-        attendances,
-        and(eq(attendances.classId, classes.id), eq(attendances.memberId, memberId)),
-      )
-      .leftJoin(workouts, eq(workouts.id, attendances.id))
       .where(and(eq(classes.gymId, gymId), condition))
       .orderBy(asc(classes.startsAt), asc(classes.externalId))
       .limit(MOST_CLASSES_LISTED + 1)
       .prepare(name),
   );
-  return (db, values) => query(db).execute(values);
+  return async (db, values) => {
+    const rows = await query(db).execute(values);
+    const claims = await ownClaimsQuery(db).execute({
+      ...values,
+      classIds: rows.map((row) => row.id),
+    });
+    const own = indexBy(claims, (claim) => claim.classId);
+    return rows.map((row) => ({ row, own: own.get(row.id) }));
+  };
 }
 
 const byId = sessionsWhere('session_by_id', eq(classes.id, sql.placeholder('id')));
@@ -114,9 +147,8 @@ export function findSessionsAndOwn(
 
 export function findBagsInClass(
   db: Db,
-  { id, gymId }: ClassRow,
+  { id, gymId }: ListedClass,
 ): Promise<{ id: string; number: number; taken: boolean }[]> {
-  const isHeld = sql`${reservations.status} in ('reserved', 'checkedIn')`;
   return db
     .select({
       id: bags.id,
@@ -126,7 +158,7 @@ export function findBagsInClass(
     .from(bags)
     .leftJoin(
       reservations,
-      and(eq(reservations.classId, id), eq(reservations.bag, bags.number), isHeld),
+      and(eq(reservations.classId, id), eq(reservations.bag, bags.number), IS_HELD),
     )
     .where(eq(bags.gymId, gymId))
     .orderBy(asc(bags.number));

@@ -17,8 +17,9 @@ import { findClasses } from '../../repository/classes';
 import type { Viewer } from '../access';
 import type { Context } from '../context';
 import type { StoredRoom } from './rooms';
-import { actOnPlace, readRooms } from './rooms';
+import { readRooms } from './rooms';
 import { isoOrNull } from './schedule';
+import { actOnPlace } from './turns';
 import { placeRefusal } from './wording';
 
 const ROSTER_MATCHES = 20;

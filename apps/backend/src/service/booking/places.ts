@@ -15,14 +15,14 @@ import type { Entry, Room } from '@gym/core/rules/places/room';
 import { DAY_MS } from '@gym/core/rules/time';
 
 import { notFound, Refusal } from '../../model/refusal';
-import { findBag, findBagsByTag } from '../../repository/bags';
+import { findBagsById, findBagsByTag } from '../../repository/bags';
 import { findOwnReservation } from '../../repository/booking/rooms';
 import type { Viewer } from '../access';
 import { requireAccess } from '../access';
 import type { Context } from '../context';
-import type { PlaceAction } from './rooms';
-import { actOnPlace } from './rooms';
 import { classesBetween } from './schedule';
+import type { PlaceAction } from './turns';
+import { actOnPlace } from './turns';
 
 // What a member can do with their own place in a class.
 
@@ -36,7 +36,7 @@ async function chosenBag(
   id?: string | null,
 ): Promise<number | null> {
   if (!id) return null;
-  const bag = await findBag(ctx.db, id);
+  const [bag] = await findBagsById(ctx.db, id);
   if (!bag) throw notFound('bag');
   if (bag.gymId !== gym.id) throw wrongGym();
   return bag.number;

@@ -1,11 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Reservation } from '@gym/core/contracts/classes';
 import { stateAt } from '@gym/core/rules/classClock';
-import type { PlaceRefusal } from '@gym/core/rules/places/actions';
 import type { Entry, Room } from '@gym/core/rules/places/room';
-import { entryOf, NO_PLACE, NO_PRESENCE, waitlist } from '@gym/core/rules/places/room';
-import { settle } from '@gym/core/rules/places/settle';
+import { NO_PLACE, NO_PRESENCE } from '@gym/core/rules/places/room';
 import { expectedSpan } from '@gym/core/rules/runningTime';
 import { MINUTE_MS } from '@gym/core/rules/time';
 
@@ -16,17 +13,12 @@ import type { ReservationRow } from '../../db/schema/reservations';
 import type { Tx } from '../../db/transaction';
 import { afterCommit } from '../../db/transaction';
 import { groupBy, indexBy } from '../../model/collections';
-import { notFound } from '../../model/refusal';
-import { findBagsOfGym } from '../../repository/bags';
 import type { ClaimRow } from '../../repository/booking/rooms';
 import { findClaims, saveAppAttendances, saveReservations } from '../../repository/booking/rooms';
-import { lockClasses } from '../../repository/classes';
 import { announceChange } from '../announcements';
-import { classesChanged, transactAndScore } from '../classChanges';
+import { classesChanged } from '../classChanges';
 import type { Context } from '../context';
 import { draftNotices, sendNotices } from './notices';
-import { describeReservation } from './schedule';
-import { placeRefusal } from './wording';
 
 export const SETTLE_PLACES_DUTY = 'settle-places';
 
@@ -120,37 +112,4 @@ export async function writeRooms(
   if (attendanceChangedIn.size > 0) await classesChanged(ctx, tx, gym.id, [...attendanceChangedIn]);
   else if (reservations.length > 0) announceChange(ctx, tx, gym.id, ['classes']);
   return reservations;
-}
-
-export type PlaceAction = (room: Room, entry: Entry) => PlaceRefusal | null;
-
-/**
- * Applies one action to one member's place, with the class locked and settled before and after.
- * Gives the member's reservation as it then stands, if they have one.
- */
-export async function actOnPlace(
-  ctx: Context,
-  gym: GymRow,
-  { classId, memberId }: { classId: string; memberId: string },
-  action: PlaceAction,
-): Promise<Reservation | null> {
-  const bags = await findBagsOfGym(ctx.db, gym.id);
-  return transactAndScore(ctx, async (tx) => {
-    const rows = (await lockClasses(tx, [classId])).filter((row) => row.gymId === gym.id);
-    const [stored] = await readRooms(ctx, tx, gym, rows, bags);
-    if (!stored) throw notFound('class');
-
-    const { room, row, claims } = stored;
-    settle(room);
-    const entry = entryOf(room, memberId);
-    const refusal = action(room, entry);
-    if (refusal) throw placeRefusal(refusal, row, gym, room.now);
-    settle(room);
-    const written = await writeRooms(ctx, tx, gym, [stored]);
-
-    const own =
-      written.find((saved) => saved.memberId === memberId) ?? claims.get(memberId)?.reservation;
-    const bagId = bags.find((bag) => bag.number === own?.bag)?.id ?? null;
-    return own ? describeReservation(own, bagId, waitlist(room).indexOf(entry) + 1) : null;
-  });
 }

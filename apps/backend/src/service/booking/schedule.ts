@@ -43,9 +43,8 @@ export function describeReservation(
 }
 
 function describeSession(session: SessionRow, timezone: string, now: number): ClassSession {
-  const { row, reservation } = session;
-  const [held, waiting, position] = session.counts;
-  const presence = (row.cancelled ? null : session.attendance) ?? NO_PRESENCE;
+  const { row, own } = session;
+  const presence = (row.cancelled ? null : own?.attendance) ?? NO_PRESENCE;
   const leftAt = presence.attended ? leftBy(presence, now) : null;
   const clock = viewClock(row, row.clock, now);
   const runs = expectedSpan(row, now);
@@ -67,19 +66,21 @@ function describeSession(session: SessionRow, timezone: string, now: number): Cl
     roundSec: row.roundSec,
     restSec: row.restSec,
     capacity: row.capacity,
-    freePlaces: isClosed ? 0 : Math.max(0, row.capacity - held),
-    waitlistLength: waiting,
+    freePlaces: isClosed ? 0 : Math.max(0, row.capacity - row.held),
+    waitlistLength: row.waiting,
     instructorId: row.instructorId,
-    instructorNickname: session.instructorNickname,
+    instructorNickname: row.instructorNickname,
     cancelled: row.cancelled,
     state: clock.state,
     currentRound: clock.round,
     clock,
-    reservation: reservation && describeReservation(reservation, session.bagId, position),
+    reservation: own?.reservation
+      ? describeReservation(own.reservation, own.bagId, own.position)
+      : null,
     attending: presence.attended && leftAt === null,
     leftAt: isoOrNull(leftAt),
     undoUntil: isoOrNull(undoDeadline(presence, runs.from)),
-    workoutId: session.workoutId,
+    workoutId: own?.workoutId ?? null,
   };
 }
 

@@ -42,7 +42,7 @@ describe('from Home', () => {
     await openApp(backend, { member: ann });
     await press('Check in');
     expect(await screen.findByRole('radio', { name: /Engine Room/ })).toBeChecked();
-    await press("No-bag · ends 5:55 pm", 'radio');
+    await press('No-bag · ends 5:55 pm', 'radio');
     await press('Check in to Shadow Flow');
     await screen.findByRole('button', { name: 'Open class' });
     expect((await annsView()).attending).toBe(true);
@@ -64,7 +64,7 @@ describe('the Check-in screen', () => {
     await ann.post('/reservations', { classId });
     const phone = await openApp(backend, { member: ann });
     phone.navigate('CheckIn');
-    expect(await screen.findByRole('radio', { name: "No-bag · 6:15 pm · Reserved" })).toBeChecked();
+    expect(await screen.findByRole('radio', { name: 'No-bag · 6:15 pm · Reserved' })).toBeChecked();
   });
 
   test.each([
