@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useClass } from '../../data/classes';
-import { classTitle, dotted, formatTime } from '../../i18n/format';
+import { classTitle } from '../../i18n/format';
 import { Button, Sheet, Text } from '../../ui';
 import { QueryView } from '../query/QueryView';
 import { BagGrid } from '../schedule/BagGrid';
@@ -24,7 +24,7 @@ export function BagSheet({ classId, onChoose, onClose }: Props): ReactElement {
       <QueryView query={detail}>
         {(session) => (
           <>
-            <Text quiet>{dotted(classTitle(session), formatTime(session.localTime))}</Text>
+            <Text quiet>{t('checkIn.chooseBagHint', { title: classTitle(session) })}</Text>
             <BagGrid
               session={session}
               chosen={ownBag(session)}

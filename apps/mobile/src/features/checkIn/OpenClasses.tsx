@@ -1,14 +1,16 @@
 import type { ClassSession } from '@gym/core/contracts/classes';
 import { hasEnded, isOpenForCheckIn } from '@gym/core/rules/openClasses';
-import { HOUR_MS } from '@gym/core/rules/time';
+import { MINUTE_MS } from '@gym/core/rules/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../data/gym';
-import { classTitle } from '../../i18n/format';
+import { classTitle, dotted } from '../../i18n/format';
 import { Banner, ChoiceRow, ClassTile, Column, EmptyState, Section } from '../../ui';
-import { openClassWords, whyClosed } from './checkInWords';
+import { openClassWords, placeWords, whyClosed } from './checkInWords';
 import type { CheckInFlow } from './useCheckInFlow';
+
+const JUST_ENDED_MS = 30 * MINUTE_MS;
 
 type Props = { sessions: ClassSession[]; now: number; askedFor?: string; flow: CheckInFlow };
 
@@ -17,7 +19,7 @@ function sought({ sessions, now, askedFor, flow }: Props): ClassSession[] {
   return sessions.filter((session) => {
     if (session.id === askedFor) return !session.workoutId;
     if (session.cancelled) return isOpenForCheckIn({ ...session, cancelled: false }, now);
-    const justEnded = hasEnded(session, now) && now < Date.parse(session.endsAt) + HOUR_MS / 2;
+    const justEnded = hasEnded(session, now) && now < Date.parse(session.endsAt) + JUST_ENDED_MS;
     return justEnded && flow.open.length === 0 && !session.workoutId;
   });
 }
@@ -49,7 +51,7 @@ export function OpenClasses(props: Props): ReactElement {
                 key={session.id}
                 left={<ClassTile type={session.type} />}
                 title={classTitle(session)}
-                detail={openClassWords(session, now)}
+                detail={dotted(openClassWords(session, now), placeWords(session))}
                 chosen={session === flow.selected}
                 onPress={() => flow.select(session.id)}
               />

@@ -5,14 +5,18 @@ import { t } from '../../i18n';
 import { classTitle, classTypeName, dotted, formatDate, formatTime } from '../../i18n/format';
 import { ownBag, ownPlaceWords, wallClockNear } from '../schedule/classWords';
 
-/** "Circuit · 6:00 pm · Reserved", or "No-bag · ends 5:55 pm" once it is under way. */
+/** "Circuit · 6:00 pm", or "No-bag · ends 5:55 pm" once it is under way. */
 export function openClassWords(session: ClassSession, now: number): string {
   const time =
     now >= Date.parse(session.runsFrom)
       ? t('checkIn.ends', { time: formatTime(session.localEndTime) })
       : formatTime(session.localTime);
-  const place = ownPlaceWords(session) || (!hasRoomFor(session) && t('schedule.standing.full'));
-  return dotted(classTypeName(session.type), time, place);
+  return dotted(classTypeName(session.type), time);
+}
+
+/** The member's own place, else "Full" where they could not get one. */
+export function placeWords(session: ClassSession): string {
+  return ownPlaceWords(session) || (hasRoomFor(session) ? '' : t('schedule.standing.full'));
 }
 
 export function confirmationWords(session: ClassSession): string {

@@ -7,7 +7,7 @@ import {
   overlapOnJoining,
   type Overlap,
 } from '@gym/core/rules/openClasses';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { errorMessage } from '../../api/errors';
 import { devices } from '../../device/devices';
@@ -54,6 +54,9 @@ export function useCheckInFlow(
     open.findLast(({ attending }) => attending) ??
     likeliestClass(open, now);
   const bagClass = selected?.type === 'bag' ? selected : classForTag(open, now);
+
+  // A check-in whose reply was lost shows up in the next list, and is then no problem.
+  useEffect(() => setProblem(null), [selected?.attending]);
 
   function select(classId: string): void {
     setSelectedId(classId);

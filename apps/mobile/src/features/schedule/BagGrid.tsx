@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     borderColor: colors.fill,
     backgroundColor: colors.fill,
   },
-  taken: { borderStyle: 'dashed', backgroundColor: 'transparent' },
+  taken: { opacity: 0.7, borderColor: colors.border, backgroundColor: colors.card },
   struck: { textDecorationLine: 'line-through' },
   own: { borderColor: colors.accent, backgroundColor: wash(colors.accent) },
   chosen: { borderColor: colors.accent, backgroundColor: colors.accent },

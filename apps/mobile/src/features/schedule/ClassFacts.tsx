@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { t } from '../../i18n';
 import { dotted, formatDuration, formatOrdinal } from '../../i18n/format';
 import { colors, type IconName } from '../../theme';
-import { Banner, Card, Icon, Inline, Text } from '../../ui';
+import { Banner, Card, Column, Icon, Inline, Text } from '../../ui';
 import { instructorWords, ownBag, roomWords, timeNear } from './classWords';
 
 function noteFor(session: ClassSession, standing: Exclude<Standing, 'reservable'>): string {
@@ -29,7 +29,9 @@ function Fact({ icon, words }: { icon: IconName; words: string | null }): ReactE
   return (
     <Inline gap="md">
       <Icon name={icon} size={18} />
-      <Text style={{ flex: 1 }}>{words}</Text>
+      <Column grow>
+        <Text>{words}</Text>
+      </Column>
     </Inline>
   );
 }

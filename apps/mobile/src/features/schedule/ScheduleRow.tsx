@@ -1,16 +1,25 @@
-import type { ClassSession } from '@gym/core/contracts/classes';
+import type { ClassSession, Reservation } from '@gym/core/contracts/classes';
 import type { Standing } from '@gym/core/rules/openClasses';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
-import { classTitle, classTypeName, dotted, formatDate, formatTime } from '../../i18n/format';
-import { Badge, Button, ClassTile, Row } from '../../ui';
+import { t } from '../../i18n';
+import {
+  classTitle,
+  classTypeName,
+  dotted,
+  formatDate,
+  formatOrdinal,
+  formatTime,
+} from '../../i18n/format';
+import { Badge, Button, ClassTile, Row, toast } from '../../ui';
 import { instructorWords, ownPlaceWords, roomWords } from './classWords';
+import { useIsCramped } from './useIsCramped';
 import { useReserving } from './useReserving';
 
-/** Below this, the tile gives its room to the words. */
-const ROOM_FOR_TILE = 360;
+function confirmation({ position }: Reservation): string {
+  if (position === null) return t('schedule.reservedPlace');
+  return t('schedule.joined', { position: formatOrdinal(position) });
+}
 
 type Props = {
   session: ClassSession;
@@ -25,21 +34,21 @@ export const ScheduleRow = memo(function ScheduleRow({
   disabled,
   onOpen,
 }: Props): ReactElement {
-  const { t } = useTranslation();
-  const { busy, reserve } = useReserving();
-  const { width, fontScale } = useWindowDimensions();
+  const { busy, reserve } = useReserving((reservation) => toast.success(confirmation(reservation)));
+  const isCramped = useIsCramped();
   const { id: classId, type } = session;
   const title = classTitle(session);
   const time = formatTime(session.localTime);
   const ownPlace = ownPlaceWords(session);
   const lines = [
-    dotted(time, classTypeName(type), instructorWords(session)),
+    dotted(time, classTypeName(type)),
+    instructorWords(session),
     standing !== 'cancelled' && (ownPlace || roomWords(session)),
   ];
   const content = {
     title,
     detail: lines.filter(Boolean).join('\n'),
-    left: width / fontScale >= ROOM_FOR_TILE && <ClassTile type={type} />,
+    left: !isCramped && <ClassTile type={type} />,
   };
 
   if (standing !== 'reservable' && standing !== 'waitable') {

@@ -19,7 +19,6 @@ export const schedule = {
   checkInBy: 'Check in by {{time}}',
   standing: {
     cancelled: 'Cancelled',
-    ended: 'Ended',
     attending: 'Checked in',
     left: 'Left',
     reserved: 'Reserved',
@@ -47,7 +46,6 @@ export const schedule = {
   joinWaitlistFor: 'Join waitlist for {{name}}',
   viewSummary: 'View summary',
   reservedPlace: 'Your place is reserved.',
-  reservedBag: 'Bag {{number}} is reserved.',
   joined: "You're {{position}} on the waitlist.",
   cancel: {
     action: 'Cancel reservation',

@@ -1,12 +1,10 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { backendForFile, openApp } from '../../../__tests__/support/app';
+import { press } from '../../../__tests__/support/press';
 import { classGym, engineRoom, minutes } from '../../checkIn/__tests__/classGym';
 
 const backend = backendForFile();
-
-const press = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 async function afterTheClass(minute: number) {
   const setting = await classGym(backend, [engineRoom()], { at: minutes(minute) });

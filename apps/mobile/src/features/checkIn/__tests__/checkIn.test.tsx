@@ -1,13 +1,11 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { backendForFile, openApp, type Phone } from '../../../__tests__/support/app';
+import { press } from '../../../__tests__/support/press';
 import { scriptedDevices } from '../../../device/scriptedDevices';
 import { BAG_7_TAG, classGym, engineRoom, heavyHitters, minutes, shadowFlow } from './classGym';
 
 const backend = backendForFile();
-
-const press = async (name: string | RegExp, role = 'button') =>
-  userEvent.press(await screen.findByRole(role, { name }));
 
 async function tapTag(phone: Phone, ...tagIds: string[]) {
   await press(/Hold phone to bag tag/);
@@ -96,6 +94,16 @@ describe('the Check-in screen', () => {
     await phone.returnToApp();
     await screen.findByText(/You're offline, so you can't check in yet/);
     expect(button()).toBeDisabled();
+  });
+
+  test('a lost reply ends in the confirmation, not an error', async () => {
+    const { ann } = await classGym(backend, [engineRoom()]);
+    const phone = await openApp(backend, { member: ann });
+    phone.navigate('CheckIn');
+    phone.network.fail('POST /checkins', 'dropReply');
+    await press('Check in to Engine Room');
+    await screen.findByText("You're checked in to Engine Room.");
+    await waitFor(() => expect(screen.queryByRole('alert')).toBeNull());
   });
 
   test('says first where overlapping time will go', async () => {

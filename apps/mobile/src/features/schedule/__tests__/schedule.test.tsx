@@ -1,20 +1,18 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { backendForFile, newPhone, openApp } from '../../../__tests__/support/app';
+import { press } from '../../../__tests__/support/press';
 import { classGym, engineRoom, heavyHitters, minutes } from '../../checkIn/__tests__/classGym';
 
 const backend = backendForFile();
 const NOON = { at: minutes(-360) };
-
-const press = async (name: string | RegExp, role = 'button') =>
-  userEvent.press(await screen.findByRole(role, { name }));
 
 test('a circuit class is reserved from the list, and cancelled from its page', async () => {
   const { ann, coach, annsView } = await classGym(backend, [engineRoom()], NOON);
   const { nickname } = await coach.read('/me');
   const phone = await openApp(backend, { member: ann });
   await press('Schedule', 'tab');
-  await screen.findByText(`6:00 pm · Circuit · with ${nickname}\n20 free places`);
+  await screen.findByText(`6:00 pm · Circuit\nwith ${nickname}\n20 free places`);
   await press(/^Reserve Engine Room/);
   await screen.findByText('Your place is reserved.');
   expect(phone.devices.push.registered).toBe(true);
