@@ -35,6 +35,5 @@ export function useClass(id: string): UseQueryResult<ClassDetail> {
   return useQuery({
     queryKey: ['classes', 'one', id],
     queryFn: () => call(getClass, { params: { id } }),
-    meta: { saved: false },
   });
 }
