@@ -5,9 +5,18 @@ import {
   type ClassDetail,
   type ClassSession,
 } from '@gym/core/contracts/classes';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { DAY_MS, toIso } from '@gym/core/rules/time';
+import {
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { call } from '../api/call';
+import { serverNow } from '../api/serverTime';
+import { queryClient } from './queryClient';
 
 /** Keeps a phone that is left open supplied with the classes that are about to open. */
 const CURRENT_REFETCH_MS = 15 * 60_000;
@@ -22,11 +31,30 @@ export function useClasses(): UseQueryResult<ClassSession[]> {
   });
 }
 
-/** The next two weeks. Every reservation at the gym changes it, so it is fetched only while shown. */
-export function useSchedule(isShown: boolean): UseQueryResult<ClassSession[]> {
-  return useQuery({
+type Week = { items: ClassSession[]; to: number };
+
+/** The first week reaches back for the classes that are still running. */
+async function fetchWeek(after: number | null): Promise<Week> {
+  const from = after === null ? serverNow() - DAY_MS / 2 : after + 1;
+  const to = (after ?? serverNow()) + 7 * DAY_MS;
+  const { items } = await call(listClasses, { query: { from: toIso(from), to: toIso(to) } });
+  return { items, to };
+}
+
+function flatten({ pages }: { pages: Week[] }): ClassSession[] {
+  return pages.flatMap((week) => week.items);
+}
+
+/** A week at a time. Every reservation at the gym changes it, so it is fetched only while shown. */
+export function useSchedule(isShown: boolean): UseInfiniteQueryResult<ClassSession[]> {
+  return useInfiniteQuery({
     queryKey: ['classes', 'schedule'],
-    queryFn: async () => (await call(listClasses, { query: {} })).items,
+    queryFn: ({ pageParam }) => fetchWeek(pageParam),
+    initialPageParam: null as number | null,
+    // A week without classes is taken for the timetable's end, unless it is this one.
+    getNextPageParam: (week, weeks) =>
+      week.items.length > 0 || weeks.length === 1 ? week.to : null,
+    select: flatten,
     enabled: isShown,
   });
 }
@@ -36,4 +64,23 @@ export function useClass(id: string): UseQueryResult<ClassDetail> {
     queryKey: ['classes', 'one', id],
     queryFn: () => call(getClass, { params: { id } }),
   });
+}
+
+// The signal may be lost straight after a write, at the gym's door. So what the server confirmed is
+// put into the cache at once, and heart-rate recording starts or stops without waiting for a refetch.
+export function changeCachedClass(classId: string, change: Partial<ClassSession>): void {
+  const changed = (session: ClassSession): ClassSession =>
+    session.id === classId ? { ...session, ...change } : session;
+  queryClient.setQueryData<ClassSession[]>(['classes', 'current'], (sessions) =>
+    sessions?.map(changed),
+  );
+  queryClient.setQueryData<ClassSession>(['classes', 'one', classId], (one) => one && changed(one));
+  queryClient.setQueryData<InfiniteData<Week>>(
+    ['classes', 'schedule'],
+    (weeks) =>
+      weeks && {
+        ...weeks,
+        pages: weeks.pages.map((week) => ({ ...week, items: week.items.map(changed) })),
+      },
+  );
 }

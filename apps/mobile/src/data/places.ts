@@ -4,7 +4,7 @@ import {
   postLeave,
   type CheckInRequest,
 } from '@gym/core/contracts/checkIn';
-import type { ClassSession, Reservation } from '@gym/core/contracts/classes';
+import type { Reservation } from '@gym/core/contracts/classes';
 import {
   deleteReservation,
   postReservation,
@@ -15,18 +15,8 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { call } from '../api/call';
 import { serverNow } from '../api/serverTime';
-import { queryClient } from './queryClient';
+import { changeCachedClass } from './classes';
 import { refreshTopics } from './refreshing';
-
-// The signal may be lost straight after a write, at the gym's door. So what the server confirmed is
-// put into the cache at once, and heart-rate recording starts or stops without waiting for a refetch.
-function changeCachedClass(classId: string, change: Partial<ClassSession>): void {
-  const changed = (item: unknown): unknown =>
-    (item as Partial<ClassSession>).id === classId ? { ...(item as object), ...change } : item;
-  queryClient.setQueriesData({ queryKey: ['classes'] }, (data: unknown) =>
-    Array.isArray(data) ? data.map(changed) : data && changed(data),
-  );
-}
 
 /** Refetches after a failure too: a refusal usually means that the list was out of date. */
 function usePlaceChange<Request, Answer>(

@@ -17,10 +17,11 @@ type Props = {
   now: number;
   /** Shown in place of the rows when there are none. */
   fallback: ReactNode;
+  footer: ReactElement | null;
   onOpen: (classId: string) => void;
 };
 
-export function ScheduleList({ sessions, now, fallback, onOpen }: Props): ReactElement {
+export function ScheduleList({ sessions, now, fallback, footer, onOpen }: Props): ReactElement {
   const today = useToday();
   const mayTakePlace = useMayTakePlace();
   const refreshControl = usePullToRefresh(() => refreshTopics('classes'));
@@ -33,6 +34,7 @@ export function ScheduleList({ sessions, now, fallback, onOpen }: Props): ReactE
       contentContainerStyle={[listContentStyle, styles.rows]}
       ListHeaderComponent={LapsedBanner}
       ListEmptyComponent={<View>{fallback}</View>}
+      ListFooterComponent={footer}
       renderItem={({ item, index }) => {
         const opensDay = item.localDate !== sessions[index - 1]?.localDate;
         return (

@@ -1,6 +1,7 @@
 export const schedule = {
   title: 'Schedule',
-  empty: 'No classes in the next two weeks',
+  later: 'Show the following week',
+  empty: 'No classes coming up',
   emptyHint: 'They appear here as soon as your gym schedules them.',
   classPage: 'Class',
   with: 'with {{nickname}}',

@@ -25,6 +25,17 @@ test('a circuit class is reserved from the list, and cancelled from its page', a
   expect((await annsView()).freePlaces).toBe(20);
 });
 
+test('later weeks are shown on request, until the timetable ends', async () => {
+  const nextWeek = heavyHitters({ startsAt: '2027-01-28T07:00:00-05:00' });
+  const { ann } = await classGym(backend, [engineRoom(), nextWeek], NOON);
+  await openApp(backend, { member: ann });
+  await press('Schedule', 'tab');
+  await press('Show the following week');
+  await screen.findByText('Thu 28 Jan');
+  await press('Show the following week');
+  await waitFor(() => expect(screen.queryByText('Show the following week')).toBeNull());
+});
+
 test('a picked bag that someone else takes first is unpicked', async () => {
   const { ann, bob, classId, bagId } = await classGym(backend, [heavyHitters()], NOON);
   const phone = await openApp(backend, { member: ann });
