@@ -1,6 +1,16 @@
 // Builds dist/, which is all that the package holds: the bundled commands, the migrations and the
 // browser build. It runs as `prepare` too, since npm runs nothing else for a git URL.
-import { cpSync, readdirSync, readFileSync, realpathSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  cpSync,
+  existsSync,
+  mkdirSync,
+  unlinkSync,
+  readdirSync,
+  readFileSync,
+  realpathSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 
@@ -13,6 +23,20 @@ function isInstallInCheckout() {
   const { npm_command: command, npm_config_global: global, INIT_CWD: caller } = process.env;
   if (!['install', 'ci'].includes(command) || global === 'true') return false;
   return join(realpathSync(caller), '/').startsWith(ROOT);
+}
+
+/**
+ * For `npm install --global` of a git URL, npm first links its temporary clone into place by
+ * mistake, then unpacks through that link and deletes the clone. This puts the folder back.
+ */
+function undoLinkToClone() {
+  const { _PACOTE_NO_PREPARE_: preparingClone, npm_config_global_prefix: prefix } = process.env;
+  if (!preparingClone || !prefix) return;
+  const modules = process.platform === 'win32' ? 'node_modules' : 'lib/node_modules';
+  const target = join(prefix, modules, readJson('package.json').name);
+  if (!existsSync(target) || realpathSync(target) !== realpathSync(ROOT)) return;
+  unlinkSync(target);
+  mkdirSync(target);
 }
 
 async function bundle() {
@@ -52,6 +76,7 @@ function copyWebBuild() {
   }
 }
 
+undoLinkToClone();
 if (!isInstallInCheckout()) {
   ensureInstalled();
   ensureWebBuild();
