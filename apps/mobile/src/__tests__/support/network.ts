@@ -17,6 +17,7 @@ export async function startNetwork(backendUrl: string) {
   /** Such as `GET /workouts`, without the query. */
   const requests: string[] = [];
   let cut = false;
+  let socketsBlocked = false;
 
   const server = http.createServer((request, response) => {
     const { method, url = '', headers } = request;
@@ -41,7 +42,7 @@ export async function startNetwork(backendUrl: string) {
 
   server.on('upgrade', (request, socket) => {
     socket.on('error', () => undefined);
-    if (cut) return void socket.destroy();
+    if (cut || socketsBlocked) return void socket.destroy();
     const onward = net.connect(Number(port), host).on('error', () => undefined);
     const headers = Object.entries(request.headers).map(([name, value]) => `${name}: ${value}\r\n`);
     onward.write(`GET ${request.url} HTTP/1.1\r\n${headers.join('')}\r\n`);
@@ -64,10 +65,16 @@ export async function startNetwork(backendUrl: string) {
       cut = true;
       dropSockets();
     },
+    /** As on a Wi-Fi that lets only plain requests through. */
+    blockSockets() {
+      socketsBlocked = true;
+      dropSockets();
+    },
     /** Makes one route fail, such as `POST /auth/refresh`, until `restore`. */
     fail: (route: string, fault: Fault) => void faults.set(route, fault),
     restore() {
       cut = false;
+      socketsBlocked = false;
       faults.clear();
     },
     async stop() {

@@ -1,0 +1,69 @@
+import { once } from 'node:events';
+import http from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import { getHealth } from '@gym/core/contracts/status';
+import { getWorkout } from '@gym/core/contracts/workouts';
+
+import { online } from '../online';
+import { send } from '../send';
+import { setServerAddress } from '../serverAddress';
+
+// Answers that the real backend never gives, from whatever stands between it and the phone.
+let answer: http.RequestListener;
+const server = http.createServer((request, response) => answer(request, response));
+
+function answerWith(status: number, type: string, body: string) {
+  answer = (_request, response) => response.writeHead(status, { 'content-type': type }).end(body);
+}
+
+beforeAll(async () => {
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  setServerAddress(`http://127.0.0.1:${(server.address() as AddressInfo).port}/`);
+});
+afterAll(() => {
+  server.closeAllConnections();
+  server.close();
+});
+
+test.each([200, 401, 502])(
+  "a Wi-Fi's own page with status %i counts as offline",
+  async (status) => {
+    online.set(true);
+    answerWith(status, 'text/html', '<h1>Accept our terms</h1>');
+    await expect(send(getHealth, {})).rejects.toMatchObject({
+      code: 'unreachable',
+      status: undefined,
+    });
+    expect(online.get()).toBe(false);
+  },
+);
+
+test('an answer that breaks its contract never reaches a screen', async () => {
+  answerWith(200, 'application/json', '{"status":7}');
+  await expect(send(getHealth, {})).rejects.toMatchObject({ code: 'bad_response' });
+});
+
+test('each request carries an id, and its parameters cannot change the path', async () => {
+  const seen = once(server, 'request');
+  answerWith(200, 'application/json', '{}');
+  await send(getWorkout, { params: { id: '../me?x' } }).catch(() => undefined);
+  const [request] = await seen;
+  expect(request.url).toBe('/workouts/..%2Fme%3Fx');
+  expect(request.headers['x-request-id']).toMatch(/^[\da-f-]{36}$/);
+});
+
+test('a server that never answers is given 15 seconds', async () => {
+  answer = () => undefined;
+  const setLimit = http.ClientRequest.prototype.setTimeout;
+  const limit = jest.spyOn(http.ClientRequest.prototype, 'setTimeout').mockImplementation(function (
+    this: http.ClientRequest,
+    _ms,
+    onTimeout,
+  ) {
+    return setLimit.call(this, 20, onTimeout);
+  });
+  await expect(send(getHealth, {})).rejects.toMatchObject({ code: 'timeout' });
+  expect(limit).toHaveBeenCalledWith(15_000, expect.anything());
+  limit.mockRestore();
+});
