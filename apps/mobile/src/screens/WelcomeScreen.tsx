@@ -57,7 +57,6 @@ export function WelcomeScreen({ user, onSkip }: Props): ReactElement {
           hint={t('signIn.welcome.birthYearHint')}
           invalidText={t('signIn.welcome.birthYearInvalid')}
           inputMode="numeric"
-          autoComplete="birthdate-year"
           maxLength={4}
         />
       )}
