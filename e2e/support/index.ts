@@ -92,7 +92,11 @@ export const test = base.extend<Fixtures>({
 });
 
 /** Signs in as a member would, with the code from the mail. It stops once Sign in is pressed. */
-export async function signInByEmail(page: Page, backend: RemoteBackend, email: string) {
+export async function signInByEmail(
+  page: Page,
+  backend: { mail: { latestCode: (email: string) => string | Promise<string> } },
+  email: string,
+) {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await page.getByRole('button', { name: 'Send code' }).click();
   await page.getByRole('checkbox', { name: 'I am 13 or older' }).click();

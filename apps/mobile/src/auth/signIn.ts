@@ -13,6 +13,7 @@ export type SignInState =
 export const signInState = createStore<SignInState>({ status: 'signedOut', reason: null });
 
 let tokens: TokenPair | null = null;
+let deleting: SignInState | null = null;
 
 export function currentTokens(): TokenPair | null {
   return tokens;
@@ -39,11 +40,17 @@ export async function beginSignIn(issued: Credentials): Promise<void> {
   resumeSignIn(issued);
 }
 
+/** While a deletion may have gone through, the server ending the sign-in is that deletion. */
+export function expectDeletion(expected: boolean): void {
+  deleting = expected ? signInState.get() : null;
+}
+
 /** Start-up follows this state and runs the wipe. */
 export function endSignIn(reason: EndReason): void {
   if (!tokens) return;
   tokens = null;
-  signInState.set({ status: 'signedOut', reason });
+  const deleted = reason === 'refused' && deleting === signInState.get();
+  signInState.set({ status: 'signedOut', reason: deleted ? 'deleted' : reason });
 }
 
 /** The stored one comes first: another browser tab may have rotated it. */

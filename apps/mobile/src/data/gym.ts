@@ -4,6 +4,7 @@ import { useSyncExternalStore } from 'react';
 
 import { call } from '../api/call';
 import { serverNow } from '../api/serverTime';
+import { onForeground } from '../utils/foreground';
 import { wallClock } from '../utils/localDates';
 
 const MIDNIGHT_CHECK_MS = 15_000;
@@ -20,7 +21,11 @@ export function useGym(options?: { refetchInterval: number }): UseQueryResult<Gy
 
 function checkOften(check: () => void): () => void {
   const timer = setInterval(check, MIDNIGHT_CHECK_MS);
-  return () => clearInterval(timer);
+  const stop = onForeground(check);
+  return () => {
+    clearInterval(timer);
+    stop();
+  };
 }
 
 /** The gym's date now, as `2027-01-20`. It turns at the gym's midnight, offline too. */

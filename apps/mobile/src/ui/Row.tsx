@@ -118,15 +118,17 @@ export function SwitchRow({ value, onChange, ...content }: SwitchProps): ReactEl
   return (
     <View style={styles.row}>
       <RowContent {...content} />
-      <Switch
-        aria-label={content.title}
-        value={value}
-        onValueChange={onChange}
-        disabled={content.disabled}
-        thumbColor={colors.text}
-        trackColor={{ false: colors.fill, true: colors.accent }}
-        {...BROWSER_SWITCH}
-      />
+      <View style={content.disabled && styles.dimmed}>
+        <Switch
+          aria-label={content.title}
+          value={value}
+          onValueChange={onChange}
+          disabled={content.disabled}
+          thumbColor={colors.text}
+          trackColor={{ false: colors.fill, true: colors.accent }}
+          {...BROWSER_SWITCH}
+        />
+      </View>
     </View>
   );
 }
@@ -144,5 +146,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   chosen: { borderColor: colors.accent },
+  dimmed: { opacity: 0.45 },
   words: { flex: 1 },
 });

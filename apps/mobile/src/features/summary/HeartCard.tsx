@@ -23,6 +23,7 @@ export function HeartCard({ workout }: { workout: WorkoutDetail }): ReactElement
       />
     );
   }
+  const chartSec = (Date.parse(workout.creditedTo) - Date.parse(workout.creditedFrom)) / 1000;
   return (
     <Card style={styles.card}>
       <Inline spread wrap>
@@ -31,7 +32,16 @@ export function HeartCard({ workout }: { workout: WorkoutDetail }): ReactElement
         </Text>
         <Text variant="caption">{t('summary.heart.figures', { avg: avgHr, peak: maxHr })}</Text>
       </Inline>
-      <HeartChart workout={workout} height={CHART_HEIGHT} />
+      <Column gap="xs">
+        <HeartChart workout={workout} height={CHART_HEIGHT} />
+        <Inline spread aria-hidden>
+          {[0, chartSec / 2, chartSec].map((seconds) => (
+            <Text key={seconds} variant="caption" quiet>
+              {formatClock(seconds * 1000)}
+            </Text>
+          ))}
+        </Inline>
+      </Column>
       <Inline gap="lg" wrap>
         <Inline>
           <View style={styles.dashKey} />

@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
   card: { paddingVertical: space.sm, gap: 0 },
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.sm },
   ruled: { borderTopWidth: 1, borderTopColor: colors.border },
-  heading: { letterSpacing: 0 },
+  heading: { letterSpacing: 0, textTransform: 'none' },
   first: { flex: 0.8 },
   cell: { flex: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
   note: { paddingBottom: space.sm },

@@ -33,7 +33,8 @@ export function totalsOf(workout: Workout & Partial<WorkoutDetail>): Total[] {
     impacts !== null && { label: t('common.metric.impacts'), value: formatNumber(impacts) },
     avgForce !== null && {
       label: t('common.metric.avgForce'),
-      value: `${formatMeasure(avgForce)} ${workout.forceUnit ?? ''}`.trim(),
+      value: formatMeasure(avgForce),
+      note: workout.forceUnit && t('summary.totals.inUnit', { unit: workout.forceUnit }),
     },
     calories !== null && {
       label: t('common.metric.calories'),
