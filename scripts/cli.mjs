@@ -1,12 +1,24 @@
-// `gym-class-tracking` from the sources, in this one process so that signals reach it.
+// `gym-class-tracking` from the sources, for `npm start` and `npm run cli`.
 import { ensureInstalled, ensureWebBuild } from './lib/checkout.mjs';
 
+const PARENT_CHECK_MS = 200;
+const script = process.env.npm_lifecycle_event;
+
+// npm passes a signal only to the shell between us, which dies and would leave the server running.
+function stopWithParent() {
+  const parent = process.ppid;
+  const timer = setInterval(() => {
+    if (process.ppid === parent) return;
+    clearInterval(timer);
+    process.kill(process.pid, 'SIGTERM');
+  }, PARENT_CHECK_MS).unref();
+}
+
+if (script === 'start' || script === 'cli') stopWithParent();
 ensureInstalled();
-if (process.env.npm_lifecycle_event === 'start') ensureWebBuild();
-
+if (script === 'start') ensureWebBuild();
 // npm runs scripts in the checkout's root, but paths are meant from where the caller stands.
-if (process.env.npm_lifecycle_event === 'cli') process.chdir(process.env.INIT_CWD);
+if (script === 'cli') process.chdir(process.env.INIT_CWD);
 
-const { register } = await import('tsx/esm/api');
-register();
+(await import('tsx/esm/api')).register();
 await import('../apps/backend/src/cli/main.ts');

@@ -6,6 +6,8 @@ import { createSmtpMailer } from '../gateway/mailer';
 import { startBackend } from './backend';
 import { untilStopped } from './terminal';
 
+const STOP_PATIENCE_MS = 25_000;
+
 export async function serve(): Promise<void> {
   const settings = readSettings(process.env);
   const log = createLog(settings.LOG_LEVEL);
@@ -17,5 +19,9 @@ export async function serve(): Promise<void> {
 
   await untilStopped();
   log.info('stopping');
+  setTimeout(() => {
+    log.error('gave up waiting for requests to finish');
+    process.exit(1);
+  }, STOP_PATIENCE_MS).unref();
   await backend.stop();
 }

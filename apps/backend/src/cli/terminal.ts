@@ -1,5 +1,3 @@
-import { once } from 'node:events';
-
 // Cells and names come from files, and must not be able to steer the terminal.
 const plain = (text: string): string => text.replace(/[^\P{Cc}\n]/gu, '?');
 
@@ -23,6 +21,9 @@ export function aligned(rows: string[][]): string[] {
   );
 }
 
-export async function untilStopped(): Promise<void> {
-  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+/** Later signals are ignored, since npm and the terminal may both send one for one Ctrl+C. */
+export function untilStopped(): Promise<void> {
+  return new Promise((resolve) => {
+    for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => resolve());
+  });
 }
