@@ -55,15 +55,13 @@ test('each request carries an id, and its parameters cannot change the path', as
 
 test('a server that never answers is given 15 seconds', async () => {
   answer = () => undefined;
-  const setLimit = http.ClientRequest.prototype.setTimeout;
-  const limit = jest.spyOn(http.ClientRequest.prototype, 'setTimeout').mockImplementation(function (
-    this: http.ClientRequest,
-    _ms,
-    onTimeout,
-  ) {
-    return setLimit.call(this, 20, onTimeout);
-  });
-  await expect(send(getHealth, {})).rejects.toMatchObject({ code: 'timeout' });
-  expect(limit).toHaveBeenCalledWith(15_000, expect.anything());
-  limit.mockRestore();
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
+  const arrived = once(server, 'request');
+  const outcome = send(getHealth, {}).catch((error) => error.code);
+  await arrived;
+  await jest.advanceTimersByTimeAsync(14_999);
+  expect(await Promise.race([outcome, 'waiting'])).toBe('waiting');
+  await jest.advanceTimersByTimeAsync(1);
+  expect(await outcome).toBe('timeout');
+  jest.useRealTimers();
 });

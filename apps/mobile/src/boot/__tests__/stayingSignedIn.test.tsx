@@ -1,7 +1,7 @@
 import { getGym } from '@gym/core/contracts/gym';
 import { getMe } from '@gym/core/contracts/me';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
 import {
   aBagWorkout,
@@ -134,8 +134,8 @@ describe('leaving', () => {
   async function confirmSignOut(phone: Phone) {
     phone.navigate('Profile');
     await press('Sign out');
-    await screen.findByText('Sign out?');
-    await press('Sign out');
+    const dialog = within(await screen.findByLabelText('Sign out?'));
+    await userEvent.press(dialog.getByRole('button', { name: 'Sign out' }));
   }
 
   async function withUnsentReading() {

@@ -129,7 +129,7 @@ describe('the history', () => {
     await screen.findByText(/You're offline/);
     phone.navigate('Summary', { workoutId: list().props.data[11].id });
     await screen.findByLabelText('Active min: 45, all estimated');
-    screen.getByText('Not saved on this phone yet');
+    await screen.findByText('Not saved on this phone yet');
   });
 
   test('a class sent while the network was down appears when it is back', async () => {
