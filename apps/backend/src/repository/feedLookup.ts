@@ -1,5 +1,5 @@
 import { toIso } from '@gym/core/rules/time';
-import { and, eq, isNotNull, isNull, or } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 
 import type { Db } from '../db/database';
 import { isAnyOf } from '../db/queries';
@@ -8,23 +8,17 @@ import { members, type MemberRow } from '../db/schema/members';
 
 export type Identity = Pick<MemberRow, 'externalId' | 'realName' | 'email' | 'birthDate'>;
 
-export function findByEmailOrBirthDate(
+export function findIdentities(
   db: Db,
   gymId: string,
-  emails: string[],
-  birthDates: string[],
+  by: 'email' | 'birthDate',
+  values: string[],
 ): Promise<Identity[]> {
   const { externalId, realName, email, birthDate } = members;
   return db
     .select({ externalId, realName, email, birthDate })
     .from(members)
-    .where(
-      and(
-        eq(members.gymId, gymId),
-        isNull(members.deletedAt),
-        or(isAnyOf(email, emails), isAnyOf(birthDate, birthDates)),
-      ),
-    );
+    .where(and(eq(members.gymId, gymId), isNull(members.deletedAt), isAnyOf(members[by], values)));
 }
 
 export function listTombstones(

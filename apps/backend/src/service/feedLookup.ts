@@ -4,7 +4,8 @@ import { toIso } from '@gym/core/rules/time';
 
 import { distinct, groupBy } from '../model/collections';
 import {
-  findByEmailOrBirthDate,
+  findIdentities,
+  type Identity,
   findClassesStarting,
   listTombstones,
   findClassIds,
@@ -20,31 +21,48 @@ function decide(byEmail: string[], byBirthDate: string[]): PersonMatch {
   return { ids: byBoth.length > 0 ? byBoth : [...byEmail, ...byBirthDate], by: 'email' };
 }
 
+/** For each person, the members who share this detail and, if a name is given, the name. */
+async function namesakes(
+  ctx: Context,
+  gymId: string,
+  by: 'email' | 'birthDate',
+  people: PersonQuery[],
+): Promise<Identity[][]> {
+  const rows = await findIdentities(
+    ctx.db,
+    gymId,
+    by,
+    people.flatMap((person) => person[by] ?? []),
+  );
+  const sharing = groupBy(rows, (row) => row[by]);
+  return people.map(({ name, [by]: detail }) => {
+    const wanted = name && comparableName(name);
+    const candidates = (detail && sharing.get(detail)) || [];
+    return candidates.filter(
+      ({ realName }) => !name || realName === name || comparableName(realName) === wanted,
+    );
+  });
+}
+
 async function matchLiving(
   ctx: Context,
   gymId: string,
   people: PersonQuery[],
 ): Promise<PersonMatch[]> {
-  const candidates = await findByEmailOrBirthDate(
-    ctx.db,
-    gymId,
-    people.flatMap(({ email }) => email ?? []),
-    people.flatMap(({ birthDate }) => birthDate ?? []),
+  const byEmail = await namesakes(ctx, gymId, 'email', people);
+  const byAll = people.map(({ birthDate }, index) =>
+    (byEmail[index] ?? []).filter((row) => row.birthDate === birthDate),
   );
-  const byEmail = groupBy(candidates, ({ email }) => email);
-  const byBirthDate = groupBy(candidates, ({ birthDate }) => birthDate);
+  // Many members share a birth date, so it is looked up only for those not yet settled.
+  const unsettled = people.map((person, index) =>
+    person.name && !byAll[index]?.length ? person : {},
+  );
+  const byBirthDate = await namesakes(ctx, gymId, 'birthDate', unsettled);
 
-  return people.map(({ name, email, birthDate }) => {
-    const wanted = name && comparableName(name);
-    const named = (rows: typeof candidates = []): string[] =>
-      rows
-        .filter(({ realName }) => !name || comparableName(realName) === wanted)
-        .map(({ externalId }) => externalId);
-    return decide(
-      email ? named(byEmail.get(email)) : [],
-      name && birthDate ? named(byBirthDate.get(birthDate)) : [],
-    );
-  });
+  const idsOf = (rows: Identity[] = []): string[] => rows.map(({ externalId }) => externalId);
+  return people.map((_, index) =>
+    decide(idsOf(byEmail[index]), [...idsOf(byAll[index]), ...idsOf(byBirthDate[index])]),
+  );
 }
 
 /** Someone who matches no member may have deleted their account, which only fingerprints can tell. */
