@@ -35,6 +35,13 @@ test('a summary explains itself and gives a share image, on a small phone too', 
   await expect(page.getByText('A minute is active at 138 bpm or above.')).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Close' }).click();
+  for (const close of [() => page.keyboard.press('Escape'), () => page.mouse.click(160, 8)]) {
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await page.getByRole('button', { name: 'How this was counted' }).click();
+    await page.getByRole('button', { name: 'Close' }).hover();
+    await close();
+  }
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 
   await page.getByRole('button', { name: 'Share' }).click();
   const download = page.waitForEvent('download');

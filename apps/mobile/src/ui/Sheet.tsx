@@ -39,14 +39,7 @@ function OpenSheet({ title, onClose, children }: Omit<Props, 'visible'>): ReactE
     };
   }, []);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => back.remove();
-  }, [onClose]);
+  useEffect(() => onBackKey(onClose), [onClose]);
 
   return (
     <BottomSheetModal
@@ -80,6 +73,20 @@ function OpenSheet({ title, onClose, children }: Omit<Props, 'visible'>): ReactE
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
+}
+
+/** Android's back button, or Escape in a browser. Returns how to stop. */
+function onBackKey(close: () => void): () => void {
+  if (Platform.OS === 'web') {
+    const onKey = ({ key }: KeyboardEvent): unknown => key === 'Escape' && close();
+    document.addEventListener('keydown', onKey);
+    return () => document.removeEventListener('keydown', onKey);
+  }
+  const back = BackHandler.addEventListener('hardwareBackPress', () => {
+    close();
+    return true;
+  });
+  return () => back.remove();
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
