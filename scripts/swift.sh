@@ -37,7 +37,7 @@ debian_source() {
 }
 
 set_up() {
-  echo "Setting up Swift in $root (once; about 3.5 GB)." >&2
+  echo "Setting up Swift in $root (once; about 3 GB)." >&2
   local source
   source="$(debian_source)" || { echo "apt has no Debian source configured." >&2; exit 1; }
   command -v debootstrap >/dev/null || { apt-get update -qq; apt-get install -yqq debootstrap; }
@@ -48,7 +48,7 @@ set_up() {
   in_root dpkg --configure -a
   in_root apt-get update -qq
   in_root DEBIAN_FRONTEND=noninteractive apt-get install -yqq --no-install-recommends \
-    swiftlang swiftlang-dev
+    swiftlang swiftlang-dev libc6-dev libstdc++-14-dev
   in_root apt-get clean
   touch "$root/.ready"
 }
