@@ -3,15 +3,16 @@ import { z } from 'zod';
 import { id, idParams, instant, localDate, localTime, text } from './common';
 import { endpoint } from './endpoint';
 
-export const MESSAGE_CHARACTERS = 1000;
+const MESSAGE_CHARACTERS = 1000;
 
-// Counted in code points, so that an emoji is one character.
+/** Counted in code points, so that an emoji is one character. */
+export function charactersOver(typed: string): number {
+  return Math.max(0, [...typed].length - MESSAGE_CHARACTERS);
+}
+
 export const messageText = text(MESSAGE_CHARACTERS * 8)
   .min(1, 'Write a message first.')
-  .refine(
-    (value) => [...value].length <= MESSAGE_CHARACTERS,
-    'A message has 1,000 characters at most.',
-  );
+  .refine((value) => charactersOver(value) === 0, 'A message has 1,000 characters at most.');
 
 /** The gym's channel has the gym's id, and a team's channel the team's. */
 export const channel = z.object({ id, kind: z.enum(['gym', 'team']), name: z.string() });

@@ -31,7 +31,7 @@ export const feedFightNight = z.object({
 });
 export type FeedFightNight = z.infer<typeof feedFightNight>;
 
-/** A change applies to classes that end after it arrives. */
+/** A change applies to classes that start after it arrives. */
 export const feedRewardRule = z.object({
   id: externalId,
   cause: rewardCause,
@@ -53,14 +53,10 @@ export const feedRewardItem = z.object({
 export type FeedRewardItem = z.infer<typeof feedRewardItem>;
 
 /** Further sections of `POST /feed`, applied in this order after the others. */
-export const COMMUNITY_FEED_RECORDS = {
-  teams: feedTeam,
-  teamMembers: feedTeamMember,
-  fightNights: feedFightNight,
-  rewardRules: feedRewardRule,
-  rewardItems: feedRewardItem,
-} as const;
-
 export type CommunityFeed = {
-  [S in keyof typeof COMMUNITY_FEED_RECORDS]?: z.input<(typeof COMMUNITY_FEED_RECORDS)[S]>[];
+  teams?: FeedTeam[];
+  teamMembers?: FeedTeamMember[];
+  fightNights?: FeedFightNight[];
+  rewardRules?: FeedRewardRule[];
+  rewardItems?: FeedRewardItem[];
 };

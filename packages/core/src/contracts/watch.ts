@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { clockView } from './clock';
-import { classType, id, idParams, instant, text } from './common';
+import { classType, id, idParams, instant, localDate, localTime, text } from './common';
 import { endpoint } from './endpoint';
 import { role } from './me';
 
@@ -17,7 +17,7 @@ export const pairing = z.object({
 });
 export type Pairing = z.infer<typeof pairing>;
 
-export const pairedWatch = z.object({ id, pairedAt: instant });
+export const pairedWatch = z.object({ id, pairedAt: instant, localDate, localTime });
 export type PairedWatch = z.infer<typeof pairedWatch>;
 
 export const watchStatus = z.object({

@@ -1,5 +1,6 @@
 import type { Viewer } from '../access';
 import { resolveNotice } from '../booking/notices';
+import { resolveChatEvent } from '../chat/frames';
 import type { Context } from '../context';
 
 /**
@@ -14,5 +15,6 @@ export type FrameResolver = (
 
 /** By frame type. Other types are sent as they were logged. */
 export const FRAME_RESOLVERS: Record<string, FrameResolver> = {
+  chat: resolveChatEvent,
   notice: resolveNotice,
 };

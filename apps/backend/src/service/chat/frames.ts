@@ -1,0 +1,36 @@
+import type { ChatFrameData, Message } from '@gym/core/contracts/chat';
+
+import { findBlockedEitherWay } from '../../repository/blocks';
+import { findMessage } from '../../repository/messages';
+import { findOpenTeam, findTeamMembers } from '../../repository/teams';
+import type { Viewer } from '../access';
+import type { Context } from '../context';
+import type { ChatEvent } from './messages';
+import { describeMessage } from './messages';
+
+async function teamRoster(ctx: Context, gymId: string, teamId: string): Promise<Set<string>> {
+  if (!(await findOpenTeam(ctx.db, gymId, teamId))) return new Set();
+  const rows = await findTeamMembers(ctx.db, [teamId], ctx.clock.now());
+  return new Set(rows.map((row) => row.id));
+}
+
+/**
+ * Reads a logged event as things stand now, once for all its viewers. The function gives each
+ * viewer's frame, or null where there is none for them.
+ */
+export async function resolveChatEvent(
+  ctx: Context,
+  gymId: string,
+  { channelId, messageId }: ChatEvent,
+): Promise<(viewer: Viewer) => ChatFrameData | null> {
+  const roster = channelId === gymId ? null : await teamRoster(ctx, gymId, channelId);
+  const sent = await findMessage(ctx.db, messageId);
+  const blocked = sent && (await findBlockedEitherWay(ctx.db, sent.sender.id));
+  let message: Message | undefined;
+  return ({ member, gym }) => {
+    if (roster && !(gym.features.compete && roster.has(member.id))) return null;
+    if (blocked?.has(member.id)) return null;
+    if (sent?.message.state === 'shown') message ??= describeMessage(sent, gym);
+    return { channelId, messageId, message: message ?? null };
+  };
+}

@@ -1,0 +1,94 @@
+import fc from 'fast-check';
+
+import type { RewardTerms } from '../../contracts/rewards';
+import { rewardCause } from '../../contracts/rewards';
+import type { RewardWorkout, RuleVersion } from '../rewardPoints';
+import { earningsOf, withTerms } from '../rewardPoints';
+import { DAY_MS, toIso } from '../time';
+
+const dayOf = (day: number) => Date.parse('2027-01-01T18:00:00Z') + day * DAY_MS;
+
+function workoutOn(day: number, extra: Partial<RewardWorkout> = {}): RewardWorkout {
+  return {
+    id: `w${day}`,
+    startsAt: dayOf(day),
+    localDate: toIso(dayOf(day)).slice(0, 10),
+    localTime: '18:00',
+    type: 'bag',
+    powerPts: 0,
+    cardioPts: 0,
+    activeMin: 200,
+    estimatedMin: 200,
+    calories: null,
+    impacts: null,
+    avgForce: null,
+    placement: null,
+    roomSize: 1,
+    tapOnly: false,
+    ...extra,
+  };
+}
+
+const TERMS: RewardTerms = {
+  cause: 'class',
+  points: 10,
+  startsOn: '2027-01-01',
+  endsOn: null,
+  classType: null,
+  skipTapOnly: false,
+};
+const ruleOf = (extra: Partial<RewardTerms>) => withTerms([], { ...TERMS, ...extra }, 0);
+
+function paidFor(versions: RuleVersion[], career: RewardWorkout[]): string[] {
+  return earningsOf([{ id: 'rule', versions }], career, []).map(({ workout }) => workout.id);
+}
+
+it('pays only for the class type that a rule names', () => {
+  expect(
+    paidFor(ruleOf({ classType: 'circuit' }), [workoutOn(0), workoutOn(1, { type: 'circuit' })]),
+  ).toEqual(['w1']);
+});
+
+it('does not count a manual tap toward a goal under a rule that leaves taps out', () => {
+  const career = [workoutOn(0, { tapOnly: true }), workoutOn(1), workoutOn(5)];
+  const lenient = ruleOf({ cause: 'monthlyGoal' });
+  const strict = ruleOf({ cause: 'monthlyGoal', skipTapOnly: true });
+  expect(paidFor(lenient, career)).toEqual(['w1']);
+  expect(paidFor(strict, career)).toEqual(['w5']);
+
+  const tightened = withTerms(
+    lenient,
+    { ...TERMS, cause: 'monthlyGoal', skipTapOnly: true },
+    dayOf(3),
+  );
+  expect(paidFor(tightened, career)).toEqual(['w1']);
+});
+
+it('adds no version for the same terms again', () => {
+  const versions = ruleOf({});
+  expect(withTerms(versions, TERMS, dayOf(3))).toBe(versions);
+});
+
+it('never rewrites what was earned before a rule changed', () => {
+  const terms = fc
+    .record({
+      cause: fc.constantFrom(...rewardCause.options),
+      points: fc.integer({ min: 1, max: 99 }),
+      skipTapOnly: fc.boolean(),
+    })
+    .map((drawn) => ({ ...TERMS, ...drawn }));
+  const careers = fc
+    .array(fc.record({ powerPts: fc.nat(50), tapOnly: fc.boolean() }), { maxLength: 30 })
+    .map((drawn) => drawn.map((extra, index) => workoutOn(index * 3, extra)));
+  fc.assert(
+    fc.property(careers, terms, terms, fc.nat(90), (career, first, second, day) => {
+      const earnedBefore = (versions: RuleVersion[]) =>
+        earningsOf([{ id: 'rule', versions }], career, []).filter(
+          ({ workout }) => workout.startsAt < dayOf(day),
+        );
+      const versions = ruleOf(first);
+      expect(earnedBefore(withTerms(versions, second, dayOf(day)))).toEqual(earnedBefore(versions));
+    }),
+    { seed: 6, numRuns: 100 },
+  );
+});
