@@ -1,1 +1,20 @@
-export const watch = {} as const;
+export const watch = {
+  title: 'Watch',
+  staffIntro: 'Start, pause and skip rounds from your Apple Watch.',
+  memberIntro:
+    'Class control is for staff. You can pair an Apple Watch now, and its controls appear if your gym makes you staff.',
+  codeLabel: 'Code on the watch',
+  codeHint: 'Open this app on the watch to see its code. Only enter a code from your own watch.',
+  codeInvalid: 'Enter the six digits shown on the watch.',
+  pair: 'Pair watch',
+  paired: 'Watch paired.',
+  list: 'Paired watches',
+  name: 'Apple Watch',
+  pairedOn: 'Paired {{date}}, {{time}}',
+  emptyTitle: 'No watch paired',
+  emptyMessage: 'Enter the code from your watch above.',
+  unpair: 'Unpair',
+  unpairTitle: 'Unpair this watch?',
+  unpairMessage: 'It loses its access at once, and needs a new code to pair again.',
+  unpairConfirm: 'Unpair watch',
+} as const;

@@ -1,0 +1,80 @@
+import { REPORT_REASONS, type ReportedMessage } from '@gym/core/contracts/chat';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useOnline } from '../../api/online';
+import { useToday } from '../../data/gym';
+import { useReviewMessage } from '../../data/moderation';
+import { dotted, formatDay, formatTime } from '../../i18n/format';
+import { colors } from '../../theme';
+import { Badge, Button, Card, Column, ConfirmDialog, Inline, Text } from '../../ui';
+
+export function ReportedCard({ message, teamName, reasons }: ReportedMessage): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const today = useToday();
+  const review = useReviewMessage();
+  const [asking, setAsking] = useState(false);
+  const tallies = REPORT_REASONS.filter((reason) => reasons.includes(reason)).map((reason) =>
+    t('chat.moderation.reasonCount', {
+      reason: t(`chat.reason.${reason}`),
+      count: reasons.filter((given) => given === reason).length,
+    }),
+  );
+  const disabled = !online || review.isPending;
+
+  return (
+    <Card>
+      <Column gap="none">
+        <Text variant="subtitle">{message.senderName}</Text>
+        <Text variant="caption" quiet>
+          {dotted(
+            teamName ?? t('chat.moderation.gymChannel'),
+            formatDay(message.localDate, today),
+            formatTime(message.localTime),
+          )}
+        </Text>
+      </Column>
+      <Text>{message.text}</Text>
+      <Inline wrap>
+        {message.hidden && <Badge label={t('chat.moderation.hidden')} color={colors.best} />}
+        {tallies.map((tally) => (
+          <Badge key={tally} label={tally} />
+        ))}
+      </Inline>
+      <Inline>
+        <Button
+          small
+          grow
+          variant="secondary"
+          label={t(message.hidden ? 'chat.moderation.restore' : 'chat.moderation.keep')}
+          disabled={disabled}
+          onPress={() => review.mutate({ messageId: message.id, verdict: 'restore' })}
+        />
+        <Button
+          small
+          grow
+          variant="destructive"
+          label={t('chat.moderation.remove')}
+          disabled={disabled}
+          onPress={() => setAsking(true)}
+        />
+      </Inline>
+      <ConfirmDialog
+        destructive
+        visible={asking}
+        title={t('chat.moderation.removeTitle')}
+        message={t('chat.moderation.removeMessage')}
+        confirmLabel={t('chat.moderation.removeConfirm')}
+        busy={review.isPending}
+        onConfirm={() =>
+          review.mutate(
+            { messageId: message.id, verdict: 'remove' },
+            { onSettled: () => setAsking(false) },
+          )
+        }
+        onCancel={() => setAsking(false)}
+      />
+    </Card>
+  );
+}
