@@ -17,6 +17,35 @@ CREATE TABLE "attendances" (
 	"attended" boolean GENERATED ALWAYS AS (case when staff_ruling is not null then staff_ruling = 'added' when gym_removed_at is not null then coalesce(checked_in_at > gym_removed_at, false) else gym_listed or checked_in_at is not null end) STORED NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"position" bigserial NOT NULL,
+	"gym_id" uuid NOT NULL,
+	"channel_id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"request_id" uuid,
+	"text" text NOT NULL,
+	"state" text NOT NULL,
+	"sent_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"gym_id" uuid NOT NULL,
+	"message_id" uuid NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"status" text NOT NULL,
+	"at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "classes" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"gym_id" uuid NOT NULL,
@@ -47,6 +76,31 @@ CREATE TABLE "code_ledgers" (
 	"email_key" text PRIMARY KEY NOT NULL,
 	"ledger" jsonb NOT NULL,
 	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "fight_nights" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"gym_id" uuid NOT NULL,
+	"external_id" text NOT NULL,
+	"title" text,
+	"date" date NOT NULL,
+	"team_ids" jsonb NOT NULL,
+	"cancelled" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "team_moves" (
+	"member_id" uuid NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"team_id" uuid,
+	CONSTRAINT "team_moves_member_id_at_pk" PRIMARY KEY("member_id","at")
+);
+--> statement-breakpoint
+CREATE TABLE "teams" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"gym_id" uuid NOT NULL,
+	"external_id" text NOT NULL,
+	"name" text NOT NULL,
+	"retired" boolean NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "export_jobs" (
@@ -169,6 +223,35 @@ CREATE TABLE "reservations" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "redemptions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"gym_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"request_id" uuid,
+	"item_id" uuid NOT NULL,
+	"item_name" text NOT NULL,
+	"cost" integer NOT NULL,
+	"code" text NOT NULL,
+	"at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reward_items" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"gym_id" uuid NOT NULL,
+	"external_id" text NOT NULL,
+	"name" text NOT NULL,
+	"description" text,
+	"cost" integer NOT NULL,
+	"available" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reward_rules" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"gym_id" uuid NOT NULL,
+	"external_id" text NOT NULL,
+	"versions" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"member_id" uuid NOT NULL,
@@ -194,6 +277,12 @@ CREATE TABLE "stream_events" (
 	"data" json NOT NULL,
 	"at" timestamp with time zone NOT NULL,
 	CONSTRAINT "stream_events_gym_id_seq_pk" PRIMARY KEY("gym_id","seq")
+);
+--> statement-breakpoint
+CREATE TABLE "watch_pairings" (
+	"code_hash" text PRIMARY KEY NOT NULL,
+	"token_hash" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "workouts" (
@@ -230,8 +319,17 @@ CREATE TABLE "workouts" (
 ALTER TABLE "attendances" ADD CONSTRAINT "attendances_class_id_classes_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."classes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendances" ADD CONSTRAINT "attendances_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendances" ADD CONSTRAINT "attendances_staff_ruled_by_members_id_fk" FOREIGN KEY ("staff_ruled_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_members_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_members_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_members_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_members_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "classes" ADD CONSTRAINT "classes_gym_id_gyms_id_fk" FOREIGN KEY ("gym_id") REFERENCES "public"."gyms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "classes" ADD CONSTRAINT "classes_instructor_id_members_id_fk" FOREIGN KEY ("instructor_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "fight_nights" ADD CONSTRAINT "fight_nights_gym_id_gyms_id_fk" FOREIGN KEY ("gym_id") REFERENCES "public"."gyms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "team_moves" ADD CONSTRAINT "team_moves_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "team_moves" ADD CONSTRAINT "team_moves_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "teams" ADD CONSTRAINT "teams_gym_id_gyms_id_fk" FOREIGN KEY ("gym_id") REFERENCES "public"."gyms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "export_jobs" ADD CONSTRAINT "export_jobs_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "export_parts" ADD CONSTRAINT "export_parts_job_id_export_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."export_jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bags" ADD CONSTRAINT "bags_gym_id_gyms_id_fk" FOREIGN KEY ("gym_id") REFERENCES "public"."gyms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -243,16 +341,30 @@ ALTER TABLE "heart_traces" ADD CONSTRAINT "heart_traces_member_id_members_id_fk"
 ALTER TABLE "strike_logs" ADD CONSTRAINT "strike_logs_class_id_classes_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."classes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_class_id_classes_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."classes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "redemptions" ADD CONSTRAINT "redemptions_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "redemptions" ADD CONSTRAINT "redemptions_item_id_reward_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."reward_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reward_items" ADD CONSTRAINT "reward_items_gym_id_gyms_id_fk" FOREIGN KEY ("gym_id") REFERENCES "public"."gyms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reward_rules" ADD CONSTRAINT "reward_rules_gym_id_gyms_id_fk" FOREIGN KEY ("gym_id") REFERENCES "public"."gyms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workouts" ADD CONSTRAINT "workouts_class_id_classes_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."classes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workouts" ADD CONSTRAINT "workouts_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "attendances_one_each" ON "attendances" USING btree ("class_id","member_id");--> statement-breakpoint
 CREATE INDEX "attendances_by_member" ON "attendances" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "blocks_by_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "messages_by_channel" ON "messages" USING btree ("channel_id","position");--> statement-breakpoint
+CREATE INDEX "messages_hidden" ON "messages" USING btree ("gym_id") WHERE state = 'hidden';--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_by_request" ON "messages" USING btree ("sender_id","request_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_one_each" ON "reports" USING btree ("message_id","reporter_id");--> statement-breakpoint
+CREATE INDEX "reports_by_reporter" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "reports_open" ON "reports" USING btree ("gym_id") WHERE status = 'open';--> statement-breakpoint
 CREATE UNIQUE INDEX "classes_by_external_id" ON "classes" USING btree ("gym_id","external_id");--> statement-breakpoint
 CREATE INDEX "classes_by_start" ON "classes" USING btree ("gym_id","starts_at");--> statement-breakpoint
 CREATE INDEX "classes_by_run" ON "classes" USING btree ("gym_id","runs_from");--> statement-breakpoint
 CREATE INDEX "classes_due" ON "classes" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
 CREATE INDEX "classes_stale" ON "classes" USING btree ("stale_at") WHERE stale_at is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "fight_nights_by_external_id" ON "fight_nights" USING btree ("gym_id","external_id");--> statement-breakpoint
+CREATE INDEX "team_moves_by_team" ON "team_moves" USING btree ("team_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "teams_by_external_id" ON "teams" USING btree ("gym_id","external_id");--> statement-breakpoint
 CREATE INDEX "export_jobs_by_member" ON "export_jobs" USING btree ("member_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "export_jobs_one_queued" ON "export_jobs" USING btree ("member_id") WHERE status = 'queued';--> statement-breakpoint
 CREATE UNIQUE INDEX "bags_by_number" ON "bags" USING btree ("gym_id","number");--> statement-breakpoint
@@ -271,6 +383,11 @@ CREATE UNIQUE INDEX "reservations_one_for_a_bag" ON "reservations" USING btree (
 CREATE UNIQUE INDEX "reservations_one_for_a_ticket" ON "reservations" USING btree ("class_id","ticket") WHERE status = 'waitlisted';--> statement-breakpoint
 CREATE INDEX "reservations_by_member" ON "reservations" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "reservations_due" ON "reservations" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "redemptions_by_request" ON "redemptions" USING btree ("member_id","request_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "redemptions_by_code" ON "redemptions" USING btree ("gym_id","code");--> statement-breakpoint
+CREATE INDEX "redemptions_by_age" ON "redemptions" USING btree ("gym_id","at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reward_items_by_external_id" ON "reward_items" USING btree ("gym_id","external_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reward_rules_by_external_id" ON "reward_rules" USING btree ("gym_id","external_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_member" ON "sessions" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "stream_events_by_age" ON "stream_events" USING btree ("at");--> statement-breakpoint
 CREATE INDEX "workouts_by_class" ON "workouts" USING btree ("class_id");--> statement-breakpoint
