@@ -9,7 +9,7 @@ import type {
 
 import { transact } from '../../db/transaction';
 import { notFound, Refusal, unauthorized } from '../../model/refusal';
-import { lockProfile } from '../../repository/profiles';
+import { lockProfile } from '../../repository/account/profiles';
 import {
   findGymRedemptions,
   findRedemptionsOf,
