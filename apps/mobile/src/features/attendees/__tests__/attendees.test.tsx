@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { backendForFile, openApp } from '../../../__tests__/support/app';
-import { press } from '../../../__tests__/support/press';
+import { press } from '../../../__tests__/support/signIn';
 import { classGym, engineRoom, minutes } from '../../checkIn/__tests__/classGym';
 
 const backend = backendForFile();

@@ -1,7 +1,7 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { backendForFile, openApp, type Phone } from '../../../__tests__/support/app';
-import { press } from '../../../__tests__/support/press';
+import { press } from '../../../__tests__/support/signIn';
 import { scriptedDevices } from '../../../device/scriptedDevices';
 import { BAG_7_TAG, classGym, engineRoom, heavyHitters, minutes, shadowFlow } from './classGym';
 

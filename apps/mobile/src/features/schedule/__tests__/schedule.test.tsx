@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { backendForFile, newPhone, openApp } from '../../../__tests__/support/app';
-import { press } from '../../../__tests__/support/press';
+import { press } from '../../../__tests__/support/signIn';
 import { classGym, engineRoom, heavyHitters, minutes } from '../../checkIn/__tests__/classGym';
 
 const backend = backendForFile();
