@@ -7,6 +7,7 @@ import { isAnyOf, selectRows, writeRows } from '../db/queries';
 import type { ClassRow } from '../db/schema/classes';
 import { classes } from '../db/schema/classes';
 import type { Tx } from '../db/transaction';
+import { oncePer } from '../model/collections';
 
 // Always in id order, so that two writers cannot deadlock.
 function lockWhere(tx: Tx, condition: SQL | undefined): Promise<ClassRow[]> {
@@ -58,9 +59,17 @@ export function saveClasses(tx: Tx, rows: Omit<ClassRow, 'staleAt'>[]): Promise<
   return writeRows(tx, classes, rows, { unique: ['id'] });
 }
 
-export async function findDueClassIds(db: Db, now: number): Promise<string[]> {
-  const rows = await db.select({ id: classes.id }).from(classes).where(lte(classes.dueAt, now));
-  return rows.map((row) => row.id);
+const dueClassesQuery = oncePer((db: Db) =>
+  db
+    .select()
+    .from(classes)
+    .where(sql`${classes.dueAt} <= ${sql.placeholder('now')}`)
+    .orderBy(asc(classes.dueAt))
+    .prepare('due_classes'),
+);
+
+export function findDueClasses(db: Db, now: number): Promise<ClassRow[]> {
+  return dueClassesQuery(db).execute({ now: toIso(now) });
 }
 
 export async function findStaleClassIds(db: Db, staleBy: number): Promise<string[]> {

@@ -9,10 +9,8 @@ import { findAttendedClassIds } from '../repository/attendances';
 import { findOverlappingClassIds, markClassesStale } from '../repository/classes';
 import { announceChange } from './announcements';
 import type { Context } from './context';
+import { showChanges } from './live/checkpoints';
 import { scoreClasses } from './scoring/scoreClasses';
-
-/** Its signal is the id of a class whose plan, attendance or attendees changed. */
-export const CLASS_TOPIC = 'class';
 
 export type TimingColumns = Pick<ClassRow, 'clock' | 'state' | 'dueAt' | 'runsFrom' | 'runsTo'>;
 
@@ -36,10 +34,7 @@ const staleSets = new WeakMap<Tx, Set<string>>();
 export async function markForScoring(ctx: Context, tx: Tx, classIds: string[]): Promise<void> {
   if (classIds.length === 0) return;
   const marked = await markClassesStale(tx, classIds, ctx.clock.now());
-  afterCommit(tx, () => {
-    marked.forEach((id) => staleSets.get(tx)?.add(id));
-    classIds.forEach((id) => ctx.bus.publish(CLASS_TOPIC, id));
-  });
+  afterCommit(tx, () => marked.forEach((id) => staleSets.get(tx)?.add(id)));
 }
 
 /**
@@ -53,7 +48,9 @@ export async function classesChanged(
   classIds: string[],
 ): Promise<void> {
   if (classIds.length === 0) return;
-  await markForScoring(ctx, tx, [...classIds, ...(await findOverlappingClassIds(tx, classIds))]);
+  const overlappingIds = await findOverlappingClassIds(tx, classIds);
+  await markForScoring(ctx, tx, [...classIds, ...overlappingIds]);
+  showChanges(ctx, tx, classIds, overlappingIds);
   announceChange(ctx, tx, gymId, ['classes']);
 }
 

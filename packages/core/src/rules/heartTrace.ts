@@ -105,3 +105,26 @@ export function heldSeconds({ gym, phone }: HeartSources, window: Span): HeldSec
   }
   return { from: window.from, bpm: bpm.subarray(HOLD_SEC, bpm.length - HOLD_SEC) };
 }
+
+export type Reading = { second: number; bpm: number };
+
+function latestIn(trace: Trace | undefined, first: number, last: number): Reading | null {
+  if (!trace) return null;
+  for (let index = Math.floor(last / BLOCK_SEC); (index + 1) * BLOCK_SEC > first; index -= 1) {
+    const block = trace.get(index);
+    if (!block) continue;
+    const blockFrom = index * BLOCK_SEC;
+    const start = Math.max(first, blockFrom);
+    for (let second = Math.min(last, blockFrom + BLOCK_SEC - 1); second >= start; second -= 1) {
+      const bpm = block[second - blockFrom];
+      if (bpm) return { second, bpm };
+    }
+  }
+  return null;
+}
+
+/** The newest reading from the epoch second `first` to `last`, both included. */
+export function latestReading({ gym, phone }: HeartSources, first: number, last: number): Reading | null {
+  const byGym = latestIn(gym, first, last);
+  return latestIn(phone, byGym ? byGym.second + 1 : first, last) ?? byGym;
+}

@@ -19,6 +19,10 @@ const CODE_BY_STATUS: Record<number, number> = {
   429: CLOSE_CODES.tooManyFrames,
 };
 
+export function badFrame(): Refusal {
+  return new Refusal(400, 'invalid_request', 'That frame could not be read.');
+}
+
 export function tooSlow(): Refusal {
   return new Refusal(408, 'too_slow', 'The connection is too slow.');
 }

@@ -3,22 +3,20 @@ import { authFrame, pingFrame } from '@gym/core/contracts/stream';
 import { SECOND_MS, toIso } from '@gym/core/rules/time';
 import type { RawData, WebSocket } from 'ws';
 
-import { Refusal, unauthorized } from '../../model/refusal';
+import { unauthorized } from '../../model/refusal';
 import type { Context } from '../../service/context';
+import { followClass } from '../../service/live/followClass';
 import { followMemberStream } from '../../service/stream/memberStream';
 import type { Outlet } from '../../service/stream/subscribers';
 import { admitSubscriber, tooMany } from '../../service/stream/subscribers';
-import { tooSlow } from './SocketOutlet';
+import { answerControl } from './control';
+import { badFrame, tooSlow } from './SocketOutlet';
 
 const AUTH_WAIT_MS = 10 * SECOND_MS;
 const BEAT_MS = 30 * SECOND_MS;
 const MOST_FRAMES_A_BEAT = 300;
 
 type FrameHandler = (frame: unknown) => Promise<void> | void;
-
-export function badFrame(): Refusal {
-  return new Refusal(400, 'invalid_request', 'That frame could not be read.');
-}
 
 function parseFrame(data: RawData): unknown {
   try {
@@ -49,12 +47,16 @@ function watchPulse(socket: WebSocket, outlet: Outlet): void {
 async function signIn(
   ctx: Context,
   outlet: Outlet,
-  { since }: SocketQuery,
+  { classId, since }: SocketQuery,
   frame: unknown,
 ): Promise<FrameHandler> {
   const auth = authFrame.safeParse(frame);
   if (!auth.success) throw unauthorized();
   const subscriber = await admitSubscriber(ctx, outlet, auth.data.token);
+  if (classId) {
+    const reply = await followClass(ctx, subscriber, classId, since);
+    return (command) => answerControl(ctx, subscriber, classId, command, reply);
+  }
   await followMemberStream(ctx, subscriber, since);
   return () => outlet.fail(badFrame());
 }

@@ -4,8 +4,8 @@ import { socketQuery } from '@gym/core/contracts/stream';
 import { notFound } from '../../model/refusal';
 import { OPEN_ROUTE } from '../http/guard';
 import type { RouteGroup } from '../http/route';
-import { badFrame, converse } from './conversation';
-import { SocketOutlet } from './SocketOutlet';
+import { converse } from './conversation';
+import { badFrame, SocketOutlet } from './SocketOutlet';
 
 // A client that ignores a close is cut off after `closeTimeout`, so it cannot hold up a shutdown.
 const LIMITS = { maxPayload: 4096, closeTimeout: 2000 };

@@ -1,84 +1,95 @@
 import type { FeedHeartRate, FeedStrikes } from '@gym/core/contracts/feed';
 import { feedHeartRate, feedStrikes } from '@gym/core/contracts/feed';
-import { DAY_MS } from '@gym/core/rules/time';
 
 import type { ClassRow } from '../../db/schema/classes';
 import type { Tx } from '../../db/transaction';
-import { inSlices } from '../../model/collections';
+import { groupBy, inSlices } from '../../model/collections';
+import type { LiveIntake } from '../../model/liveEvent';
 import { markForScoring } from '../classChanges';
-import type { Readings, Strikes } from '../recording/recordings';
-import { storeReadings, storeStrikes } from '../recording/recordings';
-import { byClass, loadRoster, lockNamedClasses, namedClass, namedMemberId } from './references';
+import { recordIntake } from '../live/intake';
+import { scorersOf } from '../live/scorers';
+import type { Intakes } from '../recording/recordings';
+import { isNearClass, OUTSIDE_CLASS, storeIntakes } from '../recording/recordings';
+import { loadRoster, lockNamedClasses, namedClass, namedMemberId } from './references';
 import type { Numbered, SectionRun } from './section';
 import { listSection } from './section';
 
 const RECORDS_PER_TRANSACTION = 100;
-/** Wide enough that samples survive a correction of the class's times, and a bound on what is stored. */
-const FURTHEST_FROM_CLASS_MS = 2 * DAY_MS;
 
-function startNear(
+type Batch = Numbered<FeedHeartRate | FeedStrikes>;
+
+function hasMember(batch: Batch): batch is Numbered<FeedHeartRate> {
+  return 'memberId' in batch.record;
+}
+
+/** One class's batches, less those that are rejected here or that `memberIdOf` gives no account for. */
+function intakeOf(
   run: SectionRun,
   row: ClassRow,
-  { index, record }: Numbered<{ from: string }>,
-): number | undefined {
-  const from = Date.parse(record.from);
-  if (Math.abs(from - row.startsAt) <= FURTHEST_FROM_CLASS_MS) return from;
-  run.reject(index, 'outside_class', 'from is more than two days from the start of this class.');
-  return undefined;
+  batches: Batch[],
+  memberIdOf: (batch: Numbered<FeedHeartRate>) => string | undefined,
+): LiveIntake {
+  const intake: LiveIntake = { readings: [], strikes: [] };
+  // A room's batches mostly share their `from`.
+  let from = '';
+  let fromMs = NaN;
+  for (const batch of batches) {
+    const { index, record } = batch;
+    const memberId = hasMember(batch) ? memberIdOf(batch) : null;
+    if (memberId === undefined) continue;
+    if (record.from !== from) [from, fromMs] = [record.from, Date.parse(record.from)];
+    if (!isNearClass(row, fromMs)) run.reject(index, OUTSIDE_CLASS.code, OUTSIDE_CLASS.message);
+    else if ('hits' in record) intake.strikes.push([record.bag, fromMs, record.hits]);
+    else if (memberId) intake.readings.push([memberId, 'gym', fromMs, record.samples]);
+  }
+  return intake;
 }
 
-async function applyHeartRate(
-  run: SectionRun,
-  tx: Tx,
-  records: Numbered<FeedHeartRate>[],
-): Promise<void> {
-  const classes = await lockNamedClasses(
-    tx,
-    run.gym.id,
-    records.map(({ record }) => record.classId),
-  );
-  const roster = await loadRoster(
-    tx,
-    run.gym.id,
-    records.map(({ record }) => record.memberId),
-  );
-  const batches = records.flatMap((numbered): Readings[] => {
-    const row = namedClass(run, classes, numbered);
-    const memberId = row && namedMemberId(run, roster, numbered, row);
-    const from = row && memberId ? startNear(run, row, numbered) : undefined;
-    if (!row || !memberId || from === undefined) return [];
-    return [{ classId: row.id, memberId, source: 'gym', from, samples: numbered.record.samples }];
-  });
-  await markForScoring(run.ctx, tx, await storeReadings(tx, batches));
+function byClassId(batches: Batch[]): Map<string, Batch[]> {
+  return groupBy(batches, ({ record }) => record.classId);
 }
 
-async function applyStrikes(
-  run: SectionRun,
-  tx: Tx,
-  records: Numbered<FeedStrikes>[],
-): Promise<void> {
-  const classes = await lockNamedClasses(
-    tx,
-    run.gym.id,
-    records.map(({ record }) => record.classId),
-  );
-  const batches = records.flatMap((numbered): Strikes[] => {
-    const row = namedClass(run, classes, numbered);
-    const from = row && startNear(run, row, numbered);
-    if (!row || from === undefined) return [];
-    return [{ classId: row.id, bag: numbered.record.bag, from, hits: numbered.record.hits }];
-  });
-  await markForScoring(run.ctx, tx, await storeStrikes(tx, batches));
+/** Stores what is for ended classes, and gives back what is for the others. */
+async function storeEnded(run: SectionRun, tx: Tx, batches: Batch[]): Promise<Map<string, LiveIntake>> {
+  const classes = await lockNamedClasses(tx, run.gym.id, batches.map(({ record }) => record.classId));
+  const memberIds = batches.filter(hasMember).map(({ record }) => record.memberId);
+  const roster = await loadRoster(tx, run.gym.id, memberIds);
+  const ended: Intakes = new Map();
+  const running = new Map<string, LiveIntake>();
+  for (const [row, ofClass] of groupBy(batches, (batch) => namedClass(run, classes, batch))) {
+    if (!row) continue;
+    const intake = intakeOf(run, row, ofClass, (batch) => namedMemberId(run, roster, batch, row));
+    if (row.state === 'ended') ended.set(row.id, [intake]);
+    else running.set(row.id, intake);
+  }
+  await markForScoring(run.ctx, tx, await storeIntakes(tx, ended));
+  return running;
 }
 
-export const heartRateSection = listSection('heartRate', feedHeartRate, (run, records) =>
-  inSlices(byClass(records), RECORDS_PER_TRANSACTION, (slice) =>
-    run.transact((tx) => applyHeartRate(run, tx, slice)),
-  ),
-);
+async function recordAll({ ctx }: SectionRun, intakes: Map<string, LiveIntake>): Promise<void> {
+  const sent = [...intakes].filter(([, { readings, strikes }]) => readings.length + strikes.length > 0);
+  await Promise.all(sent.map(([classId, intake]) => recordIntake(ctx, classId, intake)));
+}
 
-export const strikesSection = listSection('strikes', feedStrikes, (run, records) =>
-  inSlices(byClass(records), RECORDS_PER_TRANSACTION, (slice) =>
-    run.transact((tx) => applyStrikes(run, tx, slice)),
-  ),
-);
+async function applySamples(run: SectionRun, batches: Batch[]): Promise<void> {
+  // A class that is being scored in memory already knows its attendees, so the database is not asked.
+  const known = new Map<string, LiveIntake>();
+  const unknown: Batch[][] = [];
+  for (const [externalId, ofClass] of byClassId(batches)) {
+    const scorer = scorersOf(run.ctx).named(run.gym.id, externalId);
+    const memberIdOf = ({ record }: Numbered<FeedHeartRate>): string | undefined =>
+      scorer?.memberIds.get(record.memberId);
+    if (scorer && ofClass.every((batch) => !hasMember(batch) || memberIdOf(batch))) {
+      known.set(scorer.row.id, intakeOf(run, scorer.row, ofClass, memberIdOf));
+    } else {
+      unknown.push(ofClass);
+    }
+  }
+  await recordAll(run, known);
+  await inSlices(unknown.flat(), RECORDS_PER_TRANSACTION, async (slice) =>
+    recordAll(run, await run.transact((tx) => storeEnded(run, tx, slice))),
+  );
+}
+
+export const heartRateSection = listSection('heartRate', feedHeartRate, applySamples);
+export const strikesSection = listSection('strikes', feedStrikes, applySamples);

@@ -1,10 +1,12 @@
 import type { HeartSources } from '@gym/core/rules/heartTrace';
 import { addReadings, packTrace, unpackTrace } from '@gym/core/rules/heartTrace';
 import { addStrikes, packStrikes, unpackStrikes } from '@gym/core/rules/strikeLog';
+import { DAY_MS } from '@gym/core/rules/time';
 
 import type { HeartTraceRow, ReadingSource } from '../../db/schema/recordings';
 import type { Tx } from '../../db/transaction';
 import { distinct, groupBy, indexBy } from '../../model/collections';
+import type { LiveIntake } from '../../model/liveEvent';
 import {
   findHeartTraces,
   findStrikeLogs,
@@ -12,19 +14,30 @@ import {
   saveStrikeLogs,
 } from '../../repository/recordings';
 
-export type Readings = {
+type Readings = {
   classId: string;
   memberId: string;
   source: ReadingSource;
   from: number;
   samples: [number, number][];
 };
-export type Strikes = {
+type Strikes = {
   classId: string;
   bag: number;
   from: number;
   hits: [number, number, number][];
 };
+
+/** Wide enough that samples survive a correction of the class's times, and a bound on what is stored. */
+const FURTHEST_FROM_CLASS_MS = 2 * DAY_MS;
+export const OUTSIDE_CLASS = {
+  code: 'outside_class',
+  message: 'from is more than two days from the start of this class.',
+};
+
+export function isNearClass({ startsAt }: { startsAt: number }, fromMs: number): boolean {
+  return Math.abs(fromMs - startsAt) <= FURTHEST_FROM_CLASS_MS;
+}
 
 const NOTHING = new Uint8Array(0);
 
@@ -45,8 +58,7 @@ function merged<Key, Batch extends Key, Row extends Key & { packed: Uint8Array }
   });
 }
 
-/** The caller holds the classes' locks. Gives the ids of the classes whose recordings changed. */
-export async function storeReadings(tx: Tx, batches: Readings[]): Promise<string[]> {
+async function storeReadings(tx: Tx, batches: Readings[]): Promise<string[]> {
   if (batches.length === 0) return [];
   const stored = await findHeartTraces(
     tx,
@@ -70,8 +82,7 @@ export async function storeReadings(tx: Tx, batches: Readings[]): Promise<string
   return distinct(rows.map((row) => row.classId));
 }
 
-/** As `storeReadings`. */
-export async function storeStrikes(tx: Tx, batches: Strikes[]): Promise<string[]> {
+async function storeStrikes(tx: Tx, batches: Strikes[]): Promise<string[]> {
   if (batches.length === 0) return [];
   const stored = await findStrikeLogs(
     tx,
@@ -89,6 +100,24 @@ export async function storeStrikes(tx: Tx, batches: Strikes[]): Promise<string[]
   );
   await saveStrikeLogs(tx, rows);
   return distinct(rows.map((row) => row.classId));
+}
+
+/** Intakes by class id, each list in order of arrival. */
+export type Intakes = Map<string, LiveIntake[]>;
+
+/** The caller holds the classes' locks. Gives the ids of the classes whose recordings changed. */
+export async function storeIntakes(tx: Tx, intakes: Intakes): Promise<string[]> {
+  const readings: Readings[] = [];
+  const strikes: Strikes[] = [];
+  for (const [classId, ofClass] of intakes) {
+    for (const intake of ofClass) {
+      for (const [memberId, source, from, samples] of intake.readings) {
+        readings.push({ classId, memberId, source, from, samples });
+      }
+      for (const [bag, from, hits] of intake.strikes) strikes.push({ classId, bag, from, hits });
+    }
+  }
+  return distinct([...(await storeReadings(tx, readings)), ...(await storeStrikes(tx, strikes))]);
 }
 
 /** One member's stored traces in one class. */

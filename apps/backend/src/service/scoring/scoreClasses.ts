@@ -11,6 +11,7 @@ import type { ScoredWorkout } from '../../repository/workouts';
 import { deleteWorkouts, findWorkoutsOfClasses, saveWorkouts } from '../../repository/workouts';
 import { announce, announceChange } from '../announcements';
 import type { Context } from '../context';
+import { showFinalFigures } from '../live/checkpoints';
 import { loadRooms } from './rooms';
 import { scoreRoom } from './scoreRoom';
 
@@ -68,6 +69,7 @@ async function scoreTogether(ctx: Context, tx: Tx, classIds: string[]): Promise<
   );
   await deleteWorkouts(tx, [...stored.keys()]);
   await updateClasses(tx, ids, { staleAt: null });
+  await showFinalFigures(ctx, tx, rooms);
   announceWorkouts(ctx, tx, [...written, ...removed]);
 }
 

@@ -18,8 +18,12 @@ export type Outlet = {
   fail: (reason: unknown) => void;
 };
 
-/** `viewer` is kept up to date for as long as the socket is open. */
-export type Subscriber = Outlet & { viewer: Viewer };
+export type Subscriber = Outlet & {
+  /** Kept up to date for as long as the socket is open. */
+  viewer: Viewer;
+  /** Of the last class frame that the viewer has. */
+  lastSeq: number;
+};
 
 export function frameText(seq: number, type: string, dataJson: string): string {
   return `{"seq":${seq},"type":"${type}","data":${dataJson}}`;
@@ -67,7 +71,7 @@ export async function admitSubscriber(
   const registry = registryOf(ctx);
   const signalsBefore = registry.signals;
   const viewer = await admitMember(ctx, token, { access: 'member' });
-  const tracked = { subscriber: Object.assign(outlet, { viewer }), checks: 0 };
+  const tracked = { subscriber: Object.assign(outlet, { viewer, lastSeq: 0 }), checks: 0 };
 
   const memberId = viewer.member.id;
   const sockets = registry.byMember.get(memberId) ?? new Set();
