@@ -37,7 +37,12 @@ export type ShownEvent = { seq: number; shown: LiveShown };
 
 /** Readings as `[second, bpm]` and strikes as `[ms, force, score]`, each counted from `fromMs`. */
 export type LiveIntake = {
-  readings: [memberId: string, source: 'gym' | 'phone', fromMs: number, samples: [number, number][]][];
+  readings: [
+    memberId: string,
+    source: 'gym' | 'phone',
+    fromMs: number,
+    samples: [number, number][],
+  ][];
   strikes: [bag: number, fromMs: number, hits: [number, number, number][]][];
 };
 

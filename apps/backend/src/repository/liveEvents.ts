@@ -74,7 +74,11 @@ export async function findLiveSeq(db: Db, classId: string): Promise<number> {
 }
 
 /** The last checkpoint at or before `seq`. */
-export async function findCheckpointSeq(db: Db, classId: string, seq: number): Promise<number | undefined> {
+export async function findCheckpointSeq(
+  db: Db,
+  classId: string,
+  seq: number,
+): Promise<number | undefined> {
   const [row] = await db
     .select({ seq: liveEvents.seq })
     .from(liveEvents)
@@ -123,11 +127,17 @@ export function lockLoggedClasses(tx: Tx, ids: string[]): Promise<ClassRow[]> {
     .for('no key update');
 }
 
-export async function findIntakesAfter(db: Db, classId: string, after: number): Promise<LiveIntake[]> {
+export async function findIntakesAfter(
+  db: Db,
+  classId: string,
+  after: number,
+): Promise<LiveIntake[]> {
   const rows = await db
     .select({ intake: liveEvents.intake })
     .from(liveEvents)
-    .where(and(eq(liveEvents.classId, classId), gt(liveEvents.seq, after), isNotNull(liveEvents.intake)))
+    .where(
+      and(eq(liveEvents.classId, classId), gt(liveEvents.seq, after), isNotNull(liveEvents.intake)),
+    )
     .orderBy(asc(liveEvents.seq));
   return rows.map((row) => row.intake as LiveIntake);
 }

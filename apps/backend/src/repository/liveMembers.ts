@@ -35,9 +35,14 @@ const attendedClassQuery = oncePer((db: Db) =>
     .from(classes)
     .leftJoin(
       attendances,
-      and(eq(attendances.classId, classes.id), eq(attendances.memberId, sql.placeholder('memberId'))),
+      and(
+        eq(attendances.classId, classes.id),
+        eq(attendances.memberId, sql.placeholder('memberId')),
+      ),
     )
-    .where(and(eq(classes.id, sql.placeholder('classId')), eq(classes.gymId, sql.placeholder('gymId'))))
+    .where(
+      and(eq(classes.id, sql.placeholder('classId')), eq(classes.gymId, sql.placeholder('gymId'))),
+    )
     .prepare('attended_class'),
 );
 

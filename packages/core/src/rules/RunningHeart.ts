@@ -27,7 +27,11 @@ export class RunningHeart {
     readonly body: Body,
   ) {}
 
-  add(source: keyof HeartSources, fromMs: number, samples: readonly (readonly [number, number])[]): void {
+  add(
+    source: keyof HeartSources,
+    fromMs: number,
+    samples: readonly (readonly [number, number])[],
+  ): void {
     addReadings((this.sources[source] ??= new Map()), fromMs, samples);
     let earliest = Infinity;
     for (const sample of samples) earliest = Math.min(earliest, sample[0]);

@@ -124,7 +124,11 @@ function latestIn(trace: Trace | undefined, first: number, last: number): Readin
 }
 
 /** The newest reading from the epoch second `first` to `last`, both included. */
-export function latestReading({ gym, phone }: HeartSources, first: number, last: number): Reading | null {
+export function latestReading(
+  { gym, phone }: HeartSources,
+  first: number,
+  last: number,
+): Reading | null {
   const byGym = latestIn(gym, first, last);
   return latestIn(phone, byGym ? byGym.second + 1 : first, last) ?? byGym;
 }

@@ -39,11 +39,17 @@ export async function answerControl(
     if (requestId !== undefined) reply('accepted', { requestId });
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    reply('error', { code: error.code, message: error.message, requestId } satisfies ErrorFrameData);
+    reply('error', {
+      code: error.code,
+      message: error.message,
+      requestId,
+    } satisfies ErrorFrameData);
   }
 }
 
 export const controlRoutes: RouteGroup = (app, ctx) => {
   route(app, controlClass, ({ viewer, params, body }) => runControl(ctx, viewer, params.id, body));
-  route(app, correctClassTimes, ({ viewer, params, body }) => correctTimes(ctx, viewer, params.id, body));
+  route(app, correctClassTimes, ({ viewer, params, body }) =>
+    correctTimes(ctx, viewer, params.id, body),
+  );
 };

@@ -7,6 +7,8 @@ import type { RouteGroup } from '../http/route';
 import { route } from '../http/route';
 
 export const readingRoutes: RouteGroup = (app, ctx) => {
-  route(app, sendHeartRate, ({ viewer, params, body }) => recordPhoneReadings(ctx, viewer, params.id, body));
+  route(app, sendHeartRate, ({ viewer, params, body }) =>
+    recordPhoneReadings(ctx, viewer, params.id, body),
+  );
   route(app, getClassScreen, ({ gym, params }) => readClassScreen(ctx, gym, params.id));
 };

@@ -50,8 +50,16 @@ function byClassId(batches: Batch[]): Map<string, Batch[]> {
 }
 
 /** Stores what is for ended classes, and gives back what is for the others. */
-async function storeEnded(run: SectionRun, tx: Tx, batches: Batch[]): Promise<Map<string, LiveIntake>> {
-  const classes = await lockNamedClasses(tx, run.gym.id, batches.map(({ record }) => record.classId));
+async function storeEnded(
+  run: SectionRun,
+  tx: Tx,
+  batches: Batch[],
+): Promise<Map<string, LiveIntake>> {
+  const classes = await lockNamedClasses(
+    tx,
+    run.gym.id,
+    batches.map(({ record }) => record.classId),
+  );
   const memberIds = batches.filter(hasMember).map(({ record }) => record.memberId);
   const roster = await loadRoster(tx, run.gym.id, memberIds);
   const ended: Intakes = new Map();
@@ -67,7 +75,9 @@ async function storeEnded(run: SectionRun, tx: Tx, batches: Batch[]): Promise<Ma
 }
 
 async function recordAll({ ctx }: SectionRun, intakes: Map<string, LiveIntake>): Promise<void> {
-  const sent = [...intakes].filter(([, { readings, strikes }]) => readings.length + strikes.length > 0);
+  const sent = [...intakes].filter(
+    ([, { readings, strikes }]) => readings.length + strikes.length > 0,
+  );
   await Promise.all(sent.map(([classId, intake]) => recordIntake(ctx, classId, intake)));
 }
 

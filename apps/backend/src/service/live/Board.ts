@@ -39,7 +39,11 @@ function clockChanges(before: ClockFrameData | null, after: ClockFrameData): num
 function rowChanges(before: SeatRow | undefined, after: SeatRow): number {
   if (!before) return STAT | PLACEMENT;
   const placement = before[PLACEMENT_COLUMN] === after[PLACEMENT_COLUMN] ? 0 : PLACEMENT;
-  for (let column = PLACEMENT_COLUMN + 1; column < Math.max(before.length, after.length); column += 1) {
+  for (
+    let column = PLACEMENT_COLUMN + 1;
+    column < Math.max(before.length, after.length);
+    column += 1
+  ) {
     if (before[column] !== after[column]) return placement | STAT;
   }
   return placement;

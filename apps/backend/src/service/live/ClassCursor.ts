@@ -113,7 +113,10 @@ export class ClassCursor implements Cursor {
     if (type === 'state' || type === 'round') return JSON.stringify(this.board.clock);
     if (type === 'placement') {
       const placement = seat ? placementOf(seat.row) : null;
-      return JSON.stringify({ placement, roomSize: this.board.seats.length } satisfies PlacementFrameData);
+      return JSON.stringify({
+        placement,
+        roomSize: this.board.seats.length,
+      } satisfies PlacementFrameData);
     }
     const own = seat ? JSON.stringify(figuresOf(seat.memberId, seat.row)) : '';
     if (!seesRoom(viewer)) return own;

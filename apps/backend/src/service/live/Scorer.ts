@@ -108,9 +108,13 @@ export class Scorer {
     const scores: (number | null)[] = [];
     const rows = this.seats.map((seat, index) => {
       const { heart } = seat;
-      const { cardioPts, activeMin, estimatedMin, calories, avgHr } = heartFigures(heart.tallyAt(second));
+      const { cardioPts, activeMin, estimatedMin, calories, avgHr } = heartFigures(
+        heart.tallyAt(second),
+      );
       const struck = strikeFigures(this.strikes.roundsOf(seat.memberId));
-      scores.push(placingScore({ powerPts: struck.powerPts, impacts: struck.impacts, cardioPts, avgHr }));
+      scores.push(
+        placingScore({ powerPts: struck.powerPts, impacts: struck.impacts, cardioPts, avgHr }),
+      );
       // Looks ahead too, for a sender whose clock is fast.
       const reading = latestReading(heart.sources, second - HOLD_SEC, second + HOLD_SEC);
       const row: SeatRow = [
@@ -153,10 +157,16 @@ export class Scorer {
     if (event.shown.seats) this.checkpointSeq = -Infinity;
   }
 
-  private bagColumns({ memberId, holds }: Seat, all: StrikeFigures, now: number): (number | null)[] {
+  private bagColumns(
+    { memberId, holds }: Seat,
+    all: StrikeFigures,
+    now: number,
+  ): (number | null)[] {
     // A class whose Start was forgotten goes by its plan.
     const round = this.clock.round || this.stretches.findLast(({ from }) => from <= now)?.round;
-    const current = strikeFigures(this.strikes.roundsOf(memberId).filter((sums) => sums.round === round));
+    const current = strikeFigures(
+      this.strikes.roundsOf(memberId).filter((sums) => sums.round === round),
+    );
     const hold = holds.find(({ from }) => from <= now) ?? holds[0];
     return [
       hold?.bag ?? null,

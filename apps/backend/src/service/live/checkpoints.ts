@@ -3,7 +3,11 @@ import type { Tx } from '../../db/transaction';
 import { afterCommit, beforeCommit, transact } from '../../db/transaction';
 import { oncePer } from '../../model/collections';
 import { lockClasses } from '../../repository/classes';
-import { findCheckpointSeq, findRunningLogIds, lockLoggedClasses } from '../../repository/liveEvents';
+import {
+  findCheckpointSeq,
+  findRunningLogIds,
+  lockLoggedClasses,
+} from '../../repository/liveEvents';
 import type { Context } from '../context';
 import type { Room } from '../scoring/rooms';
 import { loadRooms } from '../scoring/rooms';
@@ -53,10 +57,18 @@ async function checkpointRunning(ctx: Context, classIds: string[]): Promise<void
   }
 }
 
-const changesOf = oncePer((_tx: Tx) => ({ own: new Set<string>(), overlapping: new Set<string>() }));
+const changesOf = oncePer((_tx: Tx) => ({
+  own: new Set<string>(),
+  overlapping: new Set<string>(),
+}));
 
 /** Puts the changes of these locked classes on their live logs, once, as part of the transaction. */
-export function showChanges(ctx: Context, tx: Tx, classIds: string[], overlappingIds: string[]): void {
+export function showChanges(
+  ctx: Context,
+  tx: Tx,
+  classIds: string[],
+  overlappingIds: string[],
+): void {
   const { own, overlapping } = changesOf(tx);
   if (own.size === 0) {
     beforeCommit(tx, () => checkpointLogged(ctx, tx, [...own]));

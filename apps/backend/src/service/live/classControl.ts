@@ -12,6 +12,7 @@ import type { Tx } from '../../db/transaction';
 import { notFound, Refusal } from '../../model/refusal';
 import { lockClasses, updateClasses } from '../../repository/classes';
 import type { Viewer } from '../access';
+import { settlePlaces } from '../booking/settling';
 import { classesChanged, timingColumns, transactAndScore } from '../classChanges';
 import type { Context } from '../context';
 import { loadScorer, writeCheckpoint } from './checkpoints';
@@ -56,16 +57,24 @@ async function retime(
   now: number,
 ): Promise<void> {
   await classesChanged(ctx, tx, row.gymId, [row.id]);
-  await updateClasses(tx, [row.id], { ...change, ...timingColumns({ ...row, ...change }, now) });
+  const columns = { ...change, ...timingColumns({ ...row, ...change }, now) };
+  await updateClasses(tx, [row.id], columns);
   await classesChanged(ctx, tx, row.gymId, [row.id]);
+  if (columns.state === 'ended') await settlePlaces(ctx, tx, [{ ...row, ...columns }]);
 }
 
 /** For a viewer already known to be staff. After `end`, the workouts are stored when this returns. */
-export function runControl(ctx: Context, viewer: Viewer, classId: string, control: Control): Promise<ClockView> {
+export function runControl(
+  ctx: Context,
+  viewer: Viewer,
+  classId: string,
+  control: Control,
+): Promise<ClockView> {
   return transactAndScore(ctx, async (tx) => {
     const row = await lockOwnClass(tx, viewer, classId);
     const now = ctx.clock.now();
-    const clock = row.state === 'ended' ? 'class_ended' : applyControl(row, row.clock, control, now);
+    const clock =
+      row.state === 'ended' ? 'class_ended' : applyControl(row, row.clock, control, now);
     if (typeof clock === 'string') throw refused(clock);
 
     if (row.liveSeq === 0) await writeCheckpoint(ctx, tx, await loadScorer(ctx, tx, row));
@@ -79,11 +88,17 @@ function faultIn({ from, to }: Span, row: ClassRow, now: number): string | null 
   if (to - from < SECOND_MS) return 'The end must be after the start.';
   if (to > now + FUTURE_LEEWAY_MS) return 'The end cannot be in the future.';
   if (to - from > LONGEST_CLASS_MS) return 'A class lasts 12 hours at most.';
-  if (Math.abs(from - row.startsAt) > LONGEST_CLASS_MS) return 'The start must be within 12 hours of the scheduled one.';
+  if (Math.abs(from - row.startsAt) > LONGEST_CLASS_MS)
+    return 'The start must be within 12 hours of the scheduled one.';
   return null;
 }
 
-export function correctTimes(ctx: Context, viewer: Viewer, classId: string, times: ClassTimes): Promise<ClassTimes> {
+export function correctTimes(
+  ctx: Context,
+  viewer: Viewer,
+  classId: string,
+  times: ClassTimes,
+): Promise<ClassTimes> {
   const correction = { from: Date.parse(times.startedAt), to: Date.parse(times.endedAt) };
   return transactAndScore(ctx, async (tx) => {
     const row = await lockOwnClass(tx, viewer, classId);

@@ -36,7 +36,11 @@ async function currentScorer(ctx: Context, row: ClassRow): Promise<Scorer> {
 }
 
 /** `name` is the gym's own id for the class, or ours. */
-export async function readClassScreen(ctx: Context, gym: GymRow, name: string): Promise<ClassScreen> {
+export async function readClassScreen(
+  ctx: Context,
+  gym: GymRow,
+  name: string,
+): Promise<ClassScreen> {
   const row = await findNamedClass(ctx, gym.id, name);
   const scorer = await currentScorer(ctx, row);
   const seatIds = scorer.seatIds();
@@ -47,17 +51,19 @@ export async function readClassScreen(ctx: Context, gym: GymRow, name: string): 
     const member = members.get(seatIds[seatRow[0]] as string);
     if (!member) return [];
     const figures = figuresOf(member.id, seatRow);
-    return [{
-      memberId: member.deletedAt === null ? member.externalId : null,
-      displayName: displayName(member),
-      bag: figures.bag ?? null,
-      powerPts: figures.powerPts ?? 0,
-      cardioPts: figures.cardioPts,
-      impactScore: figures.impactScore ?? null,
-      impacts: figures.impacts ?? null,
-      avgForce: figures.avgForce ?? null,
-      placement: placementOf(seatRow),
-    }];
+    return [
+      {
+        memberId: member.deletedAt === null ? member.externalId : null,
+        displayName: displayName(member),
+        bag: figures.bag ?? null,
+        powerPts: figures.powerPts ?? 0,
+        cardioPts: figures.cardioPts,
+        impactScore: figures.impactScore ?? null,
+        impacts: figures.impacts ?? null,
+        avgForce: figures.avgForce ?? null,
+        placement: placementOf(seatRow),
+      },
+    ];
   });
   const rank = ({ placement }: ScreenAttendee): number => placement ?? attendees.length + 1;
 
@@ -72,6 +78,8 @@ export async function readClassScreen(ctx: Context, gym: GymRow, name: string): 
     state: clock.state,
     currentRound: clock.round,
     clock,
-    attendees: attendees.sort((a, b) => rank(a) - rank(b) || a.displayName.localeCompare(b.displayName)),
+    attendees: attendees.sort(
+      (a, b) => rank(a) - rank(b) || a.displayName.localeCompare(b.displayName),
+    ),
   };
 }

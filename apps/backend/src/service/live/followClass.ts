@@ -36,7 +36,8 @@ export async function followClass(
   classId: string,
   since: number | undefined,
 ): Promise<Reply> {
-  if (!(await findClassForMember(ctx.db, subscriber.viewer.member, classId))) throw notFound('class');
+  if (!(await findClassForMember(ctx.db, subscriber.viewer.member, classId)))
+    throw notFound('class');
   const source = {
     topic: classTopic(classId),
     newestSeq: () => findLiveSeq(ctx.db, classId),

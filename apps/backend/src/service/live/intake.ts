@@ -36,7 +36,11 @@ function takes(scorer: Scorer, intake: LiveIntake | undefined): boolean {
 }
 
 /** The usual way: scored from memory and committed with other classes' events, with no read or lock. */
-async function recordFromMemory(ctx: Context, classId: string, { intake, knownSeq }: Errand): Promise<boolean> {
+async function recordFromMemory(
+  ctx: Context,
+  classId: string,
+  { intake, knownSeq }: Errand,
+): Promise<boolean> {
   const scorers = scorersOf(ctx);
   const scorer = scorers.get(classId);
   if (!scorer || scorer.seq < knownSeq) return false;
@@ -58,7 +62,12 @@ async function caughtUp(ctx: Context, tx: Tx, row: ClassRow): Promise<Scorer | u
   return followed && scorer.seq === row.liveSeq ? scorer : undefined;
 }
 
-async function recordUnderLock(ctx: Context, tx: Tx, classId: string, { intake }: Errand): Promise<void> {
+async function recordUnderLock(
+  ctx: Context,
+  tx: Tx,
+  classId: string,
+  { intake }: Errand,
+): Promise<void> {
   const [row] = await lockClasses(tx, [classId]);
   if (!row) return;
   const intakes = new Map([[classId, intake ? [intake] : []]]);
@@ -121,7 +130,12 @@ async function workOff(ctx: Context, classId: string, queue: Queued[]): Promise<
   queuesOf(ctx).delete(classId);
 }
 
-function enqueue(ctx: Context, classId: string, intake: LiveIntake | undefined, knownSeq: number): Promise<void> {
+function enqueue(
+  ctx: Context,
+  classId: string,
+  intake: LiveIntake | undefined,
+  knownSeq: number,
+): Promise<void> {
   return new Promise((resolve, reject) => {
     const queues = queuesOf(ctx);
     const waiting = queues.get(classId);

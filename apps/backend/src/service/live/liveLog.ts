@@ -8,7 +8,11 @@ import type { Context } from '../context';
 /** Under load, events wait this long at most to share a commit with other classes'. */
 const GATHER_MS = 12;
 
-type Offer = { event: LiveEvent; resolve: (committed: boolean) => void; reject: (error: unknown) => void };
+type Offer = {
+  event: LiveEvent;
+  resolve: (committed: boolean) => void;
+  reject: (error: unknown) => void;
+};
 
 const logOf = oncePer((_ctx: Context) => ({
   offers: [] as Offer[],
@@ -52,7 +56,10 @@ async function commitOffers(ctx: Context): Promise<void> {
   try {
     const events = offers.map((offer) => offer.event);
     const committed = await appendLiveEventsIfNext(ctx.database, events);
-    announce(ctx, events.filter((event) => committed.has(event.classId)));
+    announce(
+      ctx,
+      events.filter((event) => committed.has(event.classId)),
+    );
     for (const { event, resolve } of offers) resolve(committed.has(event.classId));
   } catch (error) {
     for (const { reject } of offers) reject(error);

@@ -21,5 +21,8 @@ export async function recordPhoneReadings(
   const fromMs = Date.parse(from);
   if (!isNearClass(row, fromMs)) throw new Refusal(400, OUTSIDE_CLASS.code, OUTSIDE_CLASS.message);
   if (samples.length === 0) return;
-  await recordIntake(ctx, row.id, { readings: [[member.id, 'phone', fromMs, samples]], strikes: [] });
+  await recordIntake(ctx, row.id, {
+    readings: [[member.id, 'phone', fromMs, samples]],
+    strikes: [],
+  });
 }

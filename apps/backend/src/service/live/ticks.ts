@@ -13,7 +13,12 @@ type Watched = { head: ClassCursor; sockets: number };
 
 const watchedOf = oncePer((_ctx: Context) => new Map<string, Watched>());
 
-export function keepFiguresMoving(ctx: Context, classId: string, head: ClassCursor, socket: Outlet): void {
+export function keepFiguresMoving(
+  ctx: Context,
+  classId: string,
+  head: ClassCursor,
+  socket: Outlet,
+): void {
   if (!socket.isOpen()) return;
   const classes = watchedOf(ctx);
   const watched = classes.get(classId) ?? { head, sockets: 0 };

@@ -16,7 +16,7 @@ const ENDED_TOGETHER = 4;
 /** An event for each round or rest that has begun since the clock was stored, at its own instant. */
 export function passedRounds(row: ClassRow, now: number): LiveEvent[] {
   const events: LiveEvent[] = [];
-  for (let clock = row.clock; clock && row.liveSeq > 0; ) {
+  for (let clock = row.clock; clock && row.liveSeq > 0;) {
     const at = nextChangeAt(row, clock);
     if (at === null || at > now) break;
     clock = advanceClock(row, clock, at);
@@ -29,19 +29,32 @@ export function passedRounds(row: ClassRow, now: number): LiveEvent[] {
 
 async function moveClocks(ctx: Context, tx: Tx, classIds: string[], now: number): Promise<void> {
   // Another instance, or a command, may have got there first.
-  const due = (await lockClasses(tx, classIds)).filter(({ dueAt }) => dueAt !== null && dueAt <= now);
+  const due = (await lockClasses(tx, classIds)).filter(
+    ({ dueAt }) => dueAt !== null && dueAt <= now,
+  );
   const moved = due.map((row) => ({ ...row, ...timingColumns(row, now) }));
   await saveClasses(tx, moved);
-  await writeEvents(ctx, tx, due.flatMap((row) => passedRounds(row, now)));
+  await writeEvents(
+    ctx,
+    tx,
+    due.flatMap((row) => passedRounds(row, now)),
+  );
   const ended = moved.filter((row) => row.state === 'ended');
   for (const [gymId, rows] of groupBy(ended, (row) => row.gymId)) {
-    await classesChanged(ctx, tx, gymId, rows.map((row) => row.id));
+    await classesChanged(
+      ctx,
+      tx,
+      gymId,
+      rows.map((row) => row.id),
+    );
   }
 }
 
 async function dueClassIds(ctx: Context, now: number, ending: boolean): Promise<string[]> {
   const rows = await findDueClasses(ctx.db, now);
-  return rows.filter((row) => (stateAt(row, row.clock, now) === 'ended') === ending).map((row) => row.id);
+  return rows
+    .filter((row) => (stateAt(row, row.clock, now) === 'ended') === ending)
+    .map((row) => row.id);
 }
 
 /** Apart from `endClasses`, so that scoring the classes of one hour never delays a bell in the next. */

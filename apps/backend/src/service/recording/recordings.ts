@@ -13,6 +13,7 @@ import {
   saveHeartTraces,
   saveStrikeLogs,
 } from '../../repository/recordings';
+import { dropStrikesOfDeleted } from '../account/heldStrikes';
 
 type Readings = {
   classId: string;
@@ -99,7 +100,9 @@ async function storeStrikes(tx: Tx, batches: Strikes[]): Promise<string[]> {
       ),
   );
   await saveStrikeLogs(tx, rows);
-  return distinct(rows.map((row) => row.classId));
+  const classIds = distinct(rows.map((row) => row.classId));
+  if (classIds.length > 0) await dropStrikesOfDeleted(tx, classIds);
+  return classIds;
 }
 
 /** Intakes by class id, each list in order of arrival. */
