@@ -143,6 +143,15 @@ CREATE TABLE "gyms" (
 	CONSTRAINT "gyms_feed_key_hash_unique" UNIQUE("feed_key_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "live_events" (
+	"class_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"checkpoint" boolean NOT NULL,
+	"shown" json NOT NULL,
+	"intake" json,
+	CONSTRAINT "live_events_class_id_seq_pk" PRIMARY KEY("class_id","seq")
+);
+--> statement-breakpoint
 CREATE TABLE "members" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"gym_id" uuid NOT NULL,
