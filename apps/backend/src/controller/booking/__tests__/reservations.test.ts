@@ -242,3 +242,12 @@ describe('notices', () => {
     expect(await bob.notices()).toEqual([]);
   });
 });
+
+test('a class that staff end early closes its reservations at once', async () => {
+  const { ann, bob, coach, path } = await fullClass();
+  await backend.setTime(START);
+  await coach.post(`${path}/control`, { command: 'start' });
+  await backend.setTime(minutes(3));
+  await coach.post(`${path}/control`, { command: 'end' });
+  expect([(await ann.place()).status, (await bob.place()).status]).toEqual(['noShow', 'cancelled']);
+});
