@@ -39,8 +39,7 @@ export async function openGym(
   const backend = serverClient(serverUrl, feedKey);
   const send: GymServer['send'] = async (body) => {
     const [first] = (await backend(postFeed, { body })).rejected;
-    if (first && first.code !== 'unknown_section')
-      throw new Error(`The feed rejected a record in ${first.section}: ${first.message}`);
+    if (first) throw new Error(`The feed rejected a record in ${first.section}: ${first.message}`);
   };
 
   const roster = rosterOf(plan, nowMs);

@@ -60,7 +60,7 @@ export async function openSession(
   const athletes = new Map<string, Athlete>(
     gym.roster.map((person) => [person.id, athlete(person, planned)]),
   );
-  let screen = await readScreen().catch(() => ({ clock: {} }) as ClassScreen);
+  let screen = await readScreen();
   let lookedMs = 0;
   let measuredSec = 0;
 

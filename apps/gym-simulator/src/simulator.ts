@@ -8,10 +8,6 @@ import { openGym } from './gymServer';
 import { bringToLife } from './gymLife';
 import { GYMS } from './gyms';
 
-function unlessUnserved(error: { status?: number }): void {
-  if (error.status !== 404) throw error;
-}
-
 export type SimulatorOptions = Doorway & { adminKey: string; now: () => number };
 
 export type Simulator = {
@@ -29,13 +25,13 @@ export async function startSimulator(options: SimulatorOptions): Promise<Simulat
     if (!coach) throw new Error(`${plan.name} needs a coach.`);
     const as = cast(options);
     const floor = openFloor(gym, coach, as(coach), now());
-    await floor.tick(now()).catch(unlessUnserved);
-    await bringToLife(gym, coach, as, now()).catch(unlessUnserved);
+    await floor.tick(now());
+    await bringToLife(gym, coach, as, now());
     floors.push(floor);
   }
   return {
     async tick() {
-      for (const floor of floors) await floor.tick(now()).catch(unlessUnserved);
+      for (const floor of floors) await floor.tick(now());
     },
   };
 }
