@@ -5,6 +5,9 @@ import { warn } from './terminal';
 function explain(error: unknown): string {
   if (error instanceof AggregateError) return explain(error.errors[0]);
   if (!(error instanceof Error)) return String(error);
+  if ('code' in error && error.code === 'EADDRINUSE' && 'port' in error) {
+    return `Port ${String(error.port)} is in use. Choose another with PORT.`;
+  }
   return error.cause ? explain(error.cause) : error.message;
 }
 
