@@ -10,9 +10,9 @@ import type { Size } from './roomLayout';
 export type TileLook = Record<'name' | 'points' | 'small', TextStyle> & { box: ViewStyle };
 
 export function tileLook({ width, height, scale }: Size & { scale: number }): TileLook {
-  const type = (size: number): TextStyle => ({
-    fontSize: Math.floor(size * scale),
-    lineHeight: Math.floor((size + 4) * scale),
+  const type = (size: number, growth = scale): TextStyle => ({
+    fontSize: Math.floor(size * growth),
+    lineHeight: Math.floor((size + 4) * growth),
   });
   const box = {
     width,
@@ -20,7 +20,8 @@ export function tileLook({ width, height, scale }: Size & { scale: number }): Ti
     paddingHorizontal: space.sm * scale,
     paddingVertical: space.xs * scale,
   };
-  return { box, name: type(12), points: type(24), small: type(12) };
+  // Names grow less than the tile, so that a large screen shows more of them.
+  return { box, name: type(12, scale ** 0.7), points: type(24), small: type(12) };
 }
 
 type Props = Pick<LiveAttendee, 'displayName' | 'hr' | 'zone' | 'placement'> & {

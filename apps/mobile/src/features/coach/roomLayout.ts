@@ -27,7 +27,7 @@ export function spotsOf(bagNumbers: number[], attendees: LiveAttendee[]): Spot[]
 export type Size = { width: number; height: number };
 
 export const TILE_GAP = space.sm;
-export const SMALLEST_TILE: Size = { width: 108, height: 76 };
+export const SMALLEST_TILE: Size = { width: 108, height: 72 };
 const LARGEST_SCALE = 2.5;
 
 /** The largest tiles that show the whole room at once, or else the smallest, which then scroll. */

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, wash } from '../../theme';
 
 const DEPTH = 36;
-const FADE = [wash(colors.paused, 0.5), wash(colors.paused, 0.12), wash(colors.paused, 0)] as const;
+const FADE = [wash(colors.paused, 0.4), wash(colors.paused, 0.08), wash(colors.paused, 0)] as const;
 
 const EDGES = [
   { start: [0, 0], end: [0, 1], place: { top: 0, left: 0, right: 0, height: DEPTH } },

@@ -1,6 +1,7 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { aMember, backendForFile, openApp } from '../../../__tests__/support/app';
+import { press } from '../../../__tests__/support/signIn';
 import { pairStrap } from '../../recording/__tests__/classDay';
 
 const backend = backendForFile();
@@ -11,8 +12,6 @@ async function openPhone() {
   const phone = await openApp(backend, { member: await gym.member('m1') });
   return { phone, strap: phone.devices.bluetooth };
 }
-
-const press = async (name: string) => userEvent.press(await screen.findByRole('button', { name }));
 
 describe('the monitor screen', () => {
   it('pairs a strap, remembers it, and shows what it is doing', async () => {
