@@ -9,7 +9,8 @@ import { classRecord, type Format, type PlannedClass } from './formats';
 import type { GymPlan } from './gyms';
 import type { Person } from './roster';
 
-const RECENT_MS = { heartRate: 3 * DAY_MS, strikes: 31 * DAY_MS };
+const LAST_DAYS_MS = 2 * DAY_MS;
+const LAST_MONTH_MS = 31 * DAY_MS;
 // A reading holds for up to 60 s, so an archive this thin still covers the whole class.
 const ARCHIVE_STEP_SEC = 45;
 
@@ -57,6 +58,12 @@ function momentAt({ roundSec, restSec }: Format, second: number): Moment {
   return { round: Math.floor(second / cycleSec) + 1, working: second % cycleSec < roundSec };
 }
 
+/** The whole year has to load in seconds, so detail goes where a visitor will look. */
+function secondsBetweenReadings({ account }: Person, ageMs: number): number {
+  if (account) return ageMs < LAST_MONTH_MS ? 1 : 10;
+  return ageMs < LAST_DAYS_MS ? 1 : ARCHIVE_STEP_SEC;
+}
+
 /** The archive keeps one strike for each stretch, with the stretch's whole score. */
 function archived(hits: Hit[]): Hit[] {
   const kept: Hit[] = [];
@@ -77,8 +84,8 @@ function record(
   const { id: classId, format } = planned;
   const from = toIso(planned.startsAtMs);
   const body = athlete(person, planned);
-  const ageMs = person.account ? 0 : nowMs - planned.startsAtMs;
-  const stepSec = ageMs < RECENT_MS.heartRate ? 1 : ARCHIVE_STEP_SEC;
+  const ageMs = nowMs - planned.startsAtMs;
+  const stepSec = secondsBetweenReadings(person, ageMs);
   const endSec = plannedSec(format);
 
   const samples: [number, number][] = [];
@@ -98,7 +105,7 @@ function record(
     classId,
     bag,
     from,
-    hits: ageMs < RECENT_MS.strikes ? hits : archived(hits),
+    hits: person.account || ageMs < LAST_MONTH_MS ? hits : archived(hits),
   });
 }
 
