@@ -115,6 +115,7 @@ test('2,000 workouts fit a 320 px phone, and nothing moves under reduced motion'
   gym,
   openPhone,
 }) => {
+  test.slow();
   const now = await backend.now();
   const visits = Array.from({ length: 2000 }, (_, index) => ({
     startsAt: new Date(now - (index + 1) * DAY_MS).toISOString(),

@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { attended, type Visit } from '../../../../backend/src/__tests__/support/attended';
 import { aClass, aMember, backendForFile, openApp } from '../../__tests__/support/app';
+import { press } from '../../__tests__/support/signIn';
 import { serverNow } from '../../api/serverTime';
 import { navigationRef } from '../../navigation/navigationRef';
 
@@ -20,8 +21,6 @@ async function memberWith(...visits: Visit[]) {
 }
 
 const row = (name: string) => screen.findByRole('button', { name });
-const press = async (name: string | RegExp, role = 'button') =>
-  userEvent.press(await screen.findByRole(role, { name }));
 
 describe('Home', () => {
   test('shows the goal with its pace, and the week in power and cardio', async () => {
