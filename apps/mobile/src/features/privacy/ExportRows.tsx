@@ -6,18 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { toastError } from '../../api/errors';
 import { serverAddress } from '../../api/serverAddress';
 import { useLatestExport, useRequestExport } from '../../data/account';
-import { useGym } from '../../data/gym';
 import { devices } from '../../device/devices';
-import { formatDayMonth } from '../../i18n/format';
 import { colors } from '../../theme';
 import { IconTile, Row, Spinner, toast } from '../../ui';
-import { wallClock } from '../../utils/localDates';
+import { useDayOf } from '../profile/useDayOf';
 
 function DownloadRow({ job }: { job: ExportJob }): ReactElement {
   const { t } = useTranslation();
-  const utcOffsetMin = useGym().data?.utcOffsetMin ?? 0;
-  const dayOf = (at: string): string =>
-    formatDayMonth(wallClock(Date.parse(at), utcOffsetMin).date);
+  const dayOf = useDayOf();
   const download = useMutation({
     mutationFn: () =>
       devices().sharing.shareDownload(serverAddress() + job.filePath, EXPORT_FILE_NAME),

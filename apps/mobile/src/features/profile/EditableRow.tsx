@@ -61,6 +61,7 @@ function Editor({ onClose, ...props }: Props & { onClose: () => void }): ReactEl
         control={form.control}
         name="value"
         label={props.label ?? props.title}
+        hideLabel={!props.label}
         invalidText={props.invalidText}
         autoFocus
         autoComplete="off"

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { dotted } from '../../i18n/format';
 import { colors } from '../../theme';
-import { Badge, Banner, Card, Column, IconTile, Inline, Text } from '../../ui';
+import { Banner, Card, Column, IconTile, Inline, Text } from '../../ui';
 
 export function Identity({ user, gymName }: { user: User; gymName?: string }): ReactElement {
   const { t } = useTranslation();
@@ -13,10 +13,7 @@ export function Identity({ user, gymName }: { user: User; gymName?: string }): R
       <Inline gap="md">
         <IconTile icon="person" large />
         <Column gap="none" grow>
-          <Inline wrap>
-            <Text variant="heading">{user.nickname}</Text>
-            {user.role === 'staff' && <Badge label={t('profile.staffBadge')} />}
-          </Inline>
+          <Text variant="heading">{user.nickname}</Text>
           <Text quiet>{dotted(user.realName, gymName)}</Text>
           <Text quiet>{user.email}</Text>
         </Column>

@@ -8,12 +8,14 @@ import { colors } from '../../theme';
 import { EmptyState, IconTile, Row, Section } from '../../ui';
 import { QueryView } from '../query/QueryView';
 import { Badges } from '../summary/Badges';
+import { useDayOf } from './useDayOf';
 
 type Props = { onOpenWorkout: (workoutId: string) => void };
 
 export function Milestones({ onOpenWorkout }: Props): ReactElement {
   const { t } = useTranslation();
   const unit = useGym().data?.forceUnit ?? '';
+  const dayOf = useDayOf();
   return (
     <QueryView
       query={useMilestones()}
@@ -30,7 +32,7 @@ export function Milestones({ onOpenWorkout }: Props): ReactElement {
         <>
           {personalBests.length > 0 && (
             <Section label={t('profile.training.bests')}>
-              {personalBests.map(({ metric, value, workoutId }) => (
+              {personalBests.map(({ metric, value, workoutId, at }) => (
                 <Row
                   key={metric}
                   left={<IconTile icon="trophy" color={colors.best} />}
@@ -39,6 +41,7 @@ export function Milestones({ onOpenWorkout }: Props): ReactElement {
                     value: formatMeasure(value),
                     unit,
                   })}
+                  detail={dayOf(at)}
                   onPress={() => onOpenWorkout(workoutId)}
                 />
               ))}

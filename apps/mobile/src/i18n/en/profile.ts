@@ -1,5 +1,4 @@
 export const profile = {
-  staffBadge: 'Staff',
   lapsed: 'Your membership has lapsed. You can still read and export your data.',
   notSet: 'Not set',
   staff: {
@@ -65,7 +64,7 @@ export const profile = {
   },
   export: {
     start: 'Export my data',
-    startDetail: 'One JSON file of everything held about you',
+    startDetail: 'All we hold about you, as one file',
     preparing: 'Preparing your export',
     preparingDetail: 'You can leave this page; it will wait here',
     failedDetail: "The last export didn't finish. Try again.",
@@ -84,7 +83,7 @@ export const profile = {
     anonymous: 'Your points stay on leaderboards, as Anonymous.',
     membership: "Your gym membership and the gym's own records don't change.",
     field: 'Your nickname',
-    fieldHint: 'Type {{nickname}} to confirm.',
+    fieldHint: 'Type “{{nickname}}” to confirm.',
     confirm: 'Delete my account',
   },
   disclaimer: 'Calories are estimates. This app is not a medical device.',
