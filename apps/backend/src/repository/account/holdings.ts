@@ -6,10 +6,13 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Db } from '../../db/database';
 import { selectRows } from '../../db/queries';
 import { attendances } from '../../db/schema/attendances';
+import { blocks, messages, reports } from '../../db/schema/chat';
 import { classes } from '../../db/schema/classes';
+import { teamMoves } from '../../db/schema/compete';
 import { exportJobs } from '../../db/schema/exports';
 import { notices } from '../../db/schema/notices';
 import { reservations } from '../../db/schema/reservations';
+import { redemptions } from '../../db/schema/rewards';
 import { sessions } from '../../db/schema/sessions';
 
 /** Rows that name a member, and what export and erasure do with them. */
@@ -19,7 +22,7 @@ export type Holding = {
   owner: PgColumn;
   /** Named one by one, so that a secret or another member's data cannot slip in. */
   fields: Record<string, PgColumn | SQL>;
-  /** `kept` rows are the gym's own record, and point only at the emptied member. */
+  /** `kept` rows hold up rooms and team scores, and point only at the emptied member. */
   erasure: 'deleted' | 'kept';
 };
 
@@ -79,6 +82,36 @@ export const HOLDINGS: Holding[] = [
     erasure: 'deleted',
   },
   {
+    section: 'messages',
+    owner: messages.senderId,
+    fields: pick(messages, 'id', 'channelId', 'text', 'state', 'sentAt'),
+    erasure: 'deleted',
+  },
+  {
+    section: 'reports',
+    owner: reports.reporterId,
+    fields: pick(reports, 'messageId', 'reason', 'status', 'at'),
+    erasure: 'deleted',
+  },
+  {
+    section: 'blocks',
+    owner: blocks.blockerId,
+    fields: pick(blocks, 'blockedId', 'at'),
+    erasure: 'deleted',
+  },
+  {
+    section: 'teamMoves',
+    owner: teamMoves.memberId,
+    fields: { at: teamMoves.at, team: sql`(select name from teams where teams.id = team_id)` },
+    erasure: 'kept',
+  },
+  {
+    section: 'redemptions',
+    owner: redemptions.memberId,
+    fields: pick(redemptions, 'id', 'itemName', 'cost', 'code', 'at'),
+    erasure: 'deleted',
+  },
+  {
     section: 'signIns',
     owner: sessions.memberId,
     fields: pick(sessions, 'kind', 'createdAt', 'expiresAt'),
@@ -114,6 +147,8 @@ export async function deleteHoldings(db: Db, memberId: string): Promise<void> {
   for (const { owner, erasure } of HOLDINGS) {
     if (erasure === 'deleted') await db.delete(owner.table).where(eq(owner, memberId));
   }
+  // Who blocked the member is those members' data, so it is erased but never exported.
+  await db.delete(blocks).where(eq(blocks.blockedId, memberId));
 }
 
 /** Every class that the member booked, attended or sent readings for, oldest first. */

@@ -16,6 +16,7 @@ import { findHistoryPage } from '../../repository/history';
 import { findHeartTraces } from '../../repository/recordings';
 import type { Context } from '../context';
 import { heartSourcesOf } from '../recording/recordings';
+import { readLedger } from '../rewards/ledger';
 import { bodyOf } from '../scoring/rooms';
 import { describeWorkout } from '../workouts/history';
 import type { Honours } from '../workouts/milestones';
@@ -147,6 +148,7 @@ export async function* exportText(ctx: Context, account: Account): AsyncIterable
     workouts: workoutsOf(ctx, member.id, honours),
     personalBests: honours.personalBests,
     achievements: honours.achievements,
+    rewardLedger: await readLedger(ctx.db, member, gym),
     classes: acrossClasses(ctx, classIds, (rows) => rows.map(classRecord)),
   };
   for (const [name, items] of Object.entries(lists)) yield* jsonList(name, items);

@@ -12,6 +12,7 @@ import type { Tx } from '../../db/transaction';
 import { Refusal, unauthorized } from '../../model/refusal';
 import type { Account } from '../../repository/account/profiles';
 import { lockProfile, updateProfile } from '../../repository/account/profiles';
+import { findBlockedIds } from '../../repository/blocks';
 import { accessChanged } from '../access';
 import { announceChange } from '../announcements';
 import { rescoreMembers, transactAndScore } from '../classChanges';
@@ -30,7 +31,7 @@ export async function describeUser(ctx: Context, { member, gym }: Account): Prom
     birthYear: gymHasBirthDate ? Number(member.birthDate?.slice(0, 4)) : member.birthYear,
     monthlyGoalMin: goalForMonth(member.goalChanges, monthOf(today)),
     heartProfile: heartProfileFor(ageOn(member, today), member.restingHr),
-    blockedUserIds: [],
+    blockedUserIds: await findBlockedIds(ctx.db, member.id),
     createdAt: toIso(member.createdAt),
   });
 }
