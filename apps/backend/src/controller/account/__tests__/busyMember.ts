@@ -22,10 +22,19 @@ export async function busyMember(backend: TestBackend) {
   // Some gyms use the email as the member's id.
   const email = `zelda.${tag}@example.com`;
   const records = {
-    zelda: aMember(email, { email, name: `Zelda Quill${tag}`, birthDate: '1987-03-14', role: 'staff' }),
+    zelda: aMember(email, {
+      email,
+      name: `Zelda Quill${tag}`,
+      birthDate: '1987-03-14',
+      role: 'staff',
+    }),
     otto: aMember('otto', { email: `otto.${tag}@example.com`, name: 'Otto Brandt' }),
   };
-  const hits: Hit[] = [[1000, 411.25, 900], [2000, 412.5, 1100], [400_000, 333.75, 500]];
+  const hits: Hit[] = [
+    [1000, 411.25, 900],
+    [2000, 412.5, 1100],
+    [400_000, 333.75, 500],
+  ];
   const everything = {
     settings: { features: { reservations: true, rewards: true, compete: true } },
     members: Object.values(records),

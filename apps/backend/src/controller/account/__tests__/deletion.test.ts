@@ -17,7 +17,9 @@ it('needs the nickname, in any case', async () => {
   expect(outcome(await zelda.delete('/me', { nickname: 'Zap' }))).toBe('400 nickname_mismatch');
   expect(outcome(await zelda.delete('/me'))).toBe('400 invalid_request');
   expect((await zelda.get('/me')).status).toBe(200);
-  expect(outcome(await zelda.delete('/me', { nickname: ` ${nickname.toUpperCase()}` }))).toBe('204');
+  expect(outcome(await zelda.delete('/me', { nickname: ` ${nickname.toUpperCase()}` }))).toBe(
+    '204',
+  );
 });
 
 it('Acceptance check 12: signs out everywhere and is anonymous on the board, at once', async () => {
@@ -25,7 +27,10 @@ it('Acceptance check 12: signs out everywhere and is anonymous on the board, at 
   const tablet = await signIn(email);
   const code = await codeFor(email);
   const { fileUrl } = await exportOf(backend, zelda);
-  expect(await board(otto)).toEqual([[records.zelda.name, 30], ['Otto Matic', 5]]);
+  expect(await board(otto)).toEqual([
+    [records.zelda.name, 30],
+    ['Otto Matic', 5],
+  ]);
 
   await zelda.delete('/me', { nickname });
   expect((await zelda.get('/me')).status).toBe(401);
@@ -34,7 +39,10 @@ it('Acceptance check 12: signs out everywhere and is anonymous on the board, at 
   expect((await verify(email, code)).status).toBe(401);
   expect(outcome(await ask(email))).toBe('404 no_gym_account');
   expect(await download(fileUrl)).toBe(404);
-  expect(await board(otto)).toEqual([['Anonymous', 30], ['Otto Matic', 5]]);
+  expect(await board(otto)).toEqual([
+    ['Anonymous', 30],
+    ['Otto Matic', 5],
+  ]);
 });
 
 it('passes the reservation to the waitlist, and frees the nickname', async () => {
@@ -50,7 +58,9 @@ it("changes nobody else's figures, also when the class is scored again", async (
   expect(before).toMatchObject({ placement: 2, roomSize: 2, impacts: 1 });
   await zelda.delete('/me', { nickname });
   await backend.runDuties();
-  await gym.feed({ heartRate: [{ classId: 'past', memberId: 'otto', from, samples: steady(143, 0, 5) }] });
+  await gym.feed({
+    heartRate: [{ classId: 'past', memberId: 'otto', from, samples: steady(143, 0, 5) }],
+  });
   expect((await otto.read('/workouts')).items).toEqual([before]);
   expect((await board(otto))[0]).toEqual(['Anonymous', 30]);
 });

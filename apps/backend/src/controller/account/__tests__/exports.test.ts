@@ -29,7 +29,15 @@ it("holds the member's own data, readings included, and nobody else's", async ()
   expect(file.workouts).toMatchObject([workout]);
   expect(rounds).toMatchObject(file.workouts[0].rounds);
   expect(file.heartRate).toMatchObject([{ source: 'gym', from, samples: steady(171, 0, 300) }]);
-  expect(file.strikes).toMatchObject([{ bag: 7, hits: [[0, 411.25, 900], [1000, 412.5, 1100]] }]);
+  expect(file.strikes).toMatchObject([
+    {
+      bag: 7,
+      hits: [
+        [0, 411.25, 900],
+        [1000, 412.5, 1100],
+      ],
+    },
+  ]);
   expect(file.messages).toMatchObject([{ text: said, sentAt: toIso(backend.clock.now()) }]);
   expect(file.teamMoves).toMatchObject([{ team: 'Red Corner' }]);
   expect(file.rewardLedger.map((entry: any) => entry.delta)).toEqual([10, -5]);
@@ -56,7 +64,10 @@ it('gives a member with no history a whole file, gzipped or not', async () => {
 it('joins a long history from several stored parts', async () => {
   const { gym, member } = await newcomer();
   const starts = Array.from({ length: 45 }, (_, day) => toIso(Date.UTC(2026, 5, day + 1)));
-  const samples = Array.from({ length: 2700 }, (_, at): [number, number] => [at, 90 + ((at * at) % 97)]);
+  const samples = Array.from({ length: 2700 }, (_, at): [number, number] => [
+    at,
+    90 + ((at * at) % 97),
+  ]);
   await gym.feed({
     classes: starts.map((from) => aClass(from, from)),
     attendance: starts.slice(1).map((classId) => ({ classId, memberId: 'm1' })),

@@ -18,7 +18,10 @@ type Fate = { section: string | null; erasure: 'deleted' | 'kept' };
 /** Each column that refers to a member: where the export holds its rows, and what erasure does. */
 const FATES: Record<string, Fate> = {
   ...Object.fromEntries(
-    HOLDINGS.map((holding) => [`${getTableName(holding.owner.table)}.${holding.owner.name}`, holding]),
+    HOLDINGS.map((holding) => [
+      `${getTableName(holding.owner.table)}.${holding.owner.name}`,
+      holding,
+    ]),
   ),
   'heart_traces.member_id': { section: 'heartRate', erasure: 'deleted' },
   'workouts.member_id': { section: 'workouts', erasure: 'kept' },
@@ -36,9 +39,15 @@ const WITHOUT_MEMBER_KEY = {
   rate_counters: 'keyed hashes, dropped with their window',
   watch_pairings: "nobody's until they become a session",
   ...Object.fromEntries(
-    ['gyms', 'bags', 'teams', 'fight_nights', 'reward_rules', 'reward_items', 'stream_counters'].map(
-      (table) => [table, "the gym's own"],
-    ),
+    [
+      'gyms',
+      'bags',
+      'teams',
+      'fight_nights',
+      'reward_rules',
+      'reward_items',
+      'stream_counters',
+    ].map((table) => [table, "the gym's own"]),
   ),
 };
 
@@ -78,7 +87,8 @@ beforeAll(async () => {
   const { gym, zelda, email, nickname, everything } = busy;
   await signInSteps(backend).codeFor(email);
   file = await download((await exportOf(backend, zelda)).fileUrl);
-  for (const column of Object.keys(FATES)) rowsBefore[column] = (await rowsOf(column, zelda.id)).length;
+  for (const column of Object.keys(FATES))
+    rowsBefore[column] = (await rowsOf(column, zelda.id)).length;
   dumpBefore = await dump();
 
   await zelda.delete('/me', { nickname });
