@@ -10,7 +10,8 @@ import {
 } from '@tanstack/react-query';
 
 import { call } from '../api/call';
-import { endSignIn } from '../auth/signIn';
+import { isTemporaryError } from '../api/errors';
+import { endSignIn, expectDeletion } from '../auth/signIn';
 import { queryClient } from './queryClient';
 
 const EXPORT_KEY = ['me', 'export'];
@@ -39,6 +40,8 @@ export function useRequestExport(): UseMutationResult<ExportJob, Error, void> {
 export function useDeleteAccount(): UseMutationResult<void, Error, string> {
   return useMutation({
     mutationFn: (nickname: string) => call(deleteMe, { body: { nickname } }),
+    onMutate: () => expectDeletion(true),
+    onError: (error) => expectDeletion(isTemporaryError(error)),
     onSuccess: () => endSignIn('deleted'),
   });
 }
