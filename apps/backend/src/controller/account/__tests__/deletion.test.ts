@@ -89,11 +89,11 @@ it('comes back only with a later rejoinedAt, and then with no history', async ()
   }
 
   await resend(toIso(deletedAt + 1));
+  await backend.advance(3 * DAY_MS);
   await gym.feed({
-    classes: [aClass('comeback', backend.clock.now())],
+    classes: [aClass('comeback', deletedAt + DAY_MS)],
     attendance: [{ classId: 'comeback', memberId: email }],
   });
-  await backend.advance(3 * DAY_MS);
   const { accessToken, user } = await signIn(email);
   expect(user).toMatchObject({ weightKg: null, welcomed: false });
   expect(user.id).not.toBe(zelda.id);

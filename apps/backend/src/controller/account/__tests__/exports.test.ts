@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import { jest } from '@jest/globals';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toIso } from '@gym/core/rules/time';
 import { sql } from 'drizzle-orm';
@@ -64,21 +66,27 @@ it('gives a member with no history a whole file, gzipped or not', async () => {
 it('joins a long history from several stored parts', async () => {
   const { gym, member } = await newcomer();
   const starts = Array.from({ length: 45 }, (_, day) => toIso(Date.UTC(2026, 5, day + 1)));
-  const samples = Array.from({ length: 2700 }, (_, at): [number, number] => [
-    at,
-    90 + ((at * at) % 97),
-  ]);
+  // Noise, so that the file does not shrink to one part.
+  const samplesOf = (from: string) =>
+    [...createHash('shake256', { outputLength: 2700 }).update(from).digest()].map(
+      (byte, at): [number, number] => [at, 90 + (byte % 100)],
+    );
   await gym.feed({
     classes: starts.map((from) => aClass(from, from)),
     attendance: starts.slice(1).map((classId) => ({ classId, memberId: 'm1' })),
-    heartRate: starts.map((from) => ({ classId: from, memberId: 'm1', from, samples })),
+    heartRate: starts.map((from) => ({
+      classId: from,
+      memberId: 'm1',
+      from,
+      samples: samplesOf(from),
+    })),
   });
   const job = await exportOf(backend, member);
   const parts = await backend.ctx.db.$count(exportParts, sql`job_id = ${job.id}`);
   expect(parts).toBeGreaterThan(1);
   const file = await download(job.fileUrl);
   expect(file.workouts).toHaveLength(44);
-  expect(file.heartRate.map((trace: any) => trace.samples)).toEqual(starts.map(() => samples));
+  expect(file.heartRate.map((trace: any) => trace.samples)).toEqual(starts.map(samplesOf));
 });
 
 it('runs one job for requests made together, and ten a day', async () => {

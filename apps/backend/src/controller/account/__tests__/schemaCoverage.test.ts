@@ -59,6 +59,12 @@ const tableNames = async () =>
 const rowsOf = (column: string, memberId: string) =>
   query(`select * from ${column.split('.')[0]} where ${column} = $1`, [memberId]);
 
+async function countRows(memberId: string) {
+  const counts: Record<string, number> = {};
+  for (const column of Object.keys(FATES)) counts[column] = (await rowsOf(column, memberId)).length;
+  return counts;
+}
+
 async function dump() {
   const tables: Record<string, string> = {};
   for (const table of await tableNames()) {
@@ -79,7 +85,8 @@ const filledColumns = (row: object) =>
 
 let busy: Awaited<ReturnType<typeof busyMember>>;
 let file: any;
-const rowsBefore: Record<string, number> = {};
+let rowsBefore: Record<string, number>;
+let rowsAfter: Record<string, number>;
 let dumpBefore: Record<string, string>;
 
 beforeAll(async () => {
@@ -87,12 +94,12 @@ beforeAll(async () => {
   const { gym, zelda, email, nickname, everything } = busy;
   await signInSteps(backend).codeFor(email);
   file = await download((await exportOf(backend, zelda)).fileUrl);
-  for (const column of Object.keys(FATES))
-    rowsBefore[column] = (await rowsOf(column, zelda.id)).length;
+  rowsBefore = await countRows(zelda.id);
   dumpBefore = await dump();
 
   await zelda.delete('/me', { nickname });
   await backend.runDuties();
+  rowsAfter = await countRows(zelda.id);
   await backend.advance(30 * DAY_MS);
   await gym.feed(everything);
 });
@@ -108,11 +115,11 @@ it('has decided on every table, and on every column that refers to a member', as
   expect((await tableNames()).filter((table) => !decided.includes(table))).toEqual([]);
 });
 
-it.each(Object.entries(FATES))('exports and erases %s', async (column, { section, erasure }) => {
+it.each(Object.entries(FATES))('exports and erases %s', (column, { section, erasure }) => {
   const had = rowsBefore[column]!;
   expect(had).toBeGreaterThan(0);
   if (section) expect(file[section]).toHaveLength(had);
-  expect(await rowsOf(column, busy.zelda.id)).toHaveLength(erasure === 'kept' ? had : 0);
+  expect(rowsAfter[column]).toBe(erasure === 'kept' ? had : 0);
 });
 
 it('leaves nothing of the member in a dump, after the gym has sent everything again', async () => {
