@@ -58,7 +58,14 @@ export async function findAddressees(
 
 const accountsQuery = oncePer((db: Db) =>
   db
-    .select({ member: members, gym: gyms, ledger: codeLedgers.ledger })
+    .select({
+      member: members,
+      gym: gyms,
+      ledger: codeLedgers.ledger,
+      blockedIds: sql<
+        string[]
+      >`to_json(array(select blocked_id from blocks where blocker_id = ${members.id}))`,
+    })
     .from(members)
     .innerJoin(gyms, eq(gyms.id, members.gymId))
     .leftJoin(codeLedgers, ITS_LEDGER)
@@ -67,7 +74,10 @@ const accountsQuery = oncePer((db: Db) =>
     .prepare('code_accounts'),
 );
 
-export async function findAccountsAt(db: Db, address: Address): Promise<(Holder & Account)[]> {
+export type Candidate = Holder & Account & { blockedIds: string[] };
+
+/** For checking a code, with all that a success answers with. */
+export async function findAccountsAt(db: Db, address: Address): Promise<Candidate[]> {
   return unlessPlaceholder(await accountsQuery(db).execute(address));
 }
 

@@ -20,7 +20,7 @@ import type { Context } from '../context';
 import { todayAt } from '../gyms';
 import { isAllowedNickname } from './nicknameFilter';
 
-export async function describeUser(ctx: Context, { member, gym }: Account): Promise<User> {
+export function userOf(ctx: Context, { member, gym }: Account, blockedUserIds: string[]): User {
   const today = todayAt(ctx, gym);
   const gymHasBirthDate = ageOn({ birthDate: member.birthDate, birthYear: null }, today) !== null;
   // The contract drops the row's other columns.
@@ -31,9 +31,13 @@ export async function describeUser(ctx: Context, { member, gym }: Account): Prom
     birthYear: gymHasBirthDate ? Number(member.birthDate?.slice(0, 4)) : member.birthYear,
     monthlyGoalMin: goalForMonth(member.goalChanges, monthOf(today)),
     heartProfile: heartProfileFor(ageOn(member, today), member.restingHr),
-    blockedUserIds: await findBlockedIds(ctx.db, member.id),
+    blockedUserIds,
     createdAt: toIso(member.createdAt),
   });
+}
+
+export async function describeUser(ctx: Context, account: Account): Promise<User> {
+  return userOf(ctx, account, await findBlockedIds(ctx.db, account.member.id));
 }
 
 function requireBelievable(birthYear: number, today: string): void {

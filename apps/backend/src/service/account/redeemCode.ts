@@ -11,21 +11,21 @@ import {
   withWrongTry,
 } from '../../model/codeLedger';
 import { Refusal } from '../../model/refusal';
+import type { Candidate } from '../../repository/account/codeLedgers';
 import { findAccountsAt } from '../../repository/account/codeLedgers';
-import type { Account } from '../../repository/account/profiles';
 import type { Context } from '../context';
 import { todayAt } from '../gyms';
 import { mustWait } from '../rateLimits';
 import { draftSession, tokensOf } from '../sessions';
 import type { Decision } from './ledgers';
 import { codeHash, decideOnLedger } from './ledgers';
-import { describeUser } from './profile';
+import { userOf } from './profile';
 
 function wrongCode(): Refusal {
   return new Refusal(401, 'wrong_code', 'That code is not right. Check it and try again.');
 }
 
-function chooseAccount(ctx: Context, opened: Account[], userId?: string): Account | Refusal {
+function chooseAccount(ctx: Context, opened: Candidate[], userId?: string): Candidate | Refusal {
   const [chosen, another] = opened.filter(({ member }) => !userId || member.id === userId);
   if (!chosen || another) {
     const accounts = opened
@@ -54,9 +54,9 @@ function judgeAttempt(
   ctx: Context,
   { code, userId }: Attempt,
   ledger: CodeLedger,
-  accounts: Account[],
+  accounts: Candidate[],
   now: number,
-): Decision<(Account & { tokens: Promise<TokenPair> }) | Refusal> {
+): Decision<(Candidate & { tokens: Promise<TokenPair> }) | Refusal> {
   const waitMs = waitForTryMs(ledger, now);
   if (waitMs > 0) throw mustWait(waitMs, 'Too many wrong codes for this email. Try again later.');
 
@@ -98,7 +98,7 @@ export async function redeemCode(
   if (!verdict) throw wrongCode();
   if (verdict instanceof Refusal) throw verdict;
 
-  const { member, gym, tokens } = verdict;
-  const user = await describeUser(ctx, { gym, member: { ...member, ageConfirmed: true } });
+  const { member, gym, blockedIds, tokens } = verdict;
+  const user = userOf(ctx, { gym, member: { ...member, ageConfirmed: true } }, blockedIds);
   return { ...(await tokens), user };
 }

@@ -142,6 +142,14 @@ describe('one email on several records', () => {
   });
 });
 
+it('answers a sign-in with the members whom this one has blocked', async () => {
+  const { gym, email } = await enrol();
+  await gym.feed({ members: [aMember('m2', { email: null })] });
+  const { id } = await gym.member('m2');
+  await (await gym.member('m1')).post('/blocks', { userId: id });
+  expect((await signIn(email)).user.blockedUserIds).toEqual([id]);
+});
+
 describe('a change at the gym', () => {
   it('lets a lapsed member sign in, read and export, but not check in', async () => {
     const { gym, email } = await enrol({ active: false });
