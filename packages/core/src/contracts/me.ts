@@ -75,6 +75,7 @@ export const profileChange = z
     birthYear: birthYear.nullable(),
     weightKg: weightKg.nullable(),
     sex: sex.nullable(),
+    /** Kept only while `healthReadHr` is on. */
     restingHr: restingHr.nullable(),
     healthSave: z.boolean(),
     healthReadHr: z.boolean(),

@@ -59,7 +59,8 @@ function columnsFor(member: MemberRow, change: ProfileChange, today: string): Pa
     ...(goalMin !== undefined && {
       goalChanges: withGoal(member.goalChanges, { month: monthOf(today), goalMin }),
     }),
-    ...(healthReadHr === false && { restingHr: null }),
+    // Also drops a value from a phone that has not yet heard that the switch is off.
+    ...(!(healthReadHr ?? member.healthReadHr) && { restingHr: null }),
   };
 }
 

@@ -129,6 +129,7 @@ describe('zones', () => {
     await attend('c2', '2027-01-05T18:00:00Z', 135);
     const user = (await me.patch('/me', { healthReadHr: false })).body;
     expect(user).toMatchObject({ restingHr: null, heartProfile: { restingHr: 60 } });
+    await me.patch('/me', { restingHr: 50 });
     await attend('c3', '2027-01-06T18:00:00Z', 135);
     expect(await activeMinutes()).toEqual([0, 45, 0]);
   });
