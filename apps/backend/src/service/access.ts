@@ -1,9 +1,13 @@
 import type { Endpoint } from '@gym/core/contracts/endpoint';
 import type { Feature } from '@gym/core/contracts/gym';
+import { MINUTE_MS } from '@gym/core/rules/time';
+import { LRUCache } from 'lru-cache';
 
 import type { GymRow } from '../db/schema/gyms';
 import type { Tx } from '../db/transaction';
 import { afterCommit } from '../db/transaction';
+import { GAP_TOPIC } from '../gateway/bus';
+import { oncePer } from '../model/collections';
 import { Refusal, unauthorized } from '../model/refusal';
 import { findGymByFeedKey } from '../repository/gyms';
 import type { Viewer } from '../repository/viewers';
@@ -16,6 +20,9 @@ export type { GymRow, Viewer };
 export const WATCH_TOKEN_PREFIX = 'watch';
 /** Its signal is the id of a member whose open sockets must be checked again. */
 export const ACCESS_TOPIC = 'access';
+/** Its signal is the id of a gym whose feed key was replaced. */
+export const FEED_KEY_TOPIC = 'feedKey';
+const KEY_REMEMBERED_MS = MINUTE_MS;
 
 const FEATURE_NAMES: Record<Feature, string> = {
   reservations: 'reservations',
@@ -76,8 +83,30 @@ export async function admitMember(
   return viewer;
 }
 
+// A live class posts every second. A look-up that a change of key cuts short fails, and is made again.
+const gymsByKey = oncePer((ctx: Context) => {
+  const cache = new LRUCache<string, GymRow>({
+    max: 10_000,
+    ttl: KEY_REMEMBERED_MS,
+    fetchMethod: (hash) => findGymByFeedKey(ctx.db, hash),
+  });
+  for (const topic of [FEED_KEY_TOPIC, GAP_TOPIC]) ctx.bus.subscribe(topic, () => cache.clear());
+  return cache;
+});
+
+/** The row's settings may be a minute old: see `readmitGym`. */
 export async function admitGym(ctx: Context, feedKey: string): Promise<GymRow> {
-  const gym = await findGymByFeedKey(ctx.db, hashSecret(feedKey));
+  const hash = hashSecret(feedKey);
+  const gym = await gymsByKey(ctx)
+    .fetch(hash)
+    .catch(() => findGymByFeedKey(ctx.db, hash));
+  if (!gym) throw wrongKey();
+  return gym;
+}
+
+/** The gym as stored now, if the key that admitted it still stands. */
+export async function readmitGym(ctx: Context, { feedKeyHash }: GymRow): Promise<GymRow> {
+  const gym = await findGymByFeedKey(ctx.db, feedKeyHash);
   if (!gym) throw wrongKey();
   return gym;
 }

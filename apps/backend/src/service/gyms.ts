@@ -10,6 +10,7 @@ import type { GymRow } from '../db/schema/gyms';
 import { notFound, Refusal } from '../model/refusal';
 import { insertGym, listGymsWithSizes, updateGym } from '../repository/gyms';
 import { drawSecret, hashSecret } from '../security/secrets';
+import { FEED_KEY_TOPIC } from './access';
 import type { Context } from './context';
 
 export const GYM_DEFAULTS = {
@@ -47,6 +48,7 @@ export async function createGym(
 export async function replaceFeedKey(ctx: Context, id: string): Promise<IssuedKey> {
   const feedKey = drawSecret('feed');
   if (!(await updateGym(ctx.db, id, { feedKeyHash: hashSecret(feedKey) }))) throw notFound('gym');
+  ctx.bus.publish(FEED_KEY_TOPIC, id);
   return { id, feedKey };
 }
 

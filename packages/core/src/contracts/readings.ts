@@ -5,28 +5,53 @@ import { endpoint } from './endpoint';
 
 const DAY_SEC = 86_400;
 
+type Bounds = readonly [least: number, most: number];
+
+const SECOND: Bounds = [-DAY_SEC, DAY_SEC];
+const BPM: Bounds = [-Number.MAX_VALUE, Number.MAX_VALUE];
+const MILLISECOND: Bounds = [-DAY_SEC * 1000, DAY_SEC * 1000];
+const FORCE: Bounds = [0, 1_000_000];
+const SCORE: Bounds = [0, 10_000];
+
+function within([least, most]: Bounds): z.ZodNumber {
+  return z.number().min(least).max(most);
+}
+
+function fits(row: unknown, columns: Bounds[]): boolean {
+  return (
+    Array.isArray(row) &&
+    row.length === columns.length &&
+    columns.every(
+      ([least, most], at) => typeof row[at] === 'number' && row[at] >= least && row[at] <= most,
+    )
+  );
+}
+
+/** Zod describes every fault in a list, which takes seconds for megabytes of junk. It is shown one. */
+function upToFirstFault<Row>(columns: Bounds[]): (rows: Row[]) => Row[] {
+  return (rows) => {
+    const fault = Array.isArray(rows) ? rows.findIndex((row) => !fits(row, columns)) : -1;
+    return fault < 0 ? rows : rows.slice(0, fault + 1);
+  };
+}
+
 /** `[second, bpm]`, counted from `from`. An impossible bpm is accepted and counts as no reading. */
 export const heartRateBatch = z.object({
   from: instant,
-  samples: z.array(z.tuple([z.number().min(-DAY_SEC).max(DAY_SEC), z.number()])).max(DAY_SEC),
+  samples: z.preprocess(
+    upToFirstFault<[number, number]>([SECOND, BPM]),
+    z.array(z.tuple([within(SECOND), z.number()])).max(DAY_SEC),
+  ),
 });
 export type HeartRateBatch = z.infer<typeof heartRateBatch>;
 
 /** `[ms, force, score]`, counted from `from`. */
 export const strikeBatch = z.object({
   from: instant,
-  hits: z
-    .array(
-      z.tuple([
-        z
-          .number()
-          .min(-DAY_SEC * 1000)
-          .max(DAY_SEC * 1000),
-        z.number().min(0).max(1_000_000),
-        z.number().min(0).max(10_000),
-      ]),
-    )
-    .max(DAY_SEC),
+  hits: z.preprocess(
+    upToFirstFault<[number, number, number]>([MILLISECOND, FORCE, SCORE]),
+    z.array(z.tuple([within(MILLISECOND), within(FORCE), within(SCORE)])).max(DAY_SEC),
+  ),
 });
 export type StrikeBatch = z.infer<typeof strikeBatch>;
 

@@ -1,6 +1,6 @@
 import type { Body, HeartTally } from './heartFigures';
 import { emptyTally, tallyHeart } from './heartFigures';
-import type { HeartSources } from './heartTrace';
+import type { HeartSources, HeldSeconds } from './heartTrace';
 import { addReadings, heldSeconds, HOLD_SEC, latestReading } from './heartTrace';
 import type { Span } from './spans';
 import { outerSpan } from './spans';
@@ -9,6 +9,7 @@ import { wholeSecond } from './time';
 /** The tally of the seconds before `upTo`. No reading at or after `safeFrom` can change it. */
 type Mark = { upTo: number; safeFrom: number; tally: HeartTally };
 
+const EVERY_BPM = Array.from({ length: 256 }, (_, bpm) => Uint8Array.of(bpm));
 const START: Mark = { upTo: -Infinity, safeFrom: -Infinity, tally: emptyTally() };
 
 /**
@@ -69,6 +70,14 @@ export class RunningHeart {
     }
     const window = outerSpan(spans);
     if (!window) return mark.tally;
-    return tallyHeart(heldSeconds(this.sources, window), spans, this.body, mark.tally);
+    return tallyHeart(this.heldThrough(window), spans, this.body, mark.tally);
+  }
+
+  private heldThrough(window: Span): HeldSeconds {
+    // The usual step is one second with a reading of its own, which needs no look at its neighbours.
+    const own =
+      window.to - window.from === 1 && latestReading(this.sources, window.from, window.from);
+    if (!own) return heldSeconds(this.sources, window);
+    return { from: own.second, bpm: EVERY_BPM[own.bpm] as Uint8Array };
   }
 }

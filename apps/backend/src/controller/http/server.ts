@@ -1,15 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { IncomingMessage } from 'node:http';
 
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import Fastify, { LogController } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import type { ZodType } from 'zod';
 
 import { notFound } from '../../model/refusal';
 import type { Context } from '../../service/context';
@@ -18,6 +16,22 @@ import { guardRoutes, OPEN_ROUTE } from './guard';
 
 const USUAL_BODY_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
+
+/**
+ * Once sockets are served, Node hands over every request with an `Upgrade` header, body unread. Some HTTP
+ * clients, Java's among them, offer `h2c` on each request: those must be served as usual.
+ */
+class UpgradedOnlyToSockets extends IncomingMessage {
+  declare private offersUpgrade: boolean;
+
+  get upgrade(): boolean {
+    return this.offersUpgrade && this.headers.upgrade?.toLowerCase() === 'websocket';
+  }
+
+  set upgrade(offered: boolean) {
+    this.offersUpgrade = offered;
+  }
+}
 
 function requestIdFrom(header: unknown): string {
   return typeof header === 'string' && /^[\w-]{8,64}$/.test(header) ? header : randomUUID();
@@ -54,6 +68,7 @@ function logRequests(app: FastifyInstance): void {
 export async function createHttpServer(ctx: Context): Promise<FastifyInstance> {
   const { TRUST_PROXY, CORS_ORIGINS } = ctx.settings;
   const app = Fastify({
+    http: { IncomingMessage: UpgradedOnlyToSockets },
     loggerInstance: ctx.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: (request) => requestIdFrom(request.headers['x-request-id']),
@@ -64,7 +79,12 @@ export async function createHttpServer(ctx: Context): Promise<FastifyInstance> {
     frameworkErrors: answerError,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  // `parse` checks and strips as the provider's `encode` does, in a third of the time.
+  app.setSerializerCompiler<ZodType>(
+    ({ schema }) =>
+      (data) =>
+        JSON.stringify(schema.parse(data)),
+  );
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((request, reply) => answerError(notFound('page'), request, reply));
   acceptEmptyJson(app);

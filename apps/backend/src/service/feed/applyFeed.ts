@@ -6,6 +6,7 @@ import type { GymRow } from '../../db/schema/gyms';
 import { transact } from '../../db/transaction';
 import { Refusal } from '../../model/refusal';
 import { updateGym } from '../../repository/gyms';
+import { readmitGym } from '../access';
 import { announceChange } from '../announcements';
 import { transactMarking } from '../classChanges';
 import type { Context } from '../context';
@@ -30,6 +31,8 @@ const SECTIONS: FeedSection[] = [
   ...communitySections,
 ];
 const SECTION_NAMES = SECTIONS.map((section) => section.name);
+/** These sections go by none of the gym's settings. */
+const SAMPLE_NAMES = [heartRateSection.name, strikesSection.name];
 const MOST_SECTIONS = 50;
 
 /** A live class posts every second, and the app shows this time to the minute. */
@@ -59,6 +62,8 @@ async function noteSync(ctx: Context, gym: GymRow): Promise<void> {
     await updateGym(tx, gym.id, { lastSyncAt: now });
     if (quietMs >= QUIET_GYM_MS) announceChange(ctx, tx, gym.id, ['gym']);
   });
+  // The row may be the remembered one, which the next request will be given.
+  gym.lastSyncAt = now;
 }
 
 // By index, so that a transaction that runs again does not repeat its notes.
@@ -75,7 +80,8 @@ export async function applyFeed(
   body: Record<string, unknown>,
 ): Promise<FeedAnswer> {
   refuseIfTooMany(body);
-  const gym = { ...sender };
+  const onlySamples = Object.keys(body).every((name) => SAMPLE_NAMES.includes(name));
+  const gym = onlySamples ? sender : await readmitGym(ctx, sender);
   const stale = new Set<string>();
   const rejections: Notes[] = [];
   const cautions: Notes[] = [];

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import type { GymRow } from '../../db/schema/gyms';
 import type { Tx } from '../../db/transaction';
@@ -48,6 +48,7 @@ export function listSection<S extends z.ZodType>(
   schema: S,
   apply: (run: SectionRun, records: Numbered<z.output<S>>[]) => Promise<void>,
 ): FeedSection {
+  const compiled = z.compile(schema);
   return {
     name,
     apply: async (run, sent) => {
@@ -55,7 +56,7 @@ export function listSection<S extends z.ZodType>(
       const records: Numbered<z.output<S>>[] = [];
       await inSlices(sent, RECORDS_CHECKED_PER_TURN, (slice, offset) => {
         slice.forEach((item, index) =>
-          records.push(...checkRecord(run, schema, item, offset + index)),
+          records.push(...checkRecord(run, compiled, item, offset + index)),
         );
       });
       if (records.length > 0) await apply(run, records);

@@ -6,7 +6,9 @@ import { appendLiveEvents, appendLiveEventsIfNext } from '../../repository/liveE
 import type { Context } from '../context';
 
 /** Under load, events wait this long at most to share a commit with other classes'. */
-const GATHER_MS = 12;
+const GATHER_MS = 20;
+/** After a commit that nothing shared. */
+const QUIET_GATHER_MS = 6;
 
 type Offer = {
   event: LiveEvent;
@@ -52,7 +54,7 @@ async function commitOffers(ctx: Context): Promise<void> {
   const offers = log.offers.splice(0);
   log.busy = offers.length > 0;
   if (!log.busy) return;
-  setTimeout(() => void commitOffers(ctx), GATHER_MS);
+  setTimeout(() => void commitOffers(ctx), offers.length > 1 ? GATHER_MS : QUIET_GATHER_MS);
   try {
     const events = offers.map((offer) => offer.event);
     const committed = await appendLiveEventsIfNext(ctx.database, events);

@@ -250,6 +250,16 @@ describe("a phone's readings", () => {
     expect(await workoutOf(bo)).toMatchObject({ cardioPts: 80, estimatedMin: 0 });
   });
 
+  it('are refused for their first fault alone, however much junk follows it', async () => {
+    const { ann, classId, from } = await liveGym(backend);
+    const samples = [[0, 150], ...Array(400_000).fill(0)];
+
+    const { status, body } = await ann.post(`/classes/${classId}/heart-rate`, { from, samples });
+
+    expect(status).toBe(400);
+    expect(body.details.issues).toMatchObject([{ field: 'samples.1' }]);
+  });
+
   it('are refused for a class that the member does not attend, or far from its time', async () => {
     const { ann, cy, classId, upload } = await liveGym(backend);
     const stranger = (await liveGym(backend)).ann;

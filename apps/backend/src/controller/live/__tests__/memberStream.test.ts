@@ -1,3 +1,7 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { json } from 'node:stream/consumers';
+
 import { CLOSE_CODES } from '@gym/core/contracts/stream';
 import { HOUR_MS } from '@gym/core/rules/time';
 
@@ -87,6 +91,20 @@ describe("the member's stream", () => {
       expect((await socket.next('note')).data).toBe('from afar');
     });
   }
+});
+
+it('serves a request that offers an upgrade to something other than a socket as usual', async () => {
+  const { feedKey } = await backend.addGym();
+  const headers = {
+    authorization: `Bearer ${feedKey}`,
+    'content-type': 'application/json',
+    connection: 'Upgrade',
+    upgrade: 'h2c',
+  };
+  const sent = request(`${backend.url}/feed`, { method: 'POST', headers });
+  const [response] = await once(sent.end('{"bags":[{"number":1}]}'), 'response');
+
+  expect(await json(response)).toEqual({ rejected: [] });
 });
 
 describe('a socket', () => {
