@@ -14,6 +14,7 @@ import {
 import { join } from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 
+import { bundleCommands } from './lib/bundle.mjs';
 import { ensureInstalled, ensureWebBuild, readJson, ROOT, WEB_BUILD } from './lib/checkout.mjs';
 
 const DIST = join(ROOT, 'dist');
@@ -39,31 +40,6 @@ function undoLinkToClone() {
   mkdirSync(target);
 }
 
-async function bundle() {
-  const { build } = await import('esbuild');
-  const { dependencies } = readJson('package.json');
-  await build({
-    entryPoints: [join(ROOT, 'apps/backend/src/cli/main.ts')],
-    outdir: DIST,
-    outExtension: { '.js': '.mjs' },
-    bundle: true,
-    splitting: true,
-    format: 'esm',
-    platform: 'node',
-    target: 'node20',
-    // PGlite loads its WebAssembly from beside its own files, so npm installs it as it is.
-    external: Object.keys(dependencies),
-    banner: {
-      js: [
-        '#!/usr/bin/env node',
-        "import { createRequire as requireFrom } from 'node:module';",
-        'const require = requireFrom(import.meta.url);',
-      ].join('\n'),
-    },
-    logLevel: 'warning',
-  });
-}
-
 function copyWebBuild() {
   const web = join(DIST, 'web');
   cpSync(WEB_BUILD, web, { recursive: true });
@@ -81,7 +57,6 @@ if (!isInstallInCheckout()) {
   ensureInstalled();
   ensureWebBuild();
   rmSync(DIST, { recursive: true, force: true });
-  await bundle();
-  cpSync(join(ROOT, 'apps/backend/migrations'), join(DIST, 'migrations'), { recursive: true });
+  await bundleCommands(DIST);
   copyWebBuild();
 }

@@ -28,7 +28,7 @@ function seesRoom({ member }: Viewer): boolean {
 /** Turns one class's live log into each viewer's frames. */
 export class ClassCursor implements Cursor {
   readonly board = new Board();
-  /** When this cursor last delivered figures. */
+  /** When this cursor last delivered figures, other than a checkpoint's. */
   figuresAt = 0;
   private names = new Map<string, string>();
   private roomJson: string | null = null;
@@ -86,10 +86,8 @@ export class ClassCursor implements Cursor {
     const common = this.board.apply(seq, shown);
     const room = shown.rows ? STAT : 0;
     this.seq = seq;
-    if (room) {
-      this.roomJson = null;
-      this.figuresAt = this.ctx.clock.now();
-    }
+    if (room) this.roomJson = null;
+    if (room && !shown.seats) this.figuresAt = this.ctx.clock.now();
     for (const subscriber of audience) {
       const seat = this.board.seatOf(subscriber.viewer.member.id);
       const own = seat?.changedSeq === seq ? seat.changes : 0;
