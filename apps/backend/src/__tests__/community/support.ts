@@ -1,9 +1,11 @@
 import type { CommunityFeed } from '@gym/core/contracts/communityFeed';
 import type { Feed, FeedMember } from '@gym/core/contracts/feed';
 
-import { aClass, aMember, steady } from '../support/records';
+import { aMember } from '../support/records';
 import type { TestBackend } from '../support/testBackend';
 import type { TestMember } from '../support/testGym';
+
+export { scoredClass, TWO_TEAMS } from './records';
 
 /** A gym with every feature on, three members and a coach. */
 export async function openGym(backend: TestBackend, records: Feed & CommunityFeed = {}) {
@@ -28,34 +30,6 @@ export async function openGym(backend: TestBackend, records: Feed & CommunityFee
   };
 }
 
-type Points = { power?: number; cardio?: number };
-
-/** The records of a 45-minute bag class in which these members scored these points. */
-export function scoredClass(classId: string, from: string, scores: Record<string, Points>): Feed {
-  const room = Object.entries(scores).map(([memberId, points], index) => ({
-    memberId,
-    bag: index + 1,
-    ...points,
-  }));
-  return {
-    bags: room.map(({ bag }) => ({ number: bag })),
-    classes: [aClass(classId, from, { type: 'bag' })],
-    attendance: room.map(({ memberId, bag }) => ({ classId, memberId, bag })),
-    // A minute at 155 bpm is zone 3, and one cardio point.
-    heartRate: room.flatMap(({ memberId, cardio }) =>
-      cardio ? [{ classId, memberId, from, samples: steady(155, 0, cardio * 60) }] : [],
-    ),
-    strikes: room.flatMap(({ bag, power }) => {
-      const hits = Array.from({ length: power ?? 0 }, (_, n): [number, number, number] => [
-        n * 1000,
-        400,
-        100,
-      ]);
-      return power ? [{ classId, bag, from, hits }] : [];
-    }),
-  };
-}
-
 export async function teamId(member: TestMember, name: string): Promise<string> {
   return (await member.read('/teams')).items.find((team: any) => team.name === name).id;
 }
@@ -65,7 +39,3 @@ export async function deleteAccount(member: TestMember): Promise<void> {
   if (status !== 204) throw new Error(`Deleting the account gave ${status}`);
 }
 
-export const TWO_TEAMS = [
-  { id: 'red', name: 'Red' },
-  { id: 'blue', name: 'Blue' },
-];

@@ -1,0 +1,91 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { aBagWorkout, aMember, backendForFile, openApp } from '../../__tests__/support/app';
+import { fill, press } from '../../__tests__/support/signIn';
+
+const backend = backendForFile();
+
+async function openGym(records: object = {}) {
+  const gym = await backend.addGym();
+  await gym.feed({ settings: { features: { rewards: true } }, members: [aMember('ann'), aMember('bob')], ...records });
+  const [ann, bob] = [await gym.member('ann'), await gym.member('bob')];
+  return { gym, ann, bob, messages: `/channels/${gym.id}/messages` };
+}
+
+describe('Chat', () => {
+  it('keeps the text when a send gets no answer, and stores it once when sent again', async () => {
+    const { ann, messages } = await openGym();
+    const phone = await openApp(backend, { member: ann });
+    await press('Chat', 'tab');
+    await fill('Message', 'See you at six');
+    phone.network.fail(`POST ${messages}`, 'dropReply');
+    await press('Send');
+    await screen.findByRole('alert');
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('See you at six');
+
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled());
+    await press('Send');
+    await waitFor(() => expect(screen.getByLabelText('Message')).toHaveDisplayValue(''));
+    expect(screen.getAllByText('See you at six')).toHaveLength(1);
+    expect((await ann.read(messages)).items).toHaveLength(1);
+  });
+
+  it('says by how much a message is too long', async () => {
+    await openApp(backend, { member: (await openGym()).ann });
+    await press('Chat', 'tab');
+    await fill('Message', 'a'.repeat(1002));
+    expect(screen.getByText('That is 2 characters too long.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
+
+  it('cannot send while offline', async () => {
+    const phone = await openApp(backend, { member: (await openGym()).ann });
+    await press('Chat', 'tab');
+    await fill('Message', 'Hello');
+    await phone.network.cut();
+    await phone.returnToApp();
+    await screen.findByText(/You're offline/);
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
+
+  it('tells a lapsed member why there is no message box', async () => {
+    const { gym, ann } = await openGym();
+    await gym.feed({ members: [aMember('ann', { active: false })] });
+    await openApp(backend, { member: ann });
+    await press('Chat', 'tab');
+    await screen.findByText(/Renew it at the front desk to chat/);
+    expect(screen.queryByLabelText('Message')).toBeNull();
+  });
+
+  it('undoes a block', async () => {
+    const { ann, bob, messages } = await openGym();
+    await bob.post(messages, { text: 'Sparring?' });
+    await openApp(backend, { member: ann });
+    await press('Chat', 'tab');
+    await userEvent.longPress(await screen.findByText('Sparring?'));
+    await press(/Block user/);
+    await waitFor(() => expect(screen.queryByText('Sparring?')).toBeNull());
+    await press('Undo');
+    await screen.findByText('Sparring?');
+    expect((await ann.read('/blocks')).items).toEqual([]);
+  });
+});
+
+describe('Rewards', () => {
+  it('spends once when the answer is lost and the member tries again', async () => {
+    const { ann } = await openGym({
+      rewardRules: [{ id: 'r1', cause: 'class', points: 50, startsOn: '2027-01-01' }],
+      rewardItems: [{ id: 'wraps', name: 'Hand wraps', cost: 20 }],
+      ...aBagWorkout('ann', 'c1', '2027-01-19T18:00:00-05:00'),
+    });
+    const phone = await openApp(backend, { member: ann });
+    phone.navigate('Rewards');
+    await press('Redeem Hand wraps');
+    phone.network.fail('POST /rewards/redemptions', 'dropReply');
+    await press('Spend points');
+    await screen.findByRole('alert');
+    await press('Spend points');
+    await screen.findByText(/Show this code at the front desk/);
+    expect((await ann.read('/rewards')).balance).toBe(30);
+  });
+});
