@@ -4,7 +4,8 @@ import { scoredClass, TWO_TEAMS } from '../apps/backend/src/__tests__/community/
 import { aMember, expect, expectAccessible, test, type RemoteGym } from './support';
 
 const TUESDAY = '2027-01-19T18:00:00-05:00';
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
 const message = (page: Page, text: string) => page.getByRole('button', { name: text });
 
 async function openGym(gym: RemoteGym, records: object = {}) {
@@ -16,7 +17,11 @@ async function openGym(gym: RemoteGym, records: object = {}) {
   const signIn = async (id: string, nickname: string) => {
     const member = await gym.member(id);
     await member.patch('/me', { nickname });
-    return { ...member, say: async (text: string) => (await member.post(`/channels/${gym.id}/messages`, { text })).body };
+    return {
+      ...member,
+      say: async (text: string) =>
+        (await member.post(`/channels/${gym.id}/messages`, { text })).body,
+    };
   };
   return {
     ann: await signIn('ann', 'Iron Ann'),
@@ -26,7 +31,10 @@ async function openGym(gym: RemoteGym, records: object = {}) {
   };
 }
 
-test("Acceptance check 10: blocking a user hides their messages immediately", async ({ gym, openPhone }) => {
+test('Acceptance check 10: blocking a user hides their messages immediately', async ({
+  gym,
+  openPhone,
+}) => {
   const { ann, bob, cat } = await openGym(gym);
   await bob.say('Sparring at six?');
   const { page } = await openPhone({ member: ann, path: '/app/chat' });
@@ -56,7 +64,10 @@ test("Acceptance check 10: blocking a user hides their messages immediately", as
   await expect(message(other, 'Not today')).toBeVisible();
 });
 
-test('Acceptance check 11: a gym with rewards off has no Rewards entry', async ({ gym, openPhone }) => {
+test('Acceptance check 11: a gym with rewards off has no Rewards entry', async ({
+  gym,
+  openPhone,
+}) => {
   const { ann } = await openGym(gym, { settings: { features: { rewards: false } } });
   const { page } = await openPhone({ member: ann });
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
@@ -94,10 +105,18 @@ test('A member reads the boards, joins a team and gets its channel', async ({ gy
   const { ann } = await openGym(gym, {
     teams: TWO_TEAMS,
     teamMembers: [{ memberId: 'bob', teamId: 'blue', since: '2026-06-01T00:00:00Z' }],
-    fightNights: ['2027-01-19', '2027-01-29'].map((date) => ({ id: date, date, teamIds: ['red', 'blue'] })),
+    fightNights: ['2027-01-19', '2027-01-29'].map((date) => ({
+      id: date,
+      date,
+      teamIds: ['red', 'blue'],
+    })),
     ...scoredClass('c1', TUESDAY, { ann: { power: 4, cardio: 3 }, bob: { power: 9 } }),
   });
-  const { page } = await openPhone({ member: ann, path: '/app/compete', viewport: { width: 320, height: 640 } });
+  const { page } = await openPhone({
+    member: ann,
+    path: '/app/compete',
+    viewport: { width: 320, height: 640 },
+  });
   await expect(page.getByLabel('2nd of 2, You, 7 points')).toBeInViewport();
   await page.getByRole('radio', { name: 'Cardio' }).click();
   await expect(page.getByLabel('1st, Iron Ann, 3 points')).toBeVisible();

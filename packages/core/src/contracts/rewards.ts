@@ -47,6 +47,8 @@ export const ledgerEntry = z.object({
   reason: z.enum([...rewardCause.options, 'redemption']),
   at: instant,
   localDate,
+  /** Of the class that earned it. */
+  classType: classType.nullable(),
   receipt: receipt.nullable(),
 });
 export type LedgerEntry = z.infer<typeof ledgerEntry>;

@@ -38,4 +38,3 @@ export async function deleteAccount(member: TestMember): Promise<void> {
   const { status } = await member.delete('/me', { nickname: (await member.read('/me')).nickname });
   if (status !== 204) throw new Error(`Deleting the account gave ${status}`);
 }
-

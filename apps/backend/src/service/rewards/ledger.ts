@@ -35,6 +35,7 @@ export async function readLedger(
     reason: cause,
     at: toIso(workout.startsAt),
     localDate: workout.localDate,
+    classType: workout.type,
     receipt: null,
   }));
   const spent = (await findRedemptionsOf(db, userId)).map((row): LedgerEntry => ({
@@ -44,6 +45,7 @@ export async function readLedger(
     reason: 'redemption',
     at: toIso(row.at),
     localDate: gymTime(row.at, gym.timezone).localDate,
+    classType: null,
     receipt: describeReceipt(row),
   }));
   return [...earned, ...spent];

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../data/gym';
 import { useLedger } from '../../data/rewards';
-import { dotted, formatDay } from '../../i18n/format';
+import { classTypeName, dotted, formatDay } from '../../i18n/format';
 import { Button, EmptyState, Row, Section } from '../../ui';
 import { QueryView } from '../query/QueryView';
 import { Points } from './Points';
@@ -27,12 +27,13 @@ export function Ledger({ onReceipt }: { onReceipt: (receipt: Receipt) => void })
         }
       >
         {(entries) =>
-          entries.map(({ id, reason, delta, localDate, receipt }) => (
+          entries.map(({ id, reason, delta, localDate, classType, receipt }) => (
             <Row
               key={id}
               title={receipt?.itemName ?? t(`rewards.reason.${reason}`)}
               detail={dotted(
                 formatDay(localDate, today),
+                classType && classTypeName(classType),
                 receipt && t('rewards.receiptCode', { code: receipt.code }),
               )}
               right={<Points delta={delta} />}

@@ -44,6 +44,7 @@ export function RewardItems({ items, balance, onReceipt }: Props): ReactElement 
             ) : (
               <Button
                 small
+                variant="secondary"
                 label={t('rewards.redeem')}
                 accessibilityLabel={t('rewards.redeemNamed', { name: item.name })}
                 disabled={!online}

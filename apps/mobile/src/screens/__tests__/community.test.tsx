@@ -7,7 +7,11 @@ const backend = backendForFile();
 
 async function openGym(records: object = {}) {
   const gym = await backend.addGym();
-  await gym.feed({ settings: { features: { rewards: true } }, members: [aMember('ann'), aMember('bob')], ...records });
+  await gym.feed({
+    settings: { features: { rewards: true } },
+    members: [aMember('ann'), aMember('bob')],
+    ...records,
+  });
   const [ann, bob] = [await gym.member('ann'), await gym.member('bob')];
   return { gym, ann, bob, messages: `/channels/${gym.id}/messages` };
 }
