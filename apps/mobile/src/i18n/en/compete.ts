@@ -1,8 +1,8 @@
 export const compete = {
   view: 'What to show',
-  views: { board: 'Leaderboard', teams: 'Teams', fightNights: 'Fight nights' },
+  views: { board: 'Rankings', teams: 'Teams', fightNights: 'Fight nights' },
   board: {
-    period: { week: 'This week', month: 'This month' },
+    period: { week: 'Weekly leaderboard', month: 'Monthly leaderboard' },
     showPeriod: { week: 'Show week', month: 'Show month' },
     rankBy: 'Rank by',
     metric: { total: 'Total', power: 'Power', cardio: 'Cardio' },
