@@ -25,6 +25,7 @@ describe('Chat', () => {
     phone.network.fail(`POST ${messages}`, 'dropReply');
     await press('Send');
     await screen.findByRole('alert');
+    phone.network.restore();
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('See you at six');
 
     await waitFor(() => expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled());
@@ -88,6 +89,7 @@ describe('Rewards', () => {
     phone.network.fail('POST /rewards/redemptions', 'dropReply');
     await press('Spend points');
     await screen.findByRole('alert');
+    phone.network.restore();
     await press('Spend points');
     await screen.findByText(/Show this code at the front desk/);
     expect((await ann.read('/rewards')).balance).toBe(30);
