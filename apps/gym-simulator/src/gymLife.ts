@@ -32,7 +32,7 @@ const WELCOME =
   'Welcome to the gym channel! Spare straps are at the front desk if you want to see your zones.';
 const GYM_TALK = [
   'Who else can’t lift their arms after Twelve Rounds?',
-  'Me. Typing this with my nose 🥊',
+  'Me. Typing this with my nose.',
   'Left a pair of red 14 oz gloves by bag 3. Anyone seen them?',
   'They’re on the shelf behind the desk.',
   'First Shadow Flow today. No bag and somehow twice as hard.',
@@ -117,7 +117,9 @@ export async function bringToLife(
   nowMs: number,
 ): Promise<void> {
   const fans = crowdOf(gym.roster).slice(0, NICKNAMES.length);
-  await as(coach)(changeMe, { body: { nickname: `Coach ${coach.name.split(' ')[0]}` } });
+  for (const person of gym.roster.filter(({ staff, account }) => staff && !account)) {
+    await as(person)(changeMe, { body: { nickname: `Coach ${person.name.split(' ')[0]}` } });
+  }
   for (const [index, fan] of fans.entries()) {
     await as(fan)(changeMe, {
       body: { nickname: NICKNAMES[index], showRealName: index % 4 === 3 },
