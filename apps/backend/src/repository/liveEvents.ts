@@ -127,19 +127,18 @@ export function lockLoggedClasses(tx: Tx, ids: string[]): Promise<ClassRow[]> {
     .for('no key update');
 }
 
-export async function findIntakesAfter(
+export async function findIntakes(
   db: Db,
   classId: string,
   after: number,
+  upTo: number,
 ): Promise<LiveIntake[]> {
   const rows = await db
     .select({ intake: liveEvents.intake })
     .from(liveEvents)
-    .where(
-      and(eq(liveEvents.classId, classId), gt(liveEvents.seq, after), isNotNull(liveEvents.intake)),
-    )
+    .where(and(eq(liveEvents.classId, classId), between(liveEvents.seq, after + 1, upTo)))
     .orderBy(asc(liveEvents.seq));
-  return rows.map((row) => row.intake as LiveIntake);
+  return rows.flatMap((row) => row.intake ?? []);
 }
 
 /** Classes still to end, the furthest behind first. An ended class was folded when it ended. */

@@ -1,4 +1,5 @@
 import type { ClassRow } from '../../db/schema/classes';
+import type { WorkoutRow } from '../../db/schema/workouts';
 import type { Tx } from '../../db/transaction';
 import { afterCommit, beforeCommit, transact } from '../../db/transaction';
 import { oncePer } from '../../model/collections';
@@ -10,7 +11,7 @@ import {
 } from '../../repository/liveEvents';
 import type { Context } from '../context';
 import type { Room } from '../scoring/rooms';
-import { loadRooms } from '../scoring/rooms';
+import { asFirstScored, loadRooms } from '../scoring/rooms';
 import { foldLog } from './folding';
 import { writeEvents } from './liveLog';
 import { Scorer } from './Scorer';
@@ -86,9 +87,14 @@ export function showChanges(
 }
 
 /** For the transaction that stores these ended classes' workouts. */
-export async function showFinalFigures(ctx: Context, tx: Tx, rooms: Room[]): Promise<void> {
+export async function showFinalFigures(
+  ctx: Context,
+  tx: Tx,
+  rooms: Room[],
+  earlier: WorkoutRow[],
+): Promise<void> {
   for (const room of rooms.filter(({ row }) => row.liveSeq > 0 && row.state === 'ended')) {
     scorersOf(ctx).drop(room.row.id);
-    await writeCheckpoint(ctx, tx, new Scorer(room, ctx.clock.now()));
+    await writeCheckpoint(ctx, tx, new Scorer(asFirstScored(room, earlier), ctx.clock.now()));
   }
 }

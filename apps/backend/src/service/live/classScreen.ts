@@ -8,10 +8,11 @@ import { indexBy } from '../../model/collections';
 import { notFound } from '../../model/refusal';
 import { findClassesByExternalId, findClasses } from '../../repository/classes';
 import { findShownMembers } from '../../repository/liveMembers';
+import { findWorkoutsOfClasses } from '../../repository/workouts';
 import type { GymRow } from '../access';
 import type { Context } from '../context';
 import type { Room } from '../scoring/rooms';
-import { loadRooms } from '../scoring/rooms';
+import { asFirstScored, loadRooms } from '../scoring/rooms';
 import { figuresOf, placementOf } from './Board';
 import { refreshFigures } from './intake';
 import { Scorer } from './Scorer';
@@ -32,7 +33,8 @@ async function currentScorer(ctx: Context, row: ClassRow): Promise<Scorer> {
     if (kept) return kept;
   }
   const [room] = await loadRooms(ctx.db, [row]);
-  return new Scorer(room as Room, ctx.clock.now());
+  const workouts = await findWorkoutsOfClasses(ctx.db, [row.id]);
+  return new Scorer(asFirstScored(room as Room, workouts), ctx.clock.now());
 }
 
 /** `name` is the gym's own id for the class, or ours. */

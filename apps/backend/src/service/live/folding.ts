@@ -1,13 +1,17 @@
+import type { Trace } from '@gym/core/rules/heartTrace';
+import { addReadings, readingsOf } from '@gym/core/rules/heartTrace';
 import { DAY_MS } from '@gym/core/rules/time';
 
+import type { Db } from '../../db/database';
 import type { ClassRow } from '../../db/schema/classes';
 import type { Tx } from '../../db/transaction';
 import { transact } from '../../db/transaction';
-import { lockClasses, updateClasses } from '../../repository/classes';
+import type { LiveIntake } from '../../model/liveEvent';
+import { findClasses, lockClasses, updateClasses } from '../../repository/classes';
 import {
   deleteLiveEvents,
   findClassIdsToFold,
-  findIntakesAfter,
+  findIntakes,
   findLoggedClassIds,
 } from '../../repository/liveEvents';
 import { findDeletedMemberIds } from '../../repository/liveMembers';
@@ -17,26 +21,55 @@ import { storeIntakes } from '../recording/recordings';
 /** Keeps the fold at a class's end short. */
 export const FOLD_EVERY_EVENTS = 256;
 const FOLDS_PER_RUN = 3;
+const PAGE_EVENTS = 32;
 const LOG_KEPT_MS = DAY_MS;
 
-/** Moves the log's readings and strikes into the stored recordings. The caller holds the class's lock. */
-export async function foldLog(tx: Tx, row: ClassRow): Promise<void> {
-  if (row.foldedSeq >= row.liveSeq) return;
-  const intakes = await findIntakesAfter(tx, row.id, row.foldedSeq);
-  const memberIds = new Set<string>();
-  for (const { readings } of intakes) for (const [memberId] of readings) memberIds.add(memberId);
-  const deleted = memberIds.size > 0 ? await findDeletedMemberIds(tx, [...memberIds]) : memberIds;
-  for (const intake of deleted.size > 0 ? intakes : []) {
-    intake.readings = intake.readings.filter(([memberId]) => !deleted.has(memberId));
+/** All that the log holds past `foldedSeq`, as one intake. Small pages keep live classes moving meanwhile. */
+async function gatherLog(db: Db, { id, foldedSeq, liveSeq }: ClassRow): Promise<LiveIntake> {
+  const traces = { gym: new Map<string, Trace>(), phone: new Map<string, Trace>() };
+  const gathered: LiveIntake = { readings: [], strikes: [] };
+  for (let after = foldedSeq; after < liveSeq; after += PAGE_EVENTS) {
+    for (const intake of await findIntakes(db, id, after, Math.min(liveSeq, after + PAGE_EVENTS))) {
+      for (const [memberId, source, fromMs, samples] of intake.readings) {
+        const trace = traces[source].get(memberId) ?? new Map();
+        traces[source].set(memberId, addReadings(trace, fromMs, samples));
+      }
+      gathered.strikes.push(...intake.strikes);
+    }
   }
-  await storeIntakes(tx, new Map([[row.id, intakes]]));
+  for (const source of ['gym', 'phone'] as const) {
+    for (const [memberId, trace] of traces[source]) {
+      gathered.readings.push([memberId, source, 0, readingsOf(trace)]);
+    }
+  }
+  return gathered;
+}
+
+async function storeGathered(
+  tx: Tx,
+  row: ClassRow,
+  { readings, strikes }: LiveIntake,
+): Promise<void> {
+  const memberIds = readings.map(([memberId]) => memberId);
+  const deleted = memberIds.length > 0 ? await findDeletedMemberIds(tx, memberIds) : null;
+  const kept = readings.filter(([memberId]) => !deleted?.has(memberId));
+  await storeIntakes(tx, new Map([[row.id, [{ readings: kept, strikes }]]]));
   await updateClasses(tx, [row.id], { foldedSeq: row.liveSeq });
 }
 
+/** Moves the log's readings and strikes into the stored recordings. The caller holds the class's lock. */
+export async function foldLog(tx: Tx, row: ClassRow): Promise<void> {
+  if (row.foldedSeq < row.liveSeq) await storeGathered(tx, row, await gatherLog(tx, row));
+}
+
 export async function foldLongLogs(ctx: Context): Promise<void> {
-  for (const classId of await findClassIdsToFold(ctx.db, FOLD_EVERY_EVENTS, FOLDS_PER_RUN)) {
+  const ids = await findClassIdsToFold(ctx.db, FOLD_EVERY_EVENTS, FOLDS_PER_RUN);
+  for (const row of ids.length > 0 ? await findClasses(ctx.db, ids) : []) {
+    // Read before the lock is taken, since the class's next batch waits for that.
+    const gathered = await gatherLog(ctx.db, row);
     await transact(ctx.db, async (tx) => {
-      for (const row of await lockClasses(tx, [classId])) await foldLog(tx, row);
+      const [locked] = await lockClasses(tx, [row.id]);
+      if (locked?.foldedSeq === row.foldedSeq) await storeGathered(tx, row, gathered);
     });
   }
 }

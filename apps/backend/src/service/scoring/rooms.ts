@@ -93,3 +93,13 @@ export type BodyFacts = Pick<WorkoutRow, 'age' | 'restingHr' | 'weightKg' | 'sex
 export function bodyOf({ age, restingHr, weightKg, sex }: BodyFacts): Body {
   return { ...heartProfileFor(age, restingHr), weightKg, sex };
 }
+
+/** The room with each member's resting rate, weight and sex as their workout was first scored with. */
+export function asFirstScored(room: Room, workouts: (BodyFacts & { id: string })[]): Room {
+  const byId = indexBy(workouts, (workout) => workout.id);
+  const members = room.members.map((attendee) => {
+    const { restingHr, weightKg, sex } = byId.get(attendee.attendance.id) ?? attendee.member;
+    return { ...attendee, member: { ...attendee.member, restingHr, weightKg, sex } };
+  });
+  return { ...room, members };
+}

@@ -69,7 +69,7 @@ async function scoreTogether(ctx: Context, tx: Tx, classIds: string[]): Promise<
   );
   await deleteWorkouts(tx, [...stored.keys()]);
   await updateClasses(tx, ids, { staleAt: null });
-  await showFinalFigures(ctx, tx, rooms);
+  await showFinalFigures(ctx, tx, rooms, storedRows);
   announceWorkouts(ctx, tx, [...written, ...removed]);
 }
 

@@ -127,6 +127,16 @@ describe('live figures', () => {
     await socket.next('stat', ({ zone }) => zone === 2);
   });
 
+  it("stay the summary's on the gym's screens when the resting rate changes afterwards", async () => {
+    const { gym, ann, readings } = await liveGym(backend);
+    await minutes(45);
+    await readings({ ann: steady(152, 0, 2700) });
+
+    await ann.patch('/me', { healthReadHr: true, restingHr: 80 });
+
+    expect((await gym.server.read('/feed/classes/c1')).attendees[0].cardioPts).toBe(45);
+  });
+
   it('keep every reading of a long class through the folding of its log', async () => {
     const { ann, classId, control, readings, workoutOf } = await liveGym(backend);
     await control('start');
