@@ -90,7 +90,9 @@ async function* readingsIn(
   rows: ClassRow[],
 ): AsyncIterable<object> {
   const ids = rows.map((row) => row.id);
-  for (const { classId, source, packed } of await findHeartTraces(ctx.db, ids, [memberId])) {
+  const traces = await findHeartTraces(ctx.db, ids, [memberId]);
+  traces.sort((a, b) => ids.indexOf(a.classId) - ids.indexOf(b.classId));
+  for (const { classId, source, packed } of traces) {
     const samples = readingsOf(unpackTrace(packed));
     const first = samples[0]?.[0] ?? 0;
     for (const sample of samples) sample[0] -= first;

@@ -86,7 +86,8 @@ it('joins a long history from several stored parts', async () => {
   expect(parts).toBeGreaterThan(1);
   const file = await download(job.fileUrl);
   expect(file.workouts).toHaveLength(44);
-  expect(file.heartRate.map((trace: any) => trace.samples)).toEqual(starts.map(samplesOf));
+  expect(file.heartRate.map((trace: any) => trace.from)).toEqual(starts);
+  for (const { from, samples } of file.heartRate) expect(`${samples}`).toBe(`${samplesOf(from)}`);
 });
 
 it('runs one job for requests made together, and ten a day', async () => {
