@@ -2,14 +2,30 @@
 <html lang="%LANG_ISO_CODE%">
   <head>
     <meta charset="utf-8" />
-    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
     <meta name="color-scheme" content="dark" />
     <title>%WEB_TITLE%</title>
     <style>
-      html, body, #root { height: 100%; }
-      body { overflow: hidden; background: #0b0d10; color: #f5f7fa; }
-      #root { display: flex; }
-      * { scrollbar-width: thin; scrollbar-color: #2a3242 transparent; }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: #0b0d10;
+        color: #f5f7fa;
+      }
+      #root {
+        display: flex;
+      }
+      * {
+        scrollbar-width: thin;
+        scrollbar-color: #2a3242 transparent;
+      }
     </style>
   </head>
   <body>
