@@ -5,4 +5,6 @@ module.exports = {
   extensionsToTreatAsEsm: ['.ts'],
   transform: { '\\.ts$': '@swc/jest' },
   testTimeout: 60_000,
+  // Each worker also runs a backend and its database.
+  maxWorkers: '50%',
 };

@@ -16,4 +16,6 @@ module.exports = {
   },
   transformIgnorePatterns: [ignored.replace('(?!(', '(?!(uuid|@bugsnag|'), ...neverTransformed],
   testTimeout: 60_000,
+  // Each worker also runs a backend and its database.
+  maxWorkers: '50%',
 };
