@@ -61,8 +61,10 @@ test('a month later with no network, the app opens on its history and summaries'
   );
 
   network.cut();
+  // Closed first: a running app would take the jump for a changed phone clock, and correct for it.
+  await page.goto('about:blank');
   await page.clock.setSystemTime(Date.now() + 31 * DAY_MS);
-  await page.reload();
+  await page.goto('/');
   await expect(page.getByRole('status').filter({ hasText: "You're offline" })).toBeVisible();
   await page.getByRole('tab', { name: 'History' }).click();
   await page.getByRole('button', { name: /Heavy Hitters Tue 19 Jan/ }).click();
