@@ -4,7 +4,7 @@ import axios, { type AxiosResponse } from 'axios';
 import { v4 as uuid } from 'uuid';
 
 import { ClientError, ownError } from './errors';
-import { online } from './online';
+import { reachReporter } from './online';
 import { serverAddress } from './serverAddress';
 import { noteServerTime } from './serverTime';
 
@@ -25,6 +25,7 @@ export async function send<E extends Endpoint>(
   accessToken?: string,
 ): Promise<ResponseOf<E>> {
   const requestId = uuid();
+  const noteReach = reachReporter();
   const startedMs = performance.now();
   const response = await http
     .request({
@@ -40,14 +41,18 @@ export async function send<E extends Endpoint>(
       },
     })
     .catch((cause: unknown) => {
-      online.set(false);
+      noteReach(false);
       const timedOut = axios.isAxiosError(cause) && cause.code === 'ETIMEDOUT';
       throw ownError(timedOut ? 'timeout' : 'offline', requestId);
     });
   const roundTripMs = performance.now() - startedMs;
 
-  if (response.status >= 300 || isWebPage(response)) throw refusal(response, requestId);
-  online.set(true);
+  if (response.status >= 300 || isWebPage(response)) {
+    const error = refusal(response, requestId);
+    noteReach(error.code !== 'unreachable');
+    throw error;
+  }
+  noteReach(true);
   if (!endpoint.response) return undefined as ResponseOf<E>;
 
   const parsed = endpoint.response.safeParse(response.data);
@@ -69,7 +74,6 @@ function isWebPage(response: AxiosResponse): boolean {
 function refusal(response: AxiosResponse, requestId: string): ClientError {
   const envelope = errorEnvelope.safeParse(response.data);
   // Anything but our envelope came from something in between: a proxy, or a Wi-Fi sign-in page.
-  online.set(envelope.success);
   if (!envelope.success) return ownError('unreachable', requestId);
   const { code, message, ...rest } = envelope.data;
   const retryAfterSec = Number(response.headers['retry-after']) || undefined;

@@ -13,6 +13,7 @@ const APP_FILES = /^\/($|\?|app\/|_expo\/|assets\/|favicon)/;
 export async function startNetwork(backendUrl: string) {
   const { hostname: host, port } = new URL(backendUrl);
   const sockets = new Set<Duplex>();
+  const unanswered = new Set<http.ServerResponse>();
   const faults = new Map<string, Fault>();
   /** Such as `GET /workouts`, without the query. */
   const requests: string[] = [];
@@ -31,6 +32,8 @@ export async function startNetwork(backendUrl: string) {
         JSON.stringify({ code: 'test_fault', message: 'The server had a fault.', requestId: name }),
       );
     }
+    if (!APP_FILES.test(url))
+      unanswered.add(response.on('close', () => unanswered.delete(response)));
     const onward = http.request({ host, port, method, path: url, headers, agent: false });
     onward.on('error', () => response.destroy());
     onward.on('response', (reply) => {
@@ -63,6 +66,7 @@ export async function startNetwork(backendUrl: string) {
     openSockets: () => sockets.size,
     cut() {
       cut = true;
+      unanswered.forEach((response) => response.destroy());
       dropSockets();
     },
     /** As on a Wi-Fi that lets only plain requests through. */

@@ -39,6 +39,24 @@ test.each([200, 401, 502])(
   },
 );
 
+test.each([true, false])(
+  'a slow call never overrules a later one that found %s',
+  async (reached) => {
+    const finish = (response: http.ServerResponse, answered: boolean) =>
+      answered ? response.writeHead(204).end() : response.destroy();
+    answer = () => undefined;
+    const arrived = once(server, 'request');
+    const slow = send(getHealth, {}).catch(() => undefined);
+    const [, slowResponse] = await arrived;
+
+    answer = (_request, response) => finish(response, reached);
+    await send(getHealth, {}).catch(() => undefined);
+    finish(slowResponse, !reached);
+    await slow;
+    expect(online.get()).toBe(reached);
+  },
+);
+
 test('an answer that breaks its contract never reaches a screen', async () => {
   answerWith(200, 'application/json', '{"status":7}');
   await expect(send(getHealth, {})).rejects.toMatchObject({ code: 'bad_response' });
