@@ -12,7 +12,7 @@ module.exports = {
   moduleNameMapper: {
     // The builds that speak real HTTP and WebSocket from Node.
     '^axios$': require.resolve('axios'),
-    '^ws$': require.resolve('ws', { paths: [require.resolve('@fastify/websocket')] }),
+    '^ws$': require.resolve('ws', { paths: [`${__dirname}/../backend`] }),
   },
   transformIgnorePatterns: [ignored.replace('(?!(', '(?!(uuid|@bugsnag|'), ...neverTransformed],
   testTimeout: 60_000,
