@@ -214,8 +214,9 @@ CREATE TABLE "heart_traces" (
 CREATE TABLE "strike_logs" (
 	"class_id" uuid NOT NULL,
 	"bag" integer NOT NULL,
+	"block" integer NOT NULL,
 	"packed" "bytea" NOT NULL,
-	CONSTRAINT "strike_logs_class_id_bag_pk" PRIMARY KEY("class_id","bag")
+	CONSTRAINT "strike_logs_class_id_bag_block_pk" PRIMARY KEY("class_id","bag","block")
 );
 --> statement-breakpoint
 CREATE TABLE "reservations" (

@@ -1,4 +1,4 @@
-import { and } from 'drizzle-orm';
+import { and, asc } from 'drizzle-orm';
 
 import type { Db } from '../db/database';
 import { isAnyOf, writeRows } from '../db/queries';
@@ -29,17 +29,29 @@ export function saveHeartTraces(tx: Tx, rows: HeartTraceRow[]): Promise<void> {
   });
 }
 
+/** Each bag's in time order. */
 export function findStrikeLogs(
   db: Db,
   classIds: string[],
   bags?: number[],
+  blocks?: number[],
 ): Promise<StrikeLogRow[]> {
   return db
     .select()
     .from(strikeLogs)
-    .where(and(isAnyOf(strikeLogs.classId, classIds), bags && isAnyOf(strikeLogs.bag, bags)));
+    .where(
+      and(
+        isAnyOf(strikeLogs.classId, classIds),
+        bags && isAnyOf(strikeLogs.bag, bags),
+        blocks && isAnyOf(strikeLogs.block, blocks),
+      ),
+    )
+    .orderBy(asc(strikeLogs.classId), asc(strikeLogs.bag), asc(strikeLogs.block));
 }
 
 export function saveStrikeLogs(tx: Tx, rows: StrikeLogRow[]): Promise<void> {
-  return writeRows(tx, strikeLogs, rows, { unique: ['classId', 'bag'], update: ['packed'] });
+  return writeRows(tx, strikeLogs, rows, {
+    unique: ['classId', 'bag', 'block'],
+    update: ['packed'],
+  });
 }

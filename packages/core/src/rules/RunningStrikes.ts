@@ -2,18 +2,32 @@ import type { BagHold } from './bagHolds';
 import type { Stretch } from './classClock';
 import type { RoundStrikes, StrikeTally } from './strikeFigures';
 import { tallyStrikes } from './strikeFigures';
-import type { StrikeLog } from './strikeLog';
-import { addStrikes } from './strikeLog';
+import type { Strike, StrikeLog } from './strikeLog';
+import { STRIKE_WIDTH, strikeLogOf, strikesIn } from './strikeLog';
 
-const REMEMBERED_STRIKES = 64;
+const REMEMBERED_NUMBERS = 64 * STRIKE_WIDTH;
 
-/** A bag's latest strikes: every one after `forgottenUpTo`. */
-type Recent = { log: StrikeLog; forgottenUpTo: number };
+/** `recent` is a log of every strike after `forgottenUpTo`. */
+type Bag = { holds: BagHold[]; recent: number[]; forgottenUpTo: number };
+
+/** Where in the log a strike at this time is, or belongs. Nearly all are new, so it looks from the end. */
+function placeIn(log: readonly number[], at: number): number {
+  let place = log.length;
+  while (place > 0 && (log[place - STRIKE_WIDTH] as number) >= at) place -= STRIKE_WIDTH;
+  return place;
+}
+
+function forgetOldest(bag: Bag): void {
+  const excess = bag.recent.length - REMEMBERED_NUMBERS;
+  if (excess <= 0) return;
+  bag.forgottenUpTo = bag.recent[excess - STRIKE_WIDTH] as number;
+  bag.recent.copyWithin(0, excess).length = REMEMBERED_NUMBERS;
+}
 
 /** A room's strike tally as its class goes on. It keeps sums, and few of the strikes themselves. */
 export class RunningStrikes {
   private readonly tally: StrikeTally = new Map();
-  private readonly recent = new Map<number, Recent>();
+  private readonly bags = new Map<number, Bag>();
 
   constructor(
     private readonly holds: readonly BagHold[],
@@ -25,28 +39,37 @@ export class RunningStrikes {
     return this.tally.get(memberId) ?? [];
   }
 
-  /** False when a strike may replace one that is already counted: the tally must then be started again. */
-  add(bag: number, fromMs: number, hits: Parameters<typeof addStrikes>[2]): boolean {
-    return this.addLog(bag, addStrikes(new Map(), fromMs, hits));
+  /** For stored strikes, which must all be later than those that the bag has so far. */
+  append(number: number, log: StrikeLog): void {
+    const bag = this.bagOf(number);
+    tallyStrikes(this.tally, number, log, bag.holds, this.stretches);
+    bag.recent.push(...log.slice(-REMEMBERED_NUMBERS - STRIKE_WIDTH));
+    forgetOldest(bag);
   }
 
-  addLog(bag: number, log: StrikeLog): boolean {
-    const recent = this.recent.get(bag) ?? { log: new Map(), forgottenUpTo: -Infinity };
-    this.recent.set(bag, recent);
-    const unseen: StrikeLog = new Map();
-    for (const [at, strike] of log) {
-      const known = recent.log.get(at);
-      if (!known && at > recent.forgottenUpTo) unseen.set(at, strike);
-      else if (known?.force !== strike.force || known.score !== strike.score) return false;
+  /** False when a strike may replace one that is already counted: the tally must then be started again. */
+  add(number: number, strikes: readonly Strike[]): boolean {
+    const bag = this.bagOf(number);
+    const { recent } = bag;
+    const unseen: number[] = [];
+    for (const [at, force, score] of strikesIn(strikeLogOf(strikes))) {
+      if (at <= bag.forgottenUpTo) return false;
+      const place = placeIn(recent, at);
+      if (recent[place] !== at) {
+        recent.splice(place, 0, at, force, score);
+        unseen.push(at, force, score);
+      } else if (recent[place + 1] !== force || recent[place + 2] !== score) return false;
     }
-    tallyStrikes(this.tally, bag, unseen, this.holds, this.stretches);
-
-    for (const [at, strike] of unseen) recent.log.set(at, strike);
-    for (const at of recent.log.keys()) {
-      if (recent.log.size <= REMEMBERED_STRIKES) break;
-      recent.log.delete(at);
-      recent.forgottenUpTo = Math.max(recent.forgottenUpTo, at);
-    }
+    tallyStrikes(this.tally, number, unseen, bag.holds, this.stretches);
+    forgetOldest(bag);
     return true;
+  }
+
+  private bagOf(number: number): Bag {
+    let bag = this.bags.get(number);
+    if (bag) return bag;
+    const holds = this.holds.filter((hold) => hold.bag === number);
+    this.bags.set(number, (bag = { holds, recent: [], forgottenUpTo: -Infinity }));
+    return bag;
   }
 }

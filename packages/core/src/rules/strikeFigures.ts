@@ -2,6 +2,7 @@ import type { BagHold } from './bagHolds';
 import type { Stretch } from './classClock';
 import type { Span } from './spans';
 import type { StrikeLog } from './strikeLog';
+import { STRIKE_WIDTH } from './strikeLog';
 
 export type RoundStrikes = { round: number; impacts: number; scoreSum: number; forceSum: number };
 
@@ -12,6 +13,17 @@ function covers(span: Span, at: number): boolean {
   return at >= span.from && at < span.to;
 }
 
+function sumsOf(tally: StrikeTally, memberId: string, round: number): RoundStrikes {
+  let rounds = tally.get(memberId);
+  if (!rounds) tally.set(memberId, (rounds = []));
+  let sums = rounds.find((candidate) => candidate.round === round);
+  if (!sums) {
+    rounds.push((sums = { round, impacts: 0, scoreSum: 0, forceSum: 0 }));
+    rounds.sort((a, b) => a.round - b.round);
+  }
+  return sums;
+}
+
 /** Adds one bag's strikes to their holders' rounds. Strikes in rests and pauses do not count. */
 export function tallyStrikes(
   tally: StrikeTally,
@@ -20,25 +32,21 @@ export function tallyStrikes(
   holds: readonly BagHold[],
   stretches: readonly Stretch[],
 ): void {
-  const ownHolds = holds.filter((hold) => hold.bag === bag);
-  let stretch: Stretch | undefined;
-  for (const [at, { force, score }] of log) {
-    if (!stretch || !covers(stretch, at))
-      stretch = stretches.find((candidate) => covers(candidate, at));
-    const holder = ownHolds.find((hold) => covers(hold, at));
-    if (stretch?.phase !== 'round' || !holder) continue;
-
-    const { round } = stretch;
-    let rounds = tally.get(holder.memberId);
-    if (!rounds) tally.set(holder.memberId, (rounds = []));
-    let sums = rounds.find((candidate) => candidate.round === round);
-    if (!sums) {
-      rounds.push((sums = { round, impacts: 0, scoreSum: 0, forceSum: 0 }));
-      rounds.sort((a, b) => a.round - b.round);
+  let sums: RoundStrikes | null = null;
+  let sameUntil = -Infinity;
+  for (let place = 0; place < log.length; place += STRIKE_WIDTH) {
+    const at = log[place] as number;
+    if (at >= sameUntil) {
+      const stretch = stretches.find((candidate) => covers(candidate, at));
+      const hold = holds.find((candidate) => candidate.bag === bag && covers(candidate, at));
+      sums =
+        stretch?.phase === 'round' && hold ? sumsOf(tally, hold.memberId, stretch.round) : null;
+      sameUntil = stretch && hold ? Math.min(stretch.to, hold.to) : at;
     }
+    if (!sums) continue;
     sums.impacts += 1;
-    sums.scoreSum += score;
-    sums.forceSum += force;
+    sums.forceSum += log[place + 1] as number;
+    sums.scoreSum += log[place + 2] as number;
   }
 }
 

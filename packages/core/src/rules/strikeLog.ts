@@ -1,41 +1,50 @@
-/** One bag's strikes by epoch millisecond, so that a strike sent again replaces itself. */
-export type StrikeLog = Map<number, { force: number; score: number }>;
+import { SECOND_MS } from './time';
 
-const PACKED_STRIKE_BYTES = 24;
+/** `at` is in epoch milliseconds. */
+export type Strike = [at: number, force: number, score: number];
 
-/** Sets each `[ms, force, score]` counted from `fromMs`. */
-export function addStrikes(
-  log: StrikeLog,
+/** One bag's strikes in time order, three numbers each: a room has too many to keep as objects. */
+export type StrikeLog = Float64Array | readonly number[];
+
+export const STRIKE_WIDTH = 3;
+const BLOCK_MS = 256 * SECOND_MS;
+
+/** From `[ms, force, score]`, counted from `fromMs`. */
+export function strikesOf(
   fromMs: number,
   hits: readonly (readonly [number, number, number])[],
-): StrikeLog {
-  for (const [offsetMs, force, score] of hits)
-    log.set(Math.round(fromMs + offsetMs), { force, score });
+): Strike[] {
+  return hits.map(([offsetMs, force, score]) => [Math.round(fromMs + offsetMs), force, score]);
+}
+
+/** Of two strikes in one millisecond the later given stands, so one sent again replaces itself. */
+export function strikeLogOf(strikes: readonly Strike[]): number[] {
+  const log: number[] = [];
+  for (const strike of [...strikes].sort((a, b) => a[0] - b[0])) {
+    if (log[log.length - STRIKE_WIDTH] === strike[0]) log.length -= STRIKE_WIDTH;
+    log.push(strike[0], strike[1], strike[2]);
+  }
   return log;
 }
 
-/** The stored form: time, force and score as big-endian float64, in time order. */
+export function strikesIn(log: StrikeLog): Strike[] {
+  const strikes: Strike[] = [];
+  for (let at = 0; at < log.length; at += STRIKE_WIDTH) {
+    strikes.push([log[at] as number, log[at + 1] as number, log[at + 2] as number]);
+  }
+  return strikes;
+}
+
+/** Strikes are stored by block, so that adding some never rewrites a whole class's. */
+export function blockOf([at]: Strike): number {
+  return Math.floor(at / BLOCK_MS);
+}
+
+/** The stored form: the log's numbers as little-endian float64. */
 export function packStrikes(log: StrikeLog): Uint8Array {
-  const view = new DataView(new ArrayBuffer(log.size * PACKED_STRIKE_BYTES));
-  [...log]
-    .sort(([a], [b]) => a - b)
-    .forEach(([at, { force, score }], position) => {
-      const offset = position * PACKED_STRIKE_BYTES;
-      view.setFloat64(offset, at);
-      view.setFloat64(offset + 8, force);
-      view.setFloat64(offset + 16, score);
-    });
-  return new Uint8Array(view.buffer);
+  return new Uint8Array(new Float64Array(log).buffer);
 }
 
 export function unpackStrikes(packed: Uint8Array): StrikeLog {
-  const view = new DataView(packed.buffer, packed.byteOffset, packed.byteLength);
-  const log: StrikeLog = new Map();
-  for (let offset = 0; offset < packed.byteLength; offset += PACKED_STRIKE_BYTES) {
-    log.set(view.getFloat64(offset), {
-      force: view.getFloat64(offset + 8),
-      score: view.getFloat64(offset + 16),
-    });
-  }
-  return log;
+  return new Float64Array(new Uint8Array(packed).buffer);
 }

@@ -33,9 +33,11 @@ export const strikeLogs = pgTable(
       .notNull()
       .references(() => classes.id),
     bag: integer('bag').notNull(),
+    /** See `blockOf`. */
+    block: integer('block').notNull(),
     /** In the format of `packStrikes`. */
     packed: bytes('packed').notNull(),
   },
-  (table) => [primaryKey({ columns: [table.classId, table.bag] })],
+  (table) => [primaryKey({ columns: [table.classId, table.bag, table.block] })],
 );
 export type StrikeLogRow = typeof strikeLogs.$inferSelect;

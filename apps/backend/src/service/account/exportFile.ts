@@ -103,8 +103,8 @@ async function* readingsIn(
 async function* strikesIn(ctx: Context, memberId: string, rows: ClassRow[]): AsyncIterable<object> {
   for (const row of rows.filter(({ type }) => type === 'bag')) {
     for (const { bag, theirs } of await splitStrikes(ctx.db, [row], ({ id }) => id === memberId)) {
-      const [first = 0] = theirs.keys();
-      const hits = Array.from(theirs, ([at, { force, score }]) => [at - first, force, score]);
+      const first = theirs[0]?.[0] ?? 0;
+      const hits = theirs.map(([at, force, score]) => [at - first, force, score]);
       yield { classId: row.id, bag, from: toIso(first), hits };
     }
   }

@@ -1,5 +1,5 @@
-import type { StrikeLog } from '@gym/core/rules/strikeLog';
-import { packStrikes, unpackStrikes } from '@gym/core/rules/strikeLog';
+import type { Strike } from '@gym/core/rules/strikeLog';
+import { packStrikes, strikeLogOf, strikesIn, unpackStrikes } from '@gym/core/rules/strikeLog';
 
 import type { Db } from '../../db/database';
 import type { ClassRow } from '../../db/schema/classes';
@@ -15,7 +15,7 @@ import { findClasses } from '../../repository/classes';
 import { findStrikeLogs, saveStrikeLogs } from '../../repository/recordings';
 import { bagHoldsIn } from '../scoring/rooms';
 
-type SplitLog = { classId: string; bag: number; theirs: StrikeLog; others: StrikeLog };
+type SplitLog = { classId: string; bag: number; block: number; theirs: Strike[]; others: Strike[] };
 
 /** Strikes are stored by bag. This parts those of the chosen members from their bags' others. */
 export async function splitStrikes(
@@ -35,13 +35,14 @@ export async function splitStrikes(
     const holds = bagHoldsIn({ row, members }).filter((hold) => chosen.has(hold.memberId));
     if (holds.length === 0) continue;
     const bags = distinct(holds.map((hold) => hold.bag));
-    for (const { classId, bag, packed } of await findStrikeLogs(db, [row.id], bags)) {
-      const log: SplitLog = { classId, bag, theirs: new Map(), others: new Map() };
-      for (const [at, strike] of unpackStrikes(packed)) {
+    for (const { classId, bag, block, packed } of await findStrikeLogs(db, [row.id], bags)) {
+      const log: SplitLog = { classId, bag, block, theirs: [], others: [] };
+      for (const strike of strikesIn(unpackStrikes(packed))) {
+        const [at] = strike;
         const held = holds.some((hold) => hold.bag === bag && at >= hold.from && at < hold.to);
-        log[held ? 'theirs' : 'others'].set(at, strike);
+        log[held ? 'theirs' : 'others'].push(strike);
       }
-      if (log.theirs.size > 0) split.push(log);
+      if (log.theirs.length > 0) split.push(log);
     }
   }
   return split;
@@ -55,7 +56,12 @@ export async function dropStrikesOfDeleted(tx: Tx, classIds: string[]): Promise<
   const logs = await splitStrikes(tx, rows, (member) => member.deletedAt !== null);
   await saveStrikeLogs(
     tx,
-    logs.map(({ classId, bag, others }) => ({ classId, bag, packed: packStrikes(others) })),
+    logs.map(({ classId, bag, block, others }) => ({
+      classId,
+      bag,
+      block,
+      packed: packStrikes(strikeLogOf(others)),
+    })),
   );
   await deleteEmptyStrikeLogs(tx, affected);
 }

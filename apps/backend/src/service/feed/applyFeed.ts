@@ -16,7 +16,7 @@ import { bagsSection } from './bags';
 import { classesSection } from './classes';
 import { communitySections } from './communitySections';
 import { membersSection } from './members';
-import { heartRateSection, strikesSection } from './samples';
+import { heartRateSection, recordAll, strikesSection } from './samples';
 import type { FeedSection, SectionRun } from './section';
 import { settingsSection } from './settings';
 
@@ -83,6 +83,7 @@ export async function applyFeed(
   const onlySamples = Object.keys(body).every((name) => SAMPLE_NAMES.includes(name));
   const gym = onlySamples ? sender : await readmitGym(ctx, sender);
   const stale = new Set<string>();
+  const live: SectionRun['live'] = new Map();
   const rejections: Notes[] = [];
   const cautions: Notes[] = [];
   const noteTaker = (all: Notes[], section: string): SectionRun['reject'] => {
@@ -96,7 +97,7 @@ export async function applyFeed(
     const reject = noteTaker(rejections, name);
     const warn = noteTaker(cautions, name);
     await apply(
-      { ctx, gym, reject, warn, transact: (work) => transactMarking(ctx, stale, work) },
+      { ctx, gym, live, reject, warn, transact: (work) => transactMarking(ctx, stale, work) },
       body[name],
     );
   }
@@ -107,6 +108,7 @@ export async function applyFeed(
       `The sections are ${SECTION_NAMES.join(', ')}.`,
     );
   }
+  await recordAll(ctx, live);
   await scoreClasses(ctx, [...stale]);
   await noteSync(ctx, gym);
 

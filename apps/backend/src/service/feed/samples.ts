@@ -6,6 +6,7 @@ import type { Tx } from '../../db/transaction';
 import { groupBy, inSlices } from '../../model/collections';
 import type { LiveIntake } from '../../model/liveEvent';
 import { markForScoring } from '../classChanges';
+import type { Context } from '../context';
 import { recordIntake } from '../live/intake';
 import { scorersOf } from '../live/scorers';
 import type { Intakes } from '../recording/recordings';
@@ -28,8 +29,8 @@ function intakeOf(
   row: ClassRow,
   batches: Batch[],
   memberIdOf: (batch: Numbered<FeedHeartRate>) => string | undefined,
+  intake: LiveIntake = { readings: [], strikes: [] },
 ): LiveIntake {
-  const intake: LiveIntake = { readings: [], strikes: [] };
   // A room's batches mostly share their `from`.
   let from = '';
   let fromMs = NaN;
@@ -74,7 +75,7 @@ async function storeEnded(
   return running;
 }
 
-async function recordAll({ ctx }: SectionRun, intakes: Map<string, LiveIntake>): Promise<void> {
+export async function recordAll(ctx: Context, intakes: Map<string, LiveIntake>): Promise<void> {
   const sent = [...intakes].filter(
     ([, { readings, strikes }]) => readings.length + strikes.length > 0,
   );
@@ -83,21 +84,20 @@ async function recordAll({ ctx }: SectionRun, intakes: Map<string, LiveIntake>):
 
 async function applySamples(run: SectionRun, batches: Batch[]): Promise<void> {
   // A class that is being scored in memory already knows its attendees, so the database is not asked.
-  const known = new Map<string, LiveIntake>();
   const unknown: Batch[][] = [];
   for (const [externalId, ofClass] of byClassId(batches)) {
     const scorer = scorersOf(run.ctx).named(run.gym.id, externalId);
     const memberIdOf = ({ record }: Numbered<FeedHeartRate>): string | undefined =>
       scorer?.memberIds.get(record.memberId);
     if (scorer && ofClass.every((batch) => !hasMember(batch) || memberIdOf(batch))) {
-      known.set(scorer.row.id, intakeOf(run, scorer.row, ofClass, memberIdOf));
+      const { row } = scorer;
+      run.live.set(row.id, intakeOf(run, row, ofClass, memberIdOf, run.live.get(row.id)));
     } else {
       unknown.push(ofClass);
     }
   }
-  await recordAll(run, known);
   await inSlices(unknown.flat(), RECORDS_PER_TRANSACTION, async (slice) =>
-    recordAll(run, await run.transact((tx) => storeEnded(run, tx, slice))),
+    recordAll(run.ctx, await run.transact((tx) => storeEnded(run, tx, slice))),
   );
 }
 

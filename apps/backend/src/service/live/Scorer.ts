@@ -10,7 +10,7 @@ import { RunningStrikes } from '@gym/core/rules/RunningStrikes';
 import { runningTime } from '@gym/core/rules/runningTime';
 import type { StrikeFigures } from '@gym/core/rules/strikeFigures';
 import { strikeFigures } from '@gym/core/rules/strikeFigures';
-import { unpackStrikes } from '@gym/core/rules/strikeLog';
+import { strikesOf, unpackStrikes } from '@gym/core/rules/strikeLog';
 import { wholeSecond } from '@gym/core/rules/time';
 import { ageOn, zoneOf } from '@gym/core/rules/zones';
 
@@ -55,7 +55,7 @@ export class Scorer {
     this.stretches = runningTime(row, Infinity);
     const holds = bagHoldsIn(room);
     this.strikes = new RunningStrikes(holds, this.stretches);
-    for (const { bag, packed } of room.strikes) this.strikes.addLog(bag, unpackStrikes(packed));
+    for (const { bag, packed } of room.strikes) this.strikes.append(bag, unpackStrikes(packed));
 
     const traces = groupBy(room.traces, (trace) => trace.memberId);
     this.seats = room.members.map((attendee): Seat => {
@@ -90,7 +90,7 @@ export class Scorer {
     for (const [memberId, source, fromMs, samples] of readings) {
       this.byMember.get(memberId)?.heart.add(source, fromMs, samples);
     }
-    return strikes.every(([bag, fromMs, hits]) => this.strikes.add(bag, fromMs, hits));
+    return strikes.every(([bag, fromMs, hits]) => this.strikes.add(bag, strikesOf(fromMs, hits)));
   }
 
   /** Takes an event that was written elsewhere. False as for `take`. */

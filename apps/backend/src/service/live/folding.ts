@@ -1,5 +1,7 @@
 import type { Trace } from '@gym/core/rules/heartTrace';
 import { addReadings, readingsOf } from '@gym/core/rules/heartTrace';
+import type { Strike } from '@gym/core/rules/strikeLog';
+import { strikesOf } from '@gym/core/rules/strikeLog';
 import { DAY_MS } from '@gym/core/rules/time';
 
 import type { Db } from '../../db/database';
@@ -27,16 +29,24 @@ const LOG_KEPT_MS = DAY_MS;
 /** All that the log holds past `foldedSeq`, as one intake. Small pages keep live classes moving meanwhile. */
 async function gatherLog(db: Db, { id, foldedSeq, liveSeq }: ClassRow): Promise<LiveIntake> {
   const traces = { gym: new Map<string, Trace>(), phone: new Map<string, Trace>() };
-  const gathered: LiveIntake = { readings: [], strikes: [] };
+  const hitsByBag = new Map<number, Strike[]>();
   for (let after = foldedSeq; after < liveSeq; after += PAGE_EVENTS) {
     for (const intake of await findIntakes(db, id, after, Math.min(liveSeq, after + PAGE_EVENTS))) {
       for (const [memberId, source, fromMs, samples] of intake.readings) {
         const trace = traces[source].get(memberId) ?? new Map();
         traces[source].set(memberId, addReadings(trace, fromMs, samples));
       }
-      gathered.strikes.push(...intake.strikes);
+      for (const [bag, fromMs, hits] of intake.strikes) {
+        const ofBag = hitsByBag.get(bag) ?? [];
+        ofBag.push(...strikesOf(fromMs, hits));
+        hitsByBag.set(bag, ofBag);
+      }
     }
   }
+  const gathered: LiveIntake = {
+    readings: [],
+    strikes: Array.from(hitsByBag, ([bag, hits]) => [bag, 0, hits]),
+  };
   for (const source of ['gym', 'phone'] as const) {
     for (const [memberId, trace] of traces[source]) {
       gathered.readings.push([memberId, source, 0, readingsOf(trace)]);

@@ -1,6 +1,14 @@
 import type { HeartSources } from '@gym/core/rules/heartTrace';
 import { addReadings, packTrace, unpackTrace } from '@gym/core/rules/heartTrace';
-import { addStrikes, packStrikes, unpackStrikes } from '@gym/core/rules/strikeLog';
+import type { Strike } from '@gym/core/rules/strikeLog';
+import {
+  blockOf,
+  packStrikes,
+  strikeLogOf,
+  strikesIn,
+  strikesOf,
+  unpackStrikes,
+} from '@gym/core/rules/strikeLog';
 import { DAY_MS } from '@gym/core/rules/time';
 
 import type { HeartTraceRow, ReadingSource } from '../../db/schema/recordings';
@@ -22,12 +30,7 @@ type Readings = {
   from: number;
   samples: [number, number][];
 };
-type Strikes = {
-  classId: string;
-  bag: number;
-  from: number;
-  hits: [number, number, number][];
-};
+type Strikes = { classId: string; bag: number; block: number; strikes: Strike[] };
 
 /** Wide enough that samples survive a correction of the class's times, and a bound on what is stored. */
 const FURTHEST_FROM_CLASS_MS = 2 * DAY_MS;
@@ -89,14 +92,18 @@ async function storeStrikes(tx: Tx, batches: Strikes[]): Promise<string[]> {
     tx,
     distinct(batches.map((batch) => batch.classId)),
     distinct(batches.map((batch) => batch.bag)),
+    distinct(batches.map((batch) => batch.block)),
   );
   const rows = merged(
     batches,
     stored,
-    ({ classId, bag }: Pick<Strikes, 'classId' | 'bag'>) => `${classId} ${bag}`,
+    ({ classId, bag, block }: Omit<Strikes, 'strikes'>) => `${classId} ${bag} ${block}`,
     (packed, group) =>
       packStrikes(
-        group.reduce((log, { from, hits }) => addStrikes(log, from, hits), unpackStrikes(packed)),
+        strikeLogOf([
+          ...strikesIn(unpackStrikes(packed)),
+          ...group.flatMap((batch) => batch.strikes),
+        ]),
       ),
   );
   await saveStrikeLogs(tx, rows);
@@ -117,7 +124,11 @@ export async function storeIntakes(tx: Tx, intakes: Intakes): Promise<string[]> 
       for (const [memberId, source, from, samples] of intake.readings) {
         readings.push({ classId, memberId, source, from, samples });
       }
-      for (const [bag, from, hits] of intake.strikes) strikes.push({ classId, bag, from, hits });
+      for (const [bag, from, hits] of intake.strikes) {
+        for (const [block, ofBlock] of groupBy(strikesOf(from, hits), blockOf)) {
+          strikes.push({ classId, bag, block, strikes: ofBlock });
+        }
+      }
     }
   }
   return distinct([...(await storeReadings(tx, readings)), ...(await storeStrikes(tx, strikes))]);

@@ -9,8 +9,8 @@ import { RunningStrikes } from '../RunningStrikes';
 import { clipSpans } from '../spans';
 import type { StrikeTally } from '../strikeFigures';
 import { tallyStrikes } from '../strikeFigures';
-import type { StrikeLog } from '../strikeLog';
-import { addStrikes } from '../strikeLog';
+import type { Strike } from '../strikeLog';
+import { strikeLogOf, strikesOf } from '../strikeLog';
 import { heartProfileFor } from '../zones';
 
 const START_SEC = 1_800_000_000;
@@ -59,16 +59,17 @@ describe('a running tally', () => {
 
     fc.assert(
       fc.property(fc.array(fc.array(hit, { maxLength: 6 }), { minLength: 40 }), (batches) => {
-        const log: StrikeLog = new Map();
+        const sent: Strike[] = [];
         let running = new RunningStrikes(holds, stretches);
         batches.forEach((hits, index) => {
-          addStrikes(log, index * 10, hits);
-          if (running.add(7, index * 10, hits)) return;
+          const strikes = strikesOf(index * 10, hits);
+          sent.push(...strikes);
+          if (running.add(7, strikes)) return;
           running = new RunningStrikes(holds, stretches);
-          running.addLog(7, log);
+          running.append(7, strikeLogOf(sent));
         });
         const fresh: StrikeTally = new Map();
-        tallyStrikes(fresh, 7, log, holds, stretches);
+        tallyStrikes(fresh, 7, strikeLogOf(sent), holds, stretches);
         expect(running.roundsOf('ann')).toEqual(fresh.get('ann') ?? []);
       }),
       SEEDED,

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@gym/core/rules/time';
-import { unpackStrikes } from '@gym/core/rules/strikeLog';
+import { strikesIn, unpackStrikes } from '@gym/core/rules/strikeLog';
 import { getTableName } from 'drizzle-orm';
 
 import { backendForFile } from '../../../__tests__/support/testBackend';
@@ -131,8 +131,8 @@ it('leaves nothing of the member in a dump, after the gym has sent everything ag
     expect([hers, tablesHolding(after, hers)]).toEqual([hers, []]);
   }
   const logs = await backend.ctx.db.select().from(strikeLogs);
-  const strikes = logs.flatMap(({ packed }) => [...unpackStrikes(packed).values()]);
-  expect(strikes).toEqual([{ force: 333.75, score: 500 }]);
+  const strikes = logs.flatMap(({ packed }) => strikesIn(unpackStrikes(packed)));
+  expect(strikes).toEqual([[expect.any(Number), 333.75, 500]]);
 });
 
 it('keeps of the member and their workouts only what boards, rooms and the feed need', async () => {
