@@ -21,27 +21,33 @@ import { call } from '../api/call';
 import { toastError } from '../api/errors';
 import { refreshTopics } from './refreshing';
 
+// Every class that ends at the gym changes these, so they are fetched only while shown.
+
 export function useLeaderboard(
   period: BoardPeriod,
   metric: BoardMetric,
+  isShown: boolean,
 ): UseQueryResult<Leaderboard> {
   return useQuery({
     queryKey: ['compete', 'board', period, metric],
     queryFn: () => call(getLeaderboard, { query: { period, metric } }),
+    enabled: isShown,
   });
 }
 
-export function useTeams(): UseQueryResult<Team[]> {
+export function useTeams(isShown: boolean): UseQueryResult<Team[]> {
   return useQuery({
     queryKey: ['compete', 'teams'],
     queryFn: async () => (await call(listTeams)).items,
+    enabled: isShown,
   });
 }
 
-export function useFightNights(): UseQueryResult<FightNight[]> {
+export function useFightNights(isShown: boolean): UseQueryResult<FightNight[]> {
   return useQuery({
     queryKey: ['compete', 'fightNights'],
     queryFn: async () => (await call(listFightNights)).items,
+    enabled: isShown,
   });
 }
 

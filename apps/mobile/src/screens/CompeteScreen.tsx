@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +7,6 @@ import { refreshTopics } from '../data/refreshing';
 import { Board, OwnStanding, type BoardChoice } from '../features/compete/Board';
 import { FightNights } from '../features/compete/FightNights';
 import { Teams } from '../features/compete/Teams';
-import { useRefreshOnFocus } from '../features/compete/useRefreshOnFocus';
 import { Pills, Screen } from '../ui';
 
 const VIEWS = ['board', 'teams', 'fightNights'] as const;
@@ -15,8 +15,8 @@ export function CompeteScreen(): ReactElement {
   const { t } = useTranslation();
   const [view, setView] = useState<(typeof VIEWS)[number]>('board');
   const [choice, setChoice] = useState<BoardChoice>({ period: 'week', metric: 'total' });
-  const board = useLeaderboard(choice.period, choice.metric);
-  useRefreshOnFocus();
+  const isShown = useIsFocused();
+  const board = useLeaderboard(choice.period, choice.metric, isShown && view === 'board');
 
   return (
     <Screen
@@ -31,8 +31,8 @@ export function CompeteScreen(): ReactElement {
         onChange={setView}
       />
       {view === 'board' && <Board choice={choice} onChoose={setChoice} query={board} />}
-      {view === 'teams' && <Teams />}
-      {view === 'fightNights' && <FightNights />}
+      {view === 'teams' && <Teams isShown={isShown} />}
+      {view === 'fightNights' && <FightNights isShown={isShown} />}
     </Screen>
   );
 }

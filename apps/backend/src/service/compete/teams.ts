@@ -48,7 +48,8 @@ async function moveTo(ctx: Context, { member, gym }: Viewer, teamId: string | nu
   await spendAllowance(ctx, MOVES_PER_MEMBER, member.id);
   await transact(ctx.db, async (tx) => {
     await saveTeamMoves(tx, [{ memberId: member.id, teamId, at: ctx.clock.now() }]);
-    announceChange(ctx, tx, gym.id, ['compete', 'chat'], member.id);
+    announceChange(ctx, tx, gym.id, ['compete']);
+    announceChange(ctx, tx, gym.id, ['chat'], member.id);
   });
 }
 

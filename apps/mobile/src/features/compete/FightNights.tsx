@@ -10,12 +10,12 @@ import { Badge, Card, Column, EmptyState, Inline, Text } from '../../ui';
 import { QueryView } from '../query/QueryView';
 import { StandingRow } from './StandingRow';
 
-export function FightNights(): ReactElement {
+export function FightNights({ isShown }: { isShown: boolean }): ReactElement {
   const { t } = useTranslation();
-  const ownTeamId = useTeams().data?.find((team) => team.joined)?.id;
+  const ownTeamId = useTeams(isShown).data?.find((team) => team.joined)?.id;
   return (
     <QueryView
-      query={useFightNights()}
+      query={useFightNights(isShown)}
       isEmpty={(nights) => nights.length === 0}
       empty={
         <EmptyState

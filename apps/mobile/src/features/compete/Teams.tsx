@@ -9,11 +9,11 @@ import { colors } from '../../theme';
 import { Button, Column, ConfirmDialog, EmptyState, IconTile, Row, Text } from '../../ui';
 import { QueryView } from '../query/QueryView';
 
-export function Teams(): ReactElement {
+export function Teams({ isShown }: { isShown: boolean }): ReactElement {
   const { t } = useTranslation();
   return (
     <QueryView
-      query={useTeams()}
+      query={useTeams(isShown)}
       isEmpty={(teams) => teams.length === 0}
       empty={
         <EmptyState

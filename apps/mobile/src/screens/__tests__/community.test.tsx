@@ -76,6 +76,26 @@ describe('Chat', () => {
   });
 });
 
+describe('Compete', () => {
+  it("follows other members' workouts and team moves while it is open", async () => {
+    const { gym, ann, bob } = await openGym({
+      settings: { features: { compete: true } },
+      teams: [{ id: 'red', name: 'Red' }],
+    });
+    await bob.patch('/me', { nickname: 'Big Bob' });
+    await openApp(backend, { member: ann });
+    await press('Compete', 'tab');
+    await screen.findByText('Nobody is on the board yet');
+    await gym.feed(aBagWorkout('bob', 'c1', '2027-01-19T18:00:00-05:00'));
+    await screen.findByText('Big Bob');
+
+    await press('Teams', 'radio');
+    await screen.findByText('0 members');
+    await bob.post(`/teams/${(await bob.read('/teams')).items[0].id}/join`);
+    await screen.findByText('1 member');
+  });
+});
+
 describe('Rewards', () => {
   it('spends once when the answer is lost and the member tries again', async () => {
     const { ann } = await openGym({
