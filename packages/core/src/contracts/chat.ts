@@ -149,7 +149,7 @@ export const blockMember = endpoint({
   path: '/blocks',
   summary: "Hide two members' messages from each other",
   access: 'member',
-  body: z.object({ userId: id }),
+  body: z.object({ userId: id.toLowerCase() }),
 });
 
 export const unblockMember = endpoint({

@@ -90,9 +90,9 @@ export const listLedger = endpoint({
 });
 
 export const redemptionRequest = z.object({
-  itemId: id,
+  itemId: id.toLowerCase(),
   /** Sending the same one again gives the first receipt. */
-  requestId: id.optional(),
+  requestId: id.toLowerCase().optional(),
   /** The price that the member saw; 409 `price_changed` if it is stale. */
   cost: z.int().optional(),
 });

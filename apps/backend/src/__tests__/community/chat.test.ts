@@ -239,9 +239,10 @@ describe('reports', () => {
     expect((await coach.read('/reports')).items).toEqual([]);
   });
 
-  it('leave the queue, with the message, when staff remove it', async () => {
+  it('leave the queue, with the message, when staff remove it for good', async () => {
     const { gym, ann, coach, review } = await reportedByThree();
     await review('remove');
+    expect((await review('restore')).body.code).toBe('message_removed');
     expect(await history(ann, gym.id)).toEqual([]);
     expect((await coach.read('/reports')).items).toEqual([]);
   });

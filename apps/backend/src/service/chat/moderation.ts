@@ -93,6 +93,10 @@ export function giveVerdict(
   return transact(ctx.db, async (tx) => {
     const message = await lockMessage(tx, gym.id, messageId);
     if (!message) throw notFound('message');
+    // A colleague's queue may still show it.
+    if (message.state === 'removed' && verdict === 'restore') {
+      throw new Refusal(409, 'message_removed', 'Staff have already removed that message.');
+    }
     await closeReports(tx, messageId);
     const state = verdict === 'restore' ? 'shown' : 'removed';
     if (state === message.state) return;
