@@ -6,21 +6,22 @@ import { rateCounters } from '../db/schema/rateCounters';
 
 export type RateCount = { used: number; resetsAt: number };
 
-/** Adds one use, opening a new window if the last has passed. */
+/** Adds uses, opening a new window if the last has passed. */
 export async function countUse(
   db: Db,
   key: string,
   now: number,
   windowMs: number,
+  uses: number,
 ): Promise<RateCount | undefined> {
   const lapsed = sql`${rateCounters.resetsAt} <= ${toIso(now)}`;
   const [counter] = await db
     .insert(rateCounters)
-    .values({ key, used: 1, resetsAt: now + windowMs })
+    .values({ key, used: uses, resetsAt: now + windowMs })
     .onConflictDoUpdate({
       target: rateCounters.key,
       set: {
-        used: sql`case when ${lapsed} then 1 else ${rateCounters.used} + 1 end`,
+        used: sql`excluded.used + case when ${lapsed} then 0 else ${rateCounters.used} end`,
         resetsAt: sql`case when ${lapsed} then excluded.resets_at else ${rateCounters.resetsAt} end`,
       },
     })

@@ -27,17 +27,19 @@ function tooMany(ctx: Context, limit: RateLimit, { resetsAt }: RateCount): Refus
   return mustWait(resetsAt - ctx.clock.now(), limit.message, limit.code);
 }
 
-/** Counts one use and refuses it if it is over the limit. Call outside any transaction. */
+/** Counts uses, and refuses them if they pass the limit. Call outside any transaction. */
 export async function spendAllowance(
   ctx: Context,
   limit: RateLimit,
   subject: string,
+  uses = 1,
 ): Promise<void> {
   const count = await countUse(
     ctx.db,
     rateKeyOf(ctx, limit, subject),
     ctx.clock.now(),
     limit.windowMs,
+    uses,
   );
   if (count && count.used > limit.uses) throw tooMany(ctx, limit, count);
 }

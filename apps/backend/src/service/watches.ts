@@ -16,6 +16,7 @@ import {
   insertPairing,
   takePairing,
 } from '../repository/watches';
+import { networkOf } from '../security/networks';
 import { drawSecret, hashSecret, keyedHash } from '../security/secrets';
 import type { GymRow, Viewer } from './access';
 import { WATCH_TOKEN_PREFIX } from './access';
@@ -51,7 +52,7 @@ function describeWatch(id: string, pairedAt: number, gym: GymRow): PairedWatch {
 
 /** The watch holds its token from the start, so no lost reply can strand an approval. */
 export async function offerPairing(ctx: Context, address: string): Promise<Pairing> {
-  await spendAllowance(ctx, CODES_PER_ADDRESS, address);
+  await spendAllowance(ctx, CODES_PER_ADDRESS, networkOf(address));
   const token = drawSecret(WATCH_TOKEN_PREFIX);
   const offer = { tokenHash: hashSecret(token), expiresAt: ctx.clock.now() + CODE_LIFETIME_MS };
   for (;;) {
