@@ -1,4 +1,4 @@
-import { ERASE_MEMBERS_DUTY, eraseDeletedMembers } from '../service/account/deletion';
+import { ERASE_MEMBERS_DUTY, eraseDeletedMembers } from '../service/account/erasure';
 import { BUILD_EXPORTS_DUTY, buildQueuedExports } from '../service/account/exports';
 import { dropLapsedSignIns } from '../service/sessions';
 import type { Duty } from './duty';

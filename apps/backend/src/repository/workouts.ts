@@ -1,3 +1,5 @@
+import { sql } from 'drizzle-orm';
+
 import type { Db } from '../db/database';
 import { isAnyOf, writeRows } from '../db/queries';
 import type { WorkoutRow } from '../db/schema/workouts';
@@ -15,6 +17,11 @@ export function saveWorkouts(tx: Tx, rows: ScoredWorkout[]): Promise<void> {
   return writeRows(tx, workouts, rows, { unique: ['id'] });
 }
 
+/** Health stores ignore a revision that they have seen, so the attendance remembers the last. */
 export async function deleteWorkouts(tx: Tx, ids: string[]): Promise<void> {
-  if (ids.length > 0) await tx.delete(workouts).where(isAnyOf(workouts.id, ids));
+  if (ids.length === 0) return;
+  await tx.execute(sql`
+    with withdrawn as (delete from workouts where ${isAnyOf(workouts.id, ids)} returning id, revision)
+    update attendances set withdrawn_revision = withdrawn.revision
+    from withdrawn where attendances.id = withdrawn.id`);
 }

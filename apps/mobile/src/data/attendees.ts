@@ -41,12 +41,16 @@ export function useRosterSearch(id: string, search: string): UseQueryResult<Rost
   });
 }
 
-export type Ruling = { memberId: string; attended: boolean };
+export type Ruling = { memberId: string; attended: boolean; bagId?: string };
 
 export function useRuleOnAttendee(id: string): UseMutationResult<void, Error, Ruling> {
   return useMutation({
-    mutationFn: ({ memberId, attended }: Ruling) =>
-      call(attended ? addAttendee : removeAttendee, { params: { id, memberId } }),
+    mutationFn: ({ memberId, attended, bagId }: Ruling) => {
+      const params = { id, memberId };
+      return attended
+        ? call(addAttendee, { params, body: { bagId } })
+        : call(removeAttendee, { params });
+    },
     onSettled: () => void refreshTopics('classes'),
   });
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { classDetail } from './classes';
 import { id, idParams, instant, text } from './common';
 import { endpoint } from './endpoint';
 
@@ -15,6 +16,8 @@ export type AttendanceSource = z.infer<typeof attendanceSource>;
 export const attendee = person.extend({
   status: z.enum(['attended', 'removed', 'reserved', 'waitlisted', 'noShow']),
   bagNumber: z.int().nullable(),
+  /** The gym's word on a bag is not for staff to change in the app. */
+  bagSetByGym: z.boolean(),
   /** Everything that says the member was there. */
   sources: z.array(attendanceSource),
   leftAt: instant.nullable(),
@@ -25,6 +28,8 @@ export type Attendee = z.infer<typeof attendee>;
 
 export const attendeeList = z.object({
   items: z.array(attendee),
+  /** Empty unless it is a bag class. Once that has ended, `taken` is as it stood at the end. */
+  bags: classDetail.shape.bags,
   /** Whether staff may add and remove now: from check-in's opening until 7 days after the end. */
   editable: z.boolean(),
 });
@@ -57,9 +62,10 @@ const attendeeParams = idParams.extend({ memberId: id });
 export const addAttendee = endpoint({
   method: 'PUT',
   path: '/classes/:id/attendees/:memberId',
-  summary: 'Count a member as attending. This needs no free place',
+  summary: 'Count a member as attending, on a bag if one is given. This needs no free place',
   access: 'staff',
   params: attendeeParams,
+  body: z.object({ bagId: id.nullish() }).nullish(),
 });
 
 export const removeAttendee = endpoint({

@@ -22,7 +22,7 @@ export const listHealthChanges = endpoint({
         calories: true,
       }),
     ),
-    /** Every id under which the member may once have had a workout, and now has none. */
+    /** Every id under which the member once had a workout, and now has none. */
     withdrawnIds: z.array(id),
   }),
 });

@@ -41,7 +41,7 @@ function strongestFirst(a: Claim, b: Claim): number {
  */
 export function bagHolds(claimants: readonly BagClaimant[], classStart: number): BagHold[] {
   const claims = claimants
-    .flatMap(claimsOf)
+    .flatMap((claimant) => subtractSpans(claimsOf(claimant), claimant.attendance.absences))
     .filter((claim) => claim.to > Math.max(claim.from, classStart))
     .sort(strongestFirst);
 

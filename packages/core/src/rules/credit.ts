@@ -7,6 +7,8 @@ import { wholeSecond } from './time';
 export type Attendance = {
   checkedInAt: number | null;
   leftAt: number | null;
+  /** From each Leave class to the check-in that followed it. */
+  absences: readonly Span[];
   bagMoves: readonly { bag: number; at: number }[];
   gymBag: number | null;
   gymArrivedAt: number | null;
@@ -18,7 +20,7 @@ export type Attendance = {
 /** An attended class. `stretches` is its running time; `externalId` settles an exact tie. */
 export type Visit = { attendance: Attendance; stretches: readonly Stretch[]; externalId: string };
 
-/** When the member was in the room. A late check-in narrows nothing: the phone may be in a locker. */
+/** From first arrival to last leaving. A late check-in narrows nothing: the phone may be in a locker. */
 export function presenceOf(attendance: Attendance): Span {
   const gym = attendance.gymRemovedAt === null ? attendance : null;
   return {
@@ -28,7 +30,7 @@ export function presenceOf(attendance: Attendance): Span {
 }
 
 function attendedSeconds({ attendance, stretches }: Visit): Stretch[] {
-  return clipSpans(stretches, presenceOf(attendance))
+  return subtractSpans(clipSpans(stretches, presenceOf(attendance)), attendance.absences)
     .map((stretch) => ({
       ...stretch,
       from: wholeSecond(stretch.from),

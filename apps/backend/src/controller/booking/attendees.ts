@@ -15,7 +15,9 @@ export function attendeeRoutes(app: FastifyInstance, ctx: Context): void {
   route(app, searchRoster, async ({ viewer, params, query }) => ({
     items: await rosterMatches(ctx, viewer, params.id, query.search),
   }));
-  route(app, addAttendee, ({ viewer, params }) => ruleOnAttendee(ctx, viewer, params, 'added'));
+  route(app, addAttendee, ({ viewer, params, body }) =>
+    ruleOnAttendee(ctx, viewer, params, 'added', body?.bagId),
+  );
   route(app, removeAttendee, ({ viewer, params }) =>
     ruleOnAttendee(ctx, viewer, params, 'removed'),
   );

@@ -17,8 +17,8 @@ import { members } from './members';
 
 /**
  * What the member, the gym and staff each say about one member in one class. Each source writes only
- * its own columns, so their order of arrival cannot matter. Rows are never deleted: the id is also
- * the workout's.
+ * its own columns, so their order of arrival cannot matter. Only erasure deletes a row: the id is
+ * also the workout's.
  */
 export const attendances = pgTable(
   'attendances',
@@ -34,7 +34,9 @@ export const attendances = pgTable(
     checkedInAt: instant('checked_in_at'),
     checkInMethod: text('check_in_method').$type<'manual' | 'tag'>(),
     leftAt: instant('left_at'),
-    /** The bags that the member took in the app, in order. */
+    /** From each Leave class to the check-in that followed it. */
+    absences: jsonb('absences').$type<Attendance['absences']>().notNull().default([]),
+    /** The bags that the member took, or staff chose for them, in order. */
     bagMoves: jsonb('bag_moves').$type<Attendance['bagMoves']>().notNull().default([]),
 
     gymListed: boolean('gym_listed').notNull().default(false),
@@ -47,6 +49,9 @@ export const attendances = pgTable(
     staffRuledAt: instant('staff_ruled_at'),
     staffRuledBy: uuid('staff_ruled_by').references(() => members.id),
 
+    /** The revision of the workout that was last withdrawn. One that returns counts on from it. */
+    withdrawnRevision: integer('withdrawn_revision').notNull().default(0),
+
     /** Staff outrank the gym, whose removal outranks any check-in made before it. */
     attended: boolean('attended')
       .notNull()
@@ -57,6 +62,9 @@ export const attendances = pgTable(
   (table) => [
     uniqueIndex('attendances_one_each').on(table.classId, table.memberId),
     index('attendances_by_member').on(table.memberId),
+    index('attendances_by_staff')
+      .on(table.staffRuledBy)
+      .where(sql`staff_ruled_by is not null`),
   ],
 );
 export type AttendanceRow = typeof attendances.$inferSelect;

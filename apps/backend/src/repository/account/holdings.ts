@@ -22,8 +22,11 @@ export type Holding = {
   owner: PgColumn;
   /** Named one by one, so that a secret or another member's data cannot slip in. */
   fields: Record<string, PgColumn | SQL>;
-  /** `kept` rows hold up rooms and team scores, and point only at the emptied member. */
-  erasure: 'deleted' | 'kept';
+  /**
+   * `unlinked` rows are others', and stop naming the member. `reduced` ones keep only what rooms and
+   * team scores need: see `erasure` in the services.
+   */
+  erasure: 'deleted' | 'unlinked' | 'reduced';
 };
 
 function pick<T extends Parameters<typeof getTableColumns>[0]>(
@@ -46,6 +49,7 @@ export const HOLDINGS: Holding[] = [
       'checkedInAt',
       'checkInMethod',
       'leftAt',
+      'absences',
       'bagMoves',
       'gymListed',
       'gymBag',
@@ -55,19 +59,19 @@ export const HOLDINGS: Holding[] = [
       'staffRuling',
       'staffRuledAt',
     ),
-    erasure: 'kept',
+    erasure: 'reduced',
   },
   {
     section: 'attendanceChangesMade',
     owner: attendances.staffRuledBy,
     fields: pick(attendances, 'classId', 'staffRuling', 'staffRuledAt'),
-    erasure: 'kept',
+    erasure: 'unlinked',
   },
   {
     section: 'classesTaught',
     owner: classes.instructorId,
     fields: pick(classes, 'id', 'title', 'type', 'startsAt'),
-    erasure: 'kept',
+    erasure: 'unlinked',
   },
   {
     section: 'reservations',
@@ -103,7 +107,7 @@ export const HOLDINGS: Holding[] = [
     section: 'teamMoves',
     owner: teamMoves.memberId,
     fields: { at: teamMoves.at, team: sql`(select name from teams where teams.id = team_id)` },
-    erasure: 'kept',
+    erasure: 'reduced',
   },
   {
     section: 'redemptions',
@@ -143,9 +147,14 @@ export async function readHolding(
   return rows;
 }
 
-export async function deleteHoldings(db: Db, memberId: string): Promise<void> {
+export async function eraseHoldings(db: Db, memberId: string): Promise<void> {
   for (const { owner, erasure } of HOLDINGS) {
     if (erasure === 'deleted') await db.delete(owner.table).where(eq(owner, memberId));
+    if (erasure === 'unlinked') {
+      await db.execute(
+        sql`update ${owner.table} set ${sql.identifier(owner.name)} = null where ${eq(owner, memberId)}`,
+      );
+    }
   }
   // Who blocked the member is those members' data, so it is erased but never exported.
   await db.delete(blocks).where(eq(blocks.blockedId, memberId));

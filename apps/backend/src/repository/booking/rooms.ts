@@ -66,6 +66,7 @@ const APP_COLUMNS = [
   'checkedInAt',
   'checkInMethod',
   'leftAt',
+  'absences',
   'bagMoves',
   'staffRuling',
   'staffRuledAt',

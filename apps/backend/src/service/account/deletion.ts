@@ -1,15 +1,9 @@
 import { retypesNickname } from '@gym/core/rules/retypedNickname';
-import { DAY_MS } from '@gym/core/rules/time';
 
 import type { MemberRow } from '../../db/schema/members';
-import { transact } from '../../db/transaction';
-import { inSlices } from '../../model/collections';
 import { Refusal, unauthorized } from '../../model/refusal';
-import { eraseFigures, findMembersToErase } from '../../repository/account/erasure';
 import { deleteExportsOf } from '../../repository/account/exports';
-import { deleteHoldings, findClassIdsOf } from '../../repository/account/holdings';
 import { lockProfile, updateProfile } from '../../repository/account/profiles';
-import { lockClasses } from '../../repository/classes';
 import { tombstoneId } from '../../repository/roster';
 import { memberFingerprints } from '../../security/fingerprints';
 import type { Viewer } from '../access';
@@ -18,13 +12,7 @@ import { releasePlacesOf } from '../booking/settling';
 import { transactAndScore } from '../classChanges';
 import type { Context } from '../context';
 import { signOutEverywhere } from '../sessions';
-import { dropStrikesOfDeleted } from './heldStrikes';
-
-export const ERASE_MEMBERS_DUTY = 'erase-deleted-members';
-
-const CLASSES_PER_TRANSACTION = 10;
-/** Erasure runs once more, for what a request or a class under way at the deletion wrote later. */
-const SECOND_PASS_AFTER_MS = 2 * DAY_MS;
+import { ERASE_MEMBERS_DUTY } from './erasure';
 
 type Kept = 'id' | 'gymId' | 'createdAt' | 'historyFrom' | 'codeEpoch';
 
@@ -77,31 +65,4 @@ export async function deleteAccount(ctx: Context, viewer: Viewer, typed: string)
     announceChange(ctx, tx, member.gymId, ['classes', 'compete', 'chat']);
   });
   ctx.jobs.wake(ERASE_MEMBERS_DUTY);
-}
-
-/** Every step can be repeated, and `eraseAt` moves only after the last. */
-async function erase(ctx: Context, member: MemberRow): Promise<void> {
-  const startedAt = ctx.clock.now();
-  const classIds = await findClassIdsOf(ctx.db, member.id);
-  await inSlices(classIds, CLASSES_PER_TRANSACTION, (slice) =>
-    transact(ctx.db, async (tx) => {
-      await lockClasses(tx, slice);
-      await eraseFigures(tx, member.id, slice);
-      await dropStrikesOfDeleted(tx, slice);
-    }),
-  );
-  await transactAndScore(ctx, async (tx) => {
-    await releasePlacesOf(ctx, tx, member.gymId, [member.id]);
-    await deleteHoldings(tx, member.id);
-    const secondPassAt = (member.deletedAt ?? 0) + SECOND_PASS_AFTER_MS;
-    await updateProfile(tx, member.id, { eraseAt: startedAt < secondPassAt ? secondPassAt : null });
-    announceChange(ctx, tx, member.gymId, ['me', 'chat']);
-  });
-}
-
-export async function eraseDeletedMembers(ctx: Context): Promise<void> {
-  for (const member of await findMembersToErase(ctx.db, ctx.clock.now())) {
-    // One that fails stays due, and holds up no other.
-    await erase(ctx, member).catch((err: unknown) => ctx.log.error({ err }, 'erasure failed'));
-  }
 }

@@ -1,7 +1,7 @@
 import type { ResponseOf } from '@gym/core/contracts/endpoint';
 import type { listHealthChanges } from '@gym/core/contracts/health';
 
-import { findIdsWithoutWorkout } from '../../repository/account/healthChanges';
+import { findWithdrawnWorkoutIds } from '../../repository/account/healthChanges';
 import { findUnsavedToHealth } from '../../repository/history';
 import type { Viewer } from '../access';
 import type { Context } from '../context';
@@ -16,6 +16,6 @@ export async function healthChangesOf(
   const unsaved = await findUnsavedToHealth(ctx.db, member.id, UNSAVED_PER_ANSWER);
   return {
     unsaved: unsaved.map((listed) => describeWorkout(listed, false)),
-    withdrawnIds: await findIdsWithoutWorkout(ctx.db, member.id),
+    withdrawnIds: await findWithdrawnWorkoutIds(ctx.db, member.id),
   };
 }

@@ -4,18 +4,20 @@ import type {
   AttendeeList,
   RosterMatch,
 } from '@gym/core/contracts/attendees';
-import { refuseStaffEdit, ruleOnAttendance } from '@gym/core/rules/places/actions';
+import { addOnBag, refuseStaffEdit, ruleOnAttendance } from '@gym/core/rules/places/actions';
 import type { Entry, Presence } from '@gym/core/rules/places/room';
-import { bagByGym, isListedByGym, leftBy } from '@gym/core/rules/places/room';
+import { bagByGym, isBagInUse, isListedByGym, lastBag, leftBy } from '@gym/core/rules/places/room';
 import { toIso } from '@gym/core/rules/time';
 
 import { indexBy } from '../../model/collections';
 import { notFound } from '../../model/refusal';
+import { findBagsOfGym } from '../../repository/bags';
 import type { Person } from '../../repository/booking/attendees';
 import { findPeople, findPeopleByName } from '../../repository/booking/attendees';
 import { findClasses } from '../../repository/classes';
 import type { Viewer } from '../access';
 import type { Context } from '../context';
+import { chosenBag } from './bags';
 import type { StoredRoom } from './rooms';
 import { readRooms } from './rooms';
 import { isoOrNull } from './schedule';
@@ -76,12 +78,13 @@ export async function attendeesOf(
     const person = people.get(memberId);
     const status = statusOf(entry);
     if (!person || !status) return [];
-    const bag = bagByGym(presence) ?? presence.bagMoves.at(-1)?.bag ?? place.bag;
+    const bag = lastBag(presence) ?? place.bag;
     return [
       {
         ...person,
         status,
         bagNumber: room.bags === null ? null : bag,
+        bagSetByGym: bagByGym(presence) !== null,
         sources: sourcesOf(presence),
         leftAt: isoOrNull(leftBy(presence, room.now)),
         change: changeOf(presence, people),
@@ -89,7 +92,12 @@ export async function attendeesOf(
     ];
   });
   items.sort((a, b) => a.realName.localeCompare(b.realName));
-  return { items, editable: refuseStaffEdit(room) === null };
+  const bags = room.bags === null ? [] : await findBagsOfGym(ctx.db, viewer.gym.id);
+  return {
+    items,
+    bags: bags.map(({ id, number }) => ({ id, number, taken: isBagInUse(room, null, number) })),
+    editable: refuseStaffEdit(room) === null,
+  };
 }
 
 /** It shows real names, so it works only where it is of use: on a list that can be changed. */
@@ -105,15 +113,21 @@ export async function rosterMatches(
   return findPeopleByName(ctx.db, viewer.gym.id, search.split(/\s+/), ROSTER_MATCHES);
 }
 
+/** `bagId` counts only for someone added to a bag class. */
 export async function ruleOnAttendee(
   ctx: Context,
-  { gym, member: staff }: Viewer,
+  viewer: Viewer,
   { id: classId, memberId }: { id: string; memberId: string },
   ruling: 'added' | 'removed',
+  bagId?: string | null,
 ): Promise<void> {
+  const { gym, member: staff } = viewer;
   const [person] = await findPeople(ctx.db, gym.id, [memberId]);
   if (!person) throw notFound('member');
+  const bag = await chosenBag(ctx, viewer, bagId);
   await actOnPlace(ctx, gym, { classId, memberId: person.memberId }, (room, entry) =>
-    ruleOnAttendance(room, entry, ruling, staff.id),
+    bag === null || room.bags === null
+      ? ruleOnAttendance(room, entry, ruling, staff.id)
+      : addOnBag(room, entry, bag, staff.id),
   );
 }

@@ -1,7 +1,6 @@
 import type { CheckInRequest } from '@gym/core/contracts/checkIn';
 import type { ClassSession, Reservation } from '@gym/core/contracts/classes';
 import type { ReservationRequest } from '@gym/core/contracts/reservations';
-import { tagKey } from '@gym/core/rules/names';
 import { classForTag } from '@gym/core/rules/openClasses';
 import type { PlaceRefusal } from '@gym/core/rules/places/actions';
 import {
@@ -15,47 +14,16 @@ import type { Entry, Room } from '@gym/core/rules/places/room';
 import { DAY_MS } from '@gym/core/rules/time';
 
 import { notFound, Refusal } from '../../model/refusal';
-import { findBagsById, findBagsByTag } from '../../repository/bags';
 import { findOwnReservation } from '../../repository/booking/rooms';
 import type { Viewer } from '../access';
 import { requireAccess } from '../access';
 import type { Context } from '../context';
+import { chosenBag, tappedBag } from './bags';
 import { classesBetween } from './schedule';
 import type { PlaceAction } from './turns';
 import { actOnPlace } from './turns';
 
 // What a member can do with their own place in a class.
-
-function wrongGym(): Refusal {
-  return new Refusal(403, 'wrong_gym', "This bag isn't at your gym.");
-}
-
-async function chosenBag(
-  ctx: Context,
-  { gym }: Viewer,
-  id?: string | null,
-): Promise<number | null> {
-  if (!id) return null;
-  const [bag] = await findBagsById(ctx.db, id);
-  if (!bag) throw notFound('bag');
-  if (bag.gymId !== gym.id) throw wrongGym();
-  return bag.number;
-}
-
-async function tappedBag(ctx: Context, { gym }: Viewer, tagIds: string[]): Promise<number> {
-  const keys = tagIds.map(tagKey).filter(Boolean);
-  const bags = await findBagsByTag(ctx.db, keys);
-  const [own] = keys.flatMap((key) =>
-    bags.filter((bag) => bag.tagKey === key && bag.gymId === gym.id),
-  );
-  if (own) return own.number;
-  if (bags.length > 0) throw wrongGym();
-  throw new Refusal(
-    404,
-    'unknown_tag',
-    "That tag isn't one of your gym's bags. Choose your bag by number.",
-  );
-}
 
 /** With no bag class open, the refusal is about the one that the member most likely came for. */
 async function classForTap(ctx: Context, viewer: Viewer): Promise<string> {

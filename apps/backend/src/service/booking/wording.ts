@@ -42,6 +42,8 @@ const REFUSALS: Record<Exclude<PlaceRefusal, 'too_early'>, string> = {
   class_full: 'This class is full.',
   bag_taken: 'That bag is taken. Choose another.',
   bag_required: "Choose a bag, or hold your phone to the bag's tag.",
+  bag_set_by_gym: "The gym's system has this member on another bag. Correct it there.",
+  too_many_moves: "You've changed your check-in too often in this class. Ask your instructor.",
   removed_by_staff: 'Staff took you off this class. Ask your instructor to add you back.',
   reservations_closed: 'This class is under way. Check in at the gym instead.',
   not_attending: "You aren't checked in to this class.",

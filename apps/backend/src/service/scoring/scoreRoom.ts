@@ -1,6 +1,7 @@
 import { packCredit } from '@gym/core/rules/breakdown';
 import { heartFigures, tallyHeart } from '@gym/core/rules/heartFigures';
 import { heldSeconds } from '@gym/core/rules/heartTrace';
+import { isVouchedFor } from '@gym/core/rules/places/room';
 import { placingScore, sharedRanks } from '@gym/core/rules/placement';
 import { runningTime } from '@gym/core/rules/runningTime';
 import { outerSpan } from '@gym/core/rules/spans';
@@ -16,10 +17,7 @@ import type { Room, RoomMember } from './rooms';
 import { bagHoldsIn, bodyOf, creditIn } from './rooms';
 
 function restsOnTapAlone({ attendance }: RoomMember, measured: boolean): boolean {
-  const vouched =
-    (attendance.gymListed && attendance.gymRemovedAt === null) ||
-    attendance.staffRuling === 'added';
-  return attendance.checkInMethod === 'manual' && !vouched && !measured;
+  return attendance.checkInMethod === 'manual' && !isVouchedFor(attendance) && !measured;
 }
 
 /** The workouts that a class's records add up to. `stored` holds the present ones by id. */
@@ -89,7 +87,7 @@ export function scoreRoom(
           impacts > 0 || ownTraces.some((trace) => trace.source === 'gym'),
         ),
         breakdown: { credit: packCredit(credit), zoneSec: tally.zoneSec, strikes },
-        revision: before?.revision ?? 0,
+        revision: before?.revision ?? attendance.withdrawnRevision,
       };
       return [{ workout, score: placingScore(workout) }];
     },

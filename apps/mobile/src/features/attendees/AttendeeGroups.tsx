@@ -7,7 +7,7 @@ import { useRuleOnAttendee } from '../../data/attendees';
 import { t } from '../../i18n';
 import { dotted, formatDayMonth, formatTime } from '../../i18n/format';
 import { colors } from '../../theme';
-import { ConfirmDialog, EmptyState, IconButton, Row, Section } from '../../ui';
+import { ConfirmDialog, EmptyState, IconButton, Inline, Row, Section } from '../../ui';
 import { timeNear, wallClockNear } from '../schedule/classWords';
 import { AddButton } from './AddButton';
 
@@ -38,9 +38,15 @@ function detailOf(attendee: Attendee, session: ClassSession): string {
   return [who, how, changeWords(attendee, session)].filter(Boolean).join('\n');
 }
 
-type Props = { session: ClassSession; attendees: Attendee[]; editable: boolean };
+type Props = {
+  session: ClassSession;
+  attendees: Attendee[];
+  editable: boolean;
+  /** Absent where the class has no bags. */
+  onChooseBag?: (memberId: string) => void;
+};
 
-export function AttendeeGroups({ session, attendees, editable }: Props): ReactElement {
+export function AttendeeGroups({ session, attendees, editable, onChooseBag }: Props): ReactElement {
   const rule = useRuleOnAttendee(session.id);
   const [removing, setRemoving] = useState<Attendee | null>(null);
   if (attendees.length === 0) {
@@ -55,14 +61,24 @@ export function AttendeeGroups({ session, attendees, editable }: Props): ReactEl
 
   const actionFor = (attendee: Attendee): ReactElement =>
     attendee.status === 'attended' ? (
-      <IconButton
-        icon="person-remove-outline"
-        color={colors.quiet}
-        label={t('attendees.removeFor', { name: attendee.realName })}
-        onPress={() => setRemoving(attendee)}
-      />
+      <Inline gap="none">
+        {onChooseBag && !attendee.bagSetByGym && (
+          <IconButton
+            icon="grid-outline"
+            color={attendee.bagNumber === null ? colors.accent : colors.quiet}
+            label={t('attendees.bag.chooseFor', { name: attendee.realName })}
+            onPress={() => onChooseBag(attendee.memberId)}
+          />
+        )}
+        <IconButton
+          icon="person-remove-outline"
+          color={colors.quiet}
+          label={t('attendees.removeFor', { name: attendee.realName })}
+          onPress={() => setRemoving(attendee)}
+        />
+      </Inline>
     ) : (
-      <AddButton classId={session.id} person={attendee} />
+      <AddButton classId={session.id} person={attendee} onAdded={onChooseBag} />
     );
 
   return (

@@ -13,15 +13,20 @@ import { Badge, Column, Row, Skeleton, Text, TextField } from '../../ui';
 import { QueryView } from '../query/QueryView';
 import { AddButton } from './AddButton';
 
-type Props = { classId: string; attendees: Attendee[] };
+type Props = { classId: string; attendees: Attendee[]; onAdded?: (memberId: string) => void };
 
-export function RosterSearch({ classId, attendees }: Props): ReactElement {
+export function RosterSearch({ classId, attendees, onAdded }: Props): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const search = typed.trim();
   const matches = useRosterSearch(classId, search);
   const isInClass = (id: string): boolean =>
     attendees.some(({ memberId, status }) => memberId === id && status === 'attended');
+  const added = (memberId: string): void => {
+    setTyped('');
+    onAdded?.(memberId);
+  };
+
   return (
     <Column>
       <TextField
@@ -51,7 +56,7 @@ export function RosterSearch({ classId, attendees }: Props): ReactElement {
                   isInClass(person.memberId) ? (
                     <Badge label={t('attendees.inClass')} color={colors.done} />
                   ) : (
-                    <AddButton classId={classId} person={person} onAdded={() => setTyped('')} />
+                    <AddButton classId={classId} person={person} onAdded={added} />
                   )
                 }
               />

@@ -11,13 +11,16 @@ export type Bag = ClassDetail['bags'][number];
 
 const SMALLEST_CELL = 56;
 
-type Props = {
-  session: ClassDetail;
-  chosen: number | null;
-  onChoose: (bag: Bag) => void;
-};
+type Choice = { chosen: number | null; onChoose: (bag: Bag) => void };
 
-export function BagGrid({ session, chosen, onChoose }: Props): ReactElement {
+/** A class's bags, for the member to choose their own. */
+export function BagGrid({ session, ...choice }: Choice & { session: ClassDetail }): ReactElement {
+  return <BagChoices bags={session.bags} own={ownBag(session)} {...choice} />;
+}
+
+type Props = Choice & { bags: Bag[]; own?: number | null };
+
+export function BagChoices({ bags, own, chosen, onChoose }: Props): ReactElement {
   const { t } = useTranslation();
   const [width, setWidth] = useState(0);
   const columns = Math.floor((width + space.sm) / (SMALLEST_CELL + space.sm));
@@ -29,11 +32,11 @@ export function BagGrid({ session, chosen, onChoose }: Props): ReactElement {
       style={styles.grid}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      {session.bags.map((bag) => {
+      {bags.map((bag) => {
         const { id, number } = bag;
-        const isOwn = number === ownBag(session);
-        const isTaken = bag.taken && !isOwn;
+        const isOwn = number === own;
         const isChosen = number === chosen;
+        const isTaken = bag.taken && !isOwn && !isChosen;
         const label = isOwn ? 'schedule.bagYours' : isTaken ? 'schedule.bagTaken' : 'schedule.bag';
         return (
           <Tappable

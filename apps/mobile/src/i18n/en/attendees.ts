@@ -16,6 +16,12 @@ export const attendees = {
   addFor: 'Add {{name}}',
   added: '{{name}} is in the class.',
   inClass: 'In class',
+  bag: {
+    chooseFor: 'Choose a bag for {{name}}',
+    title: 'Choose their bag',
+    hint: '{{name}} gets its strikes for the whole class. Greyed-out bags are taken.',
+    chosen: '{{name}} is on bag {{number}}.',
+  },
   removeFor: 'Remove {{name}}',
   removeTitle: 'Remove {{name}}?',
   removeMessage:

@@ -9,6 +9,7 @@ const NOTHING_SAID: Attendance = {
   checkedInAt: null,
   leftAt: null,
   bagMoves: [],
+  absences: [],
   gymBag: null,
   gymArrivedAt: null,
   gymLeftAt: null,

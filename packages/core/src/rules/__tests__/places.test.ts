@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import {
+  addOnBag,
   cancelReservation,
   checkIn,
   leaveClass,
@@ -67,6 +68,7 @@ function apply(room: Room, { does, who, bag, amount }: Step) {
       return leaveClass(room, entry);
     case 'added':
     case 'removed':
+      if (does === 'added' && bag !== null) return addOnBag(room, entry, bag, 'coach');
       return ruleOnAttendance(room, entry, does, 'coach');
     case 'listed': {
       const attended = entry.presence.staffRuling !== 'removed';
@@ -138,4 +140,16 @@ test('settling again changes nothing, and leaves nothing overdue', () => {
     const isOverdue = room.entries.some(({ place }) => (place.dueAt ?? Infinity) <= room.now);
     return JSON.stringify(room) === settled && !isOverdue;
   });
+});
+
+test("a member's moves in one class are bounded, and a repeat stays harmless", () => {
+  const room = { ...emptyRoom(), now: START };
+  const tap = (bag: number) => {
+    const refusal = checkIn(room, entryOf(room, 'a'), bag, 'tag');
+    settle(room);
+    return refusal;
+  };
+  const refusals = Array.from({ length: 301 }, (_, turn) => tap(1 + (turn % 2)));
+  expect(refusals.indexOf('too_many_moves')).toBe(300);
+  expect(tap(2)).toBeNull();
 });

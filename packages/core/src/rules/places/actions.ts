@@ -1,5 +1,5 @@
 import { DAY_MS } from '../time';
-import type { Entry, Room } from './room';
+import type { Entry, Presence, Room } from './room';
 import {
   bagByGym,
   changePlace,
@@ -9,6 +9,7 @@ import {
   hasFreePlace,
   holdsPlace,
   isAnothersBag,
+  isBagInUse,
   isExpected,
   NO_PLACE,
   NO_SHOW_AFTER_MS,
@@ -20,6 +21,8 @@ import {
 // Each action takes a settled room, and either changes it or says why not. Settle it again afterwards.
 
 export const STAFF_EDIT_MS = 7 * DAY_MS;
+/** Bounds one attendance record, and the work of scoring it. */
+const MOST_MOVES = 300;
 
 export type PlaceRefusal =
   | 'class_cancelled'
@@ -28,6 +31,8 @@ export type PlaceRefusal =
   | 'class_full'
   | 'bag_taken'
   | 'bag_required'
+  | 'bag_set_by_gym'
+  | 'too_many_moves'
   | 'removed_by_staff'
   | 'reservations_closed'
   | 'not_attending'
@@ -84,6 +89,9 @@ export function checkIn(
   if (bag === null && !gymHasChosen && !isPresent && freeBags(room).length > 0) {
     return 'bag_required';
   }
+  const takesBag = bag !== null && (!isPresent || bag !== ownBag);
+  const moves = Math.max(presence.bagMoves.length, presence.absences.length);
+  if ((takesBag || !isPresent) && moves >= MOST_MOVES) return 'too_many_moves';
 
   if (!isPresent || presence.checkedInAt === null) {
     // It must come after the gym's removal, if there was one, to outrank it.
@@ -93,12 +101,16 @@ export function checkIn(
       checkedInAt: (presence.attended ? presence.checkedInAt : null) ?? now,
       checkInMethod: presence.checkInMethod ?? method,
       leftAt: null,
+      absences:
+        presence.leftAt === null
+          ? presence.absences
+          : [...presence.absences, { from: presence.leftAt, to: room.now }],
     });
   }
   if (method === 'tag' && entry.presence.checkInMethod !== 'tag') {
     changePresence(entry, { checkInMethod: 'tag' });
   }
-  if (bag !== null && (!isPresent || bag !== ownBag)) takeBag(entry, bag, room.now);
+  if (takesBag) takeBag(entry, bag, room.now);
   if (!holdsPlace(entry)) changePlace(entry, { ...NO_PLACE, knownStart: room.startsAt });
   changePlace(entry, { status: 'checkedIn' });
   return null;
@@ -131,20 +143,36 @@ export function refuseStaffEdit(room: Room): Outcome {
   return room.now > room.runsTo + STAFF_EDIT_MS ? 'attendees_closed' : null;
 }
 
+type Ruling = NonNullable<Presence['staffRuling']>;
+
+function rulingBy(staffRuledBy: string, staffRuling: Ruling, at: number): Partial<Presence> {
+  return { attended: staffRuling === 'added', staffRuling, staffRuledAt: at, staffRuledBy };
+}
+
 export function ruleOnAttendance(
   room: Room,
   entry: Entry,
-  ruling: 'added' | 'removed',
+  ruling: Ruling,
   staffId: string,
 ): Outcome {
   const refusal = refuseStaffEdit(room);
   if (refusal || entry.presence.staffRuling === ruling) return refusal;
-  changePresence(entry, {
-    attended: ruling === 'added',
-    staffRuling: ruling,
-    staffRuledAt: room.now,
-    staffRuledBy: staffId,
-  });
+  changePresence(entry, rulingBy(staffId, ruling, room.now));
   if (ruling === 'removed' && isExpected(entry)) changePlace(entry, { status: 'cancelled' });
+  return null;
+}
+
+/** Staff's choice replaces the member's own, and covers all the time that nobody else held the bag. */
+export function addOnBag(room: Room, entry: Entry, bag: number, staffId: string): Outcome {
+  const refusal = refuseStaffEdit(room);
+  if (refusal) return refusal;
+  if ((bagByGym(entry.presence) ?? bag) !== bag) return 'bag_set_by_gym';
+  if (isBagInUse(room, entry, bag)) return 'bag_taken';
+
+  const beforeAnyTap = Math.min(checkInOpensAt(room), room.runsFrom) - 1;
+  changePresence(entry, {
+    ...rulingBy(staffId, 'added', room.now),
+    bagMoves: [{ bag, at: beforeAnyTap }],
+  });
   return null;
 }

@@ -67,6 +67,7 @@ export const NO_PRESENCE: Presence = {
   checkedInAt: null,
   checkInMethod: null,
   leftAt: null,
+  absences: [],
   bagMoves: [],
   gymListed: false,
   gymBag: null,
@@ -147,6 +148,21 @@ export function bagByGym(presence: Presence): number | null {
   return isListedByGym(presence) ? presence.gymBag : null;
 }
 
+/** The bag that the member last stood at, by the gym's word or else the app's. */
+export function lastBag(presence: Presence): number | null {
+  return bagByGym(presence) ?? presence.bagMoves.at(-1)?.bag ?? null;
+}
+
+/** Whether another attendee stands, or finished the class, at this bag, or has it reserved. */
+export function isBagInUse(room: Room, own: Entry | null, bag: number): boolean {
+  const at = Math.min(room.now, room.runsTo - 1);
+  const uses = ({ place, presence }: Entry): boolean =>
+    presence.attended
+      ? leftBy(presence, at) === null && lastBag(presence) === bag
+      : place.status === 'reserved' && place.bag === bag;
+  return room.entries.some((entry) => entry !== own && uses(entry));
+}
+
 /** Whether the gym or staff put the member in the class, whatever the member did. */
 export function isVouchedFor(presence: Presence): boolean {
   return presence.staffRuling === 'added' || isListedByGym(presence);
@@ -164,6 +180,7 @@ export function withdrawCheckIn(entry: Entry): void {
     checkedInAt: null,
     checkInMethod: null,
     leftAt: null,
+    absences: [],
     bagMoves: [],
   });
   changePlace(entry, { status: entry.place.booked ? 'reserved' : 'cancelled' });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { gymTime } from '@gym/core/rules/gymTime';
 import { HOUR_MS, MINUTE_MS, toIso } from '@gym/core/rules/time';
 
 import { bodyOf } from '../../../__tests__/support/client';
@@ -53,8 +54,21 @@ export async function busyMember(backend: TestBackend) {
       { classId: 'past', memberId: 'otto', from, samples: steady(143, 300, 540) },
     ],
     strikes: [{ classId: 'past', bag: 7, from, hits }],
-    teams: [{ id: 'red', name: 'Red Corner' }],
-    teamMembers: [{ memberId: email, teamId: 'red', since: '2026-01-01T00:00:00Z' }],
+    teams: [
+      { id: 'red', name: 'Red Corner' },
+      { id: 'blue', name: 'Blue Corner' },
+    ],
+    teamMembers: [
+      { memberId: email, teamId: 'blue', since: '2025-01-01T00:00:00Z' },
+      { memberId: email, teamId: 'red', since: '2026-01-01T00:00:00Z' },
+    ],
+    fightNights: [
+      {
+        id: 'f1',
+        date: gymTime(now - HOUR_MS, 'America/New_York').localDate,
+        teamIds: ['red', 'blue'],
+      },
+    ],
     rewardRules: [{ id: 'each', cause: 'class', points: 10, startsOn: '2026-01-01' }],
     rewardItems: [{ id: 'wraps', name: 'Hand wraps', cost: 5 }],
   };

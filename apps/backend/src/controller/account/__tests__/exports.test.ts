@@ -41,7 +41,10 @@ it("holds the member's own data, readings included, and nobody else's", async ()
     },
   ]);
   expect(file.messages).toMatchObject([{ text: said, sentAt: toIso(backend.clock.now()) }]);
-  expect(file.teamMoves).toMatchObject([{ team: 'Red Corner' }]);
+  expect(file.teamMoves.map((move: any) => move.team).sort()).toEqual([
+    'Blue Corner',
+    'Red Corner',
+  ]);
   expect(file.rewardLedger.map((entry: any) => entry.delta)).toEqual([10, -5]);
 
   const text = JSON.stringify(file);
@@ -175,4 +178,25 @@ describe('a worker that dies', () => {
     await Promise.all([buildQueuedExports(backend.ctx), buildQueuedExports(backend.ctx)]);
     expect((await member.read('/me/export')).status).toBe('ready');
   });
+});
+
+it('holds the readings and strikes of classes that are still running, attended or not', async () => {
+  const { gym, member } = await newcomer();
+  const from = toIso(backend.clock.now() - MINUTE_MS);
+  await gym.feed({
+    bags: [{ number: 7 }],
+    classes: [
+      aClass('listed', from, { type: 'bag' }),
+      aClass('unlisted', toIso(backend.clock.now())),
+    ],
+    attendance: [{ classId: 'listed', memberId: 'm1', bag: 7 }],
+    heartRate: [
+      { classId: 'listed', memberId: 'm1', from, samples: steady(150, 0, 30) },
+      { classId: 'unlisted', memberId: 'm1', from, samples: steady(160, 0, 30) },
+    ],
+    strikes: [{ classId: 'listed', bag: 7, from, hits: [[0, 400, 90]] }],
+  });
+  const file = await download((await exportOf(backend, member)).fileUrl);
+  expect(file.heartRate).toMatchObject([150, 160].map((bpm) => ({ samples: steady(bpm, 0, 30) })));
+  expect(file.strikes).toMatchObject([{ bag: 7, hits: [[0, 400, 90]] }]);
 });

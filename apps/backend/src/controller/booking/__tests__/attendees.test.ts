@@ -86,3 +86,59 @@ test('the roster search ignores case, accents and word order, and takes % as tex
   expect(await found('person')).toHaveLength(4);
   expect(await found('%%')).toEqual([]);
 });
+
+describe('a bag chosen by staff', () => {
+  const strikes = (bag: number, ...at: number[]) =>
+    at.map((minute) => ({
+      classId: 'c1',
+      bag,
+      from: iso(minutes(minute)),
+      hits: [[0, 400, 100]] as [number, number, number][],
+    }));
+
+  test.each([20, 3 * 24 * 60])(
+    'at minute %i gives the strikes of the whole class',
+    async (minute) => {
+      const { ann, coach, gym, path } = await bookingGym(backend, { type: 'bag' });
+      await backend.setTime(minutes(minute));
+      await gym.feed({ strikes: [...strikes(4, 1), ...strikes(5, 1, 2)] });
+      for (const bag of [4, 5]) {
+        await coach.put(`${path}/attendees/${ann.id}`, { bagId: await coach.bagId(bag) });
+      }
+      const { items, bags } = await coach.read(`${path}/attendees`);
+      expect(items).toMatchObject([{ bagNumber: 5, sources: ['staff'] }]);
+      expect(bags.filter((bag: any) => bag.taken)).toMatchObject([{ number: 5 }]);
+      await backend.advance(45 * 60_000);
+      expect(await ann.workouts()).toMatchObject([{ impacts: 2 }]);
+    },
+  );
+
+  test('takes nothing from whoever held that bag before', async () => {
+    const { ann, bob, coach, gym, path } = await bookingGym(backend, { type: 'bag' });
+    await backend.setTime(minutes(-30));
+    await bob.tap(4);
+    await backend.setTime(minutes(10));
+    await bob.leave();
+    await coach.put(`${path}/attendees/${ann.id}`, { bagId: await coach.bagId(4) });
+    await backend.setTime(minutes(45));
+    await gym.feed({ strikes: strikes(4, 5, 15, 25) });
+    expect(await bob.workouts()).toMatchObject([{ impacts: 1 }]);
+    expect(await ann.workouts()).toMatchObject([{ impacts: 2 }]);
+  });
+
+  test.each([5, 60])(
+    'is refused at minute %i if it is in use, or the gym has chosen',
+    async (minute) => {
+      const elsewhere = await bookingGym(backend, { type: 'bag' });
+      const { ann, bob, coach, path, gymSays } = await bookingGym(backend, { type: 'bag' });
+      await backend.setTime(minutes(minute));
+      await gymSays('bob', { bag: 4, leftAt: iso(minutes(45)) });
+      const put = async (who: { id: string }, bagId: string) =>
+        refusalOf(await coach.put(`${path}/attendees/${who.id}`, { bagId }));
+      expect(await put(ann, await coach.bagId(4))).toBe('409 bag_taken');
+      expect(await put(bob, await coach.bagId(5))).toBe('409 bag_set_by_gym');
+      expect(await put(ann, await elsewhere.coach.bagId(5))).toBe('403 wrong_gym');
+      expect((await coach.read(`${path}/attendees`)).items).toMatchObject([{ bagSetByGym: true }]);
+    },
+  );
+});

@@ -156,7 +156,7 @@ describe('undo and Leave class', () => {
     expect(refusalOf(await ann.undo())).toBe('409 recorded_by_gym');
   });
 
-  test('Leave class stops the time once, and checking in again resumes it', async () => {
+  test('Leave class stops the time once, and checking in again leaves out the time away', async () => {
     const { ann, bob, cat } = await bookingGym(backend);
     await backend.setTime(START);
     await Promise.all([ann.checkIn(), bob.checkIn()]);
@@ -169,7 +169,18 @@ describe('undo and Leave class', () => {
     expect(await ann.view()).toMatchObject({ attending: false, leftAt: iso(minutes(20)) });
     await backend.setTime(minutes(45));
     expect((await ann.workouts())[0].activeMin).toBe(20);
-    expect((await bob.workouts())[0].activeMin).toBe(45);
+    expect((await bob.workouts())[0]).toMatchObject({ activeMin: 35, durationSec: 35 * 60 });
+  });
+
+  test('leaving and coming back before the start costs nothing', async () => {
+    const { ann } = await bookingGym(backend);
+    await backend.setTime(minutes(-20));
+    await ann.checkIn();
+    await ann.leave();
+    await backend.setTime(minutes(-1));
+    await ann.checkIn();
+    await backend.setTime(minutes(45));
+    expect((await ann.workouts())[0].activeMin).toBe(45);
   });
 });
 
@@ -271,6 +282,22 @@ describe('bag classes', () => {
     await ann.leave();
     expect((await bob.tap(4)).body.bagNumber).toBe(4);
     expect(refusalOf(await ann.tap(4))).toBe('409 bag_taken');
+  });
+
+  test.each([
+    ['a tap', undefined],
+    ["the gym's word", { bag: 4 }],
+  ])('strikes on a bag held by %s are not theirs while the member is away', async (_, record) => {
+    const { ann, gym, gymSays } = await bookingGym(backend, BAG);
+    await backend.setTime(START);
+    await (record ? gymSays('ann', record) : ann.tap(4));
+    await backend.setTime(minutes(10));
+    await ann.leave();
+    await backend.setTime(minutes(20));
+    await ann.tap(4);
+    await backend.setTime(minutes(45));
+    await gym.feed({ strikes: [5, 15, 25].map((minute) => strikeOn(4, minutes(minute))) });
+    expect((await ann.workouts())[0]).toMatchObject({ impacts: 2, activeMin: 35 });
   });
 
   test("the gym's word on a bag beats a tap and a reservation", async () => {

@@ -2,13 +2,13 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { backendForFile, openApp } from '../../../__tests__/support/app';
 import { press } from '../../../__tests__/support/signIn';
-import { classGym, engineRoom, minutes } from '../../checkIn/__tests__/classGym';
+import { classGym, engineRoom, heavyHitters, minutes } from '../../checkIn/__tests__/classGym';
 
 const backend = backendForFile();
 
-async function afterTheClass(minute: number) {
-  const setting = await classGym(backend, [engineRoom()], { at: minutes(minute) });
-  await setting.gym.feed({ attendance: [{ classId: 'engine', memberId: 'bob' }] });
+async function afterTheClass(minute: number, plan = engineRoom()) {
+  const setting = await classGym(backend, [plan], { at: minutes(minute) });
+  await setting.gym.feed({ attendance: [{ classId: plan.id, memberId: 'bob', bag: 2 }] });
   const phone = await openApp(backend, { member: setting.coach });
   phone.navigate('Attendees', { classId: setting.classId });
   await screen.findByText('Bob Lindqvist');
@@ -25,6 +25,20 @@ test('staff add a member from the roster and remove another, and the list says w
   await press('Remove Bob Lindqvist');
   await press('Remove from class');
   await screen.findByText(/Removed by Dana Reyes/);
+});
+
+test('staff choose the bag of someone whom they add to a bag class, and can change it', async () => {
+  await afterTheClass(60, heavyHitters());
+  expect(screen.queryByLabelText('Choose a bag for Bob Lindqvist')).toBeNull();
+  await userEvent.type(screen.getByLabelText('Add a member'), 'oka');
+  await press('Add Ann Okafor');
+  expect(await screen.findByRole('radio', { name: 'Bag 2, taken' })).toBeDisabled();
+  await press('Bag 4', 'radio');
+  await screen.findByText(/· Bag 4/);
+
+  await press('Choose a bag for Ann Okafor');
+  await press('Bag 5', 'radio');
+  await screen.findByText(/· Bag 5/);
 });
 
 test("staff correct the class's real times, with a bad one explained in place", async () => {
