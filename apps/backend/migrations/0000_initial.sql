@@ -5,6 +5,7 @@ CREATE TABLE "attendances" (
 	"checked_in_at" timestamp with time zone,
 	"check_in_method" text,
 	"left_at" timestamp with time zone,
+	"absences" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"bag_moves" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"gym_listed" boolean DEFAULT false NOT NULL,
 	"gym_bag" integer,
@@ -14,6 +15,7 @@ CREATE TABLE "attendances" (
 	"staff_ruling" text,
 	"staff_ruled_at" timestamp with time zone,
 	"staff_ruled_by" uuid,
+	"withdrawn_revision" integer DEFAULT 0 NOT NULL,
 	"attended" boolean GENERATED ALWAYS AS (case when staff_ruling is not null then staff_ruling = 'added' when gym_removed_at is not null then coalesce(checked_in_at > gym_removed_at, false) else gym_listed or checked_in_at is not null end) STORED NOT NULL
 );
 --> statement-breakpoint
@@ -360,6 +362,7 @@ ALTER TABLE "workouts" ADD CONSTRAINT "workouts_class_id_classes_id_fk" FOREIGN 
 ALTER TABLE "workouts" ADD CONSTRAINT "workouts_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "attendances_one_each" ON "attendances" USING btree ("class_id","member_id");--> statement-breakpoint
 CREATE INDEX "attendances_by_member" ON "attendances" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "attendances_by_staff" ON "attendances" USING btree ("staff_ruled_by") WHERE staff_ruled_by is not null;--> statement-breakpoint
 CREATE INDEX "blocks_by_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "messages_by_channel" ON "messages" USING btree ("channel_id","position");--> statement-breakpoint
 CREATE INDEX "messages_hidden" ON "messages" USING btree ("gym_id") WHERE state = 'hidden';--> statement-breakpoint
