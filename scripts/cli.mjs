@@ -1,4 +1,7 @@
 // `gym-class-tracking` from the sources, for `npm start` and `npm run cli`.
+import { pathToFileURL } from 'node:url';
+
+import { ensureBundle } from './lib/bundle.mjs';
 import { ensureInstalled, ensureWebBuild } from './lib/checkout.mjs';
 
 const PARENT_CHECK_MS = 200;
@@ -20,5 +23,4 @@ if (script === 'start') ensureWebBuild();
 // npm runs scripts in the checkout's root, but paths are meant from where the caller stands.
 if (script === 'cli') process.chdir(process.env.INIT_CWD);
 
-(await import('tsx/esm/api')).register();
-await import('../apps/backend/src/cli/main.ts');
+await import(pathToFileURL(await ensureBundle()).href);

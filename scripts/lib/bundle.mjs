@@ -1,11 +1,33 @@
-import { cpSync } from 'node:fs';
+import {
+  cpSync,
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  renameSync,
+  rmSync,
+  statSync,
+  symlinkSync,
+} from 'node:fs';
 import { join } from 'node:path';
 
-import { readJson, ROOT } from './checkout.mjs';
+import { lastChangeMs, readJson, ROOT, WEB_BUILD } from './checkout.mjs';
+
+const SOURCES = [
+  'apps/backend/src',
+  'apps/backend/migrations',
+  'apps/backend/package.json',
+  'apps/gym-simulator',
+  'packages/core',
+  'scripts/lib',
+  'package-lock.json',
+];
+const CACHE = join(ROOT, 'node_modules/.cache/commands');
+// A running server loads some of its files late, so an outdated bundle is not removed at once.
+const OUTDATED_KEPT_MS = 24 * 3_600_000;
 
 /** The commands and their migrations, as the package ships them. */
 export async function bundleCommands(outdir) {
-  const { build } = await import('esbuild');
+  const { build, stop } = await import('esbuild');
   const { dependencies } = readJson('package.json');
   await build({
     entryPoints: [join(ROOT, 'apps/backend/src/cli/main.ts')],
@@ -13,6 +35,9 @@ export async function bundleCommands(outdir) {
     outExtension: { '.js': '.mjs' },
     bundle: true,
     splitting: true,
+    // Node keeps the source text in memory.
+    minifyWhitespace: true,
+    lineLimit: 200,
     format: 'esm',
     platform: 'node',
     target: 'node20',
@@ -27,5 +52,33 @@ export async function bundleCommands(outdir) {
     },
     logLevel: 'warning',
   });
+  await stop();
   cpSync(join(ROOT, 'apps/backend/migrations'), join(outdir, 'migrations'), { recursive: true });
+}
+
+/** The entry of a bundle of the checkout as it is now. It starts sooner and runs leaner than the sources. */
+export async function ensureBundle() {
+  const folder = join(
+    CACHE,
+    String(Math.max(...SOURCES.map((path) => lastChangeMs(join(ROOT, path))))),
+  );
+  const entry = join(folder, 'main.mjs');
+  if (existsSync(entry)) return entry;
+
+  mkdirSync(CACHE, { recursive: true });
+  for (const path of readdirSync(CACHE).map((name) => join(CACHE, name))) {
+    const builtMs = statSync(path, { throwIfNoEntry: false })?.mtimeMs;
+    if (builtMs < Date.now() - OUTDATED_KEPT_MS) rmSync(path, { recursive: true, force: true });
+  }
+  const draft = `${folder}-${process.pid}`;
+  await bundleCommands(draft);
+  symlinkSync(WEB_BUILD, join(draft, 'web'), 'junction');
+  try {
+    renameSync(draft, folder);
+  } catch (error) {
+    // Another command got there first.
+    if (!existsSync(entry)) throw error;
+    rmSync(draft, { recursive: true });
+  }
+  return entry;
 }

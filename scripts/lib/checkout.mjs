@@ -47,7 +47,7 @@ export function ensureInstalled() {
   npm(['ci', '--ignore-scripts', '--include=dev', '--no-audit', '--no-fund']);
 }
 
-function lastChangeMs(path) {
+export function lastChangeMs(path) {
   const stats = statSync(path);
   if (!stats.isDirectory()) return stats.mtimeMs;
   const sources = readdirSync(path).filter((name) => !NOT_SOURCE.test(name));
