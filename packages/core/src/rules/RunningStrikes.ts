@@ -5,7 +5,8 @@ import { tallyStrikes } from './strikeFigures';
 import type { Strike, StrikeLog } from './strikeLog';
 import { STRIKE_WIDTH, strikeLogOf, strikesIn } from './strikeLog';
 
-const REMEMBERED_NUMBERS = 64 * STRIKE_WIDTH;
+/** A bag remembers this many of its latest strikes, or up to half as many again. */
+const REMEMBERED_NUMBERS = 40 * STRIKE_WIDTH;
 
 /** `recent` is a log of every strike after `forgottenUpTo`. */
 type Bag = { holds: BagHold[]; recent: number[]; forgottenUpTo: number };
@@ -17,11 +18,11 @@ function placeIn(log: readonly number[], at: number): number {
   return place;
 }
 
-function forgetOldest(bag: Bag): void {
-  const excess = bag.recent.length - REMEMBERED_NUMBERS;
-  if (excess <= 0) return;
-  bag.forgottenUpTo = bag.recent[excess - STRIKE_WIDTH] as number;
-  bag.recent.copyWithin(0, excess).length = REMEMBERED_NUMBERS;
+/** Keeps the last strikes of `log`, which ends with the bag's newest. */
+function remember(bag: Bag, log: StrikeLog): void {
+  const excess = Math.max(0, log.length - REMEMBERED_NUMBERS);
+  bag.forgottenUpTo = log[excess - STRIKE_WIDTH] ?? bag.forgottenUpTo;
+  bag.recent = Array.from(log.slice(excess));
 }
 
 /** A room's strike tally as its class goes on. It keeps sums, and few of the strikes themselves. */
@@ -43,8 +44,7 @@ export class RunningStrikes {
   append(number: number, log: StrikeLog): void {
     const bag = this.bagOf(number);
     tallyStrikes(this.tally, number, log, bag.holds, this.stretches);
-    bag.recent.push(...log.slice(-REMEMBERED_NUMBERS - STRIKE_WIDTH));
-    forgetOldest(bag);
+    remember(bag, log.length > REMEMBERED_NUMBERS ? log : [...bag.recent, ...log]);
   }
 
   /** False when a strike may replace one that is already counted: the tally must then be started again. */
@@ -61,7 +61,7 @@ export class RunningStrikes {
       } else if (recent[place + 1] !== force || recent[place + 2] !== score) return false;
     }
     tallyStrikes(this.tally, number, unseen, bag.holds, this.stretches);
-    forgetOldest(bag);
+    if (recent.length > 1.5 * REMEMBERED_NUMBERS) remember(bag, recent);
     return true;
   }
 

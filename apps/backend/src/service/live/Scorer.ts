@@ -2,6 +2,7 @@ import type { ClockFrameData } from '@gym/core/contracts/live';
 import type { BagHold } from '@gym/core/rules/bagHolds';
 import type { Stretch } from '@gym/core/rules/classClock';
 import { presenceOf } from '@gym/core/rules/credit';
+import type { HeartFigures } from '@gym/core/rules/heartFigures';
 import { heartFigures } from '@gym/core/rules/heartFigures';
 import { HOLD_SEC, latestReading } from '@gym/core/rules/heartTrace';
 import { placingScore, sharedRanks } from '@gym/core/rules/placement';
@@ -25,7 +26,21 @@ import { shownClock } from './shownClock';
 /** Bounds what must be read to show a class from any point of its log. */
 const CHECKPOINT_EVERY = 128;
 
-type Seat = { memberId: string; heart: RunningHeart; leavesAt: number; holds: BagHold[] };
+type Seat = {
+  memberId: string;
+  heart: RunningHeart;
+  leavesAt: number;
+  holds: BagHold[];
+  /** Phones upload one by one, so most of a room's figures stand from one event to the next. */
+  figured: { second: number; figures: HeartFigures } | null;
+};
+
+function heartFiguresAt(seat: Seat, second: number): HeartFigures {
+  if (seat.figured?.second !== second) {
+    seat.figured = { second, figures: heartFigures(seat.heart.tallyAt(second)) };
+  }
+  return seat.figured.figures;
+}
 
 function sameRow(row: SeatRow, other: SeatRow | undefined): boolean {
   return other !== undefined && row.every((value, column) => value === other[column]);
@@ -70,6 +85,7 @@ export class Scorer {
         ),
         leavesAt: presenceOf(attendance).to,
         holds: holds.filter((hold) => hold.memberId === member.id).sort((a, b) => b.from - a.from),
+        figured: null,
       };
     });
     // The same order on every instance, since rows name their seat by its place.
@@ -88,7 +104,10 @@ export class Scorer {
   /** False when the sums cannot absorb it, which leaves this scorer of no further use. */
   take({ readings, strikes }: LiveIntake): boolean {
     for (const [memberId, source, fromMs, samples] of readings) {
-      this.byMember.get(memberId)?.heart.add(source, fromMs, samples);
+      const seat = this.byMember.get(memberId);
+      if (!seat) continue;
+      seat.heart.add(source, fromMs, samples);
+      seat.figured = null;
     }
     return strikes.every(([bag, fromMs, hits]) => this.strikes.add(bag, strikesOf(fromMs, hits)));
   }
@@ -108,9 +127,7 @@ export class Scorer {
     const scores: (number | null)[] = [];
     const rows = this.seats.map((seat, index) => {
       const { heart } = seat;
-      const { cardioPts, activeMin, estimatedMin, calories, avgHr } = heartFigures(
-        heart.tallyAt(second),
-      );
+      const { cardioPts, activeMin, estimatedMin, calories, avgHr } = heartFiguresAt(seat, second);
       const struck = strikeFigures(this.strikes.roundsOf(seat.memberId));
       scores.push(
         placingScore({ powerPts: struck.powerPts, impacts: struck.impacts, cardioPts, avgHr }),
