@@ -3,7 +3,7 @@ import { Argument, Command, InvalidArgumentError, Option } from 'commander';
 import manifest from '../../package.json';
 import { loadSettingsFile, USUAL_SETTINGS_FILE } from './environment';
 import { addGymCommand, listGymsCommand, rotateKeyCommand } from './gyms';
-import { DATE_ORDERS } from './import/dates';
+import { DATE_ORDERS } from './import/stamps';
 import { importCommand } from './import/importCommand';
 import { IMPORTERS } from './import/runImport';
 import { init } from './init';

@@ -46,6 +46,34 @@ describe('classes', () => {
     expect(causes).toEqual({ 2: like('never happened'), 3: like('twice'), 4: like('no time') });
   });
 
+  it.each([
+    ['1/14/2027', '12/30/1899 6:30 PM'],
+    ['1/14/2027 12:00:00 AM', '18.30'],
+    ['Thu 14 Jan 2027', '18h30'],
+    ['46401', '0.770833333'],
+    ['', '46401.770833333'],
+  ])('reads the date "%s" with the time "%s"', async (date, time) => {
+    const gym = await gymToImportInto(backend);
+    await gym.importFile('classes', ['Type,Date,Start,Duration', `bag,${date},${time},45`]);
+    expect(await gym.schedule()).toMatchObject([{ localDate: '2027-01-14', localTime: '18:30' }]);
+  });
+
+  it('reads lengths as they are written, and rejects those that could be hours or minutes', async () => {
+    const gym = await gymToImportInto(backend);
+    const { causes } = await gym.importFile('classes', [
+      'Type,Start,Duration,Rounds,Round Minutes,Rest Minutes',
+      'bag,2027-01-04 6pm,1 hr 15 min,,,',
+      'bag,2027-01-05 6pm,,3,3:00,1',
+      'bag,2027-01-06 6pm,1.5,,,',
+      'bag,2027-01-07 6pm,,3,03:00:00,',
+    ]);
+    expect(causes).toEqual({ 4: like('hours or minutes'), 5: like('in hours') });
+    expect(await gym.schedule()).toMatchObject([
+      { roundSec: 4500 },
+      { roundSec: 180, restSec: 60 },
+    ]);
+  });
+
   it('knows a class without an id by its start and title', async () => {
     const gym = await gymToImportInto(backend);
     await gym.feed({ classes: [aClass('c1', '2027-01-14T23:00:00Z', { title: 'Engine Room' })] });
@@ -87,6 +115,17 @@ describe('attendance', () => {
     expect(workouts).toMatchObject([{ externalClassId: 'c2' }, { externalClassId: 'c1' }]);
     expect(await gym.workoutsOf('m1')).toEqual(workouts);
     expect(await gym.workoutsOf('m2')).toEqual([]);
+  });
+
+  it('gives no credit where a column of its own marks a no-show or a late cancellation', async () => {
+    const gym = await gymWithClasses();
+    await gym.importFile('attendance', [
+      'Class ID,Client ID,Late Cancel,No-show',
+      'c1,m1,Yes,No',
+      'c2,m1,No,Yes',
+      'c3,m1,No,No',
+    ]);
+    expect(await gym.workoutsOf('m1')).toMatchObject([{ externalClassId: 'c3' }]);
   });
 
   it('finds the member and the class where the file has no ids', async () => {

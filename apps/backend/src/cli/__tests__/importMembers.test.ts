@@ -194,7 +194,10 @@ describe('with no id column', () => {
     await backend.advance(31 * 86_400_000);
 
     for (const row of ['Ann Roe,ann@example.com,', 'Ann Roe,new@example.com,1990-01-20']) {
-      expect((await gym.importFile('members', [HEADER, row])).rejected).toEqual([]);
+      expect(await gym.importFile('members', [HEADER, row])).toMatchObject({
+        accepted: 0,
+        skipped: 1,
+      });
       expect(await gym.roster()).toEqual([]);
     }
   });

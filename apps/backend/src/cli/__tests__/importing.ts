@@ -11,9 +11,9 @@ import { runImport, type ImportKind, type ImportOptions, type Tally } from '../i
 
 export const WORKBOOK = fs.readFileSync(new URL('fixtures/front-desk.xlsx', import.meta.url));
 
-/** A gym in New York, with the importer pointed at it. */
-export async function gymToImportInto(backend: TestBackend) {
-  const gym = await backend.addGym();
+/** A gym, by default in New York, with the importer pointed at it. */
+export async function gymToImportInto(backend: TestBackend, timezone = 'America/New_York') {
+  const gym = await backend.addGym({ timezone });
   const { db } = backend.ctx;
 
   async function importFile(

@@ -3,10 +3,9 @@ import { feedAttendance, type FeedAttendance } from '@gym/core/contracts/feed';
 import { groupBy } from '../../model/collections';
 import { instantReader } from './dates';
 import { inBatches, readRows, sift, type Importer } from './job';
-import { matchPeople, MEMBER_ID_HEADERS, PERSON_HEADERS, personReader } from './people';
+import { matchPeople, MEMBER_ID_HEADERS, onlyId, PERSON_HEADERS, personReader } from './people';
 import { CLASS_ID_HEADERS, matchSessions, START_HEADERS, TITLE_HEADERS } from './sessions';
-import type { Row } from './spreadsheet';
-import type { Table } from './table';
+import type { Row, Table } from './table';
 import { checked, idCell, NO, refuseEmpty, RowError, wholeNumber, wordReader, YES } from './values';
 
 const HEADERS = {
@@ -18,7 +17,17 @@ const HEADERS = {
   bag: ['Bag Number', 'Bag No'],
   arrivedAt: ['Arrived', 'Arrival Time'],
   leftAt: ['Left', 'Departure Time'],
-  status: ['Attendance Status', 'Attendance', 'Attended', 'Visit Status', 'Status'],
+  status: [
+    'Attendance Status',
+    'Attendance',
+    'Attended',
+    'Signed In',
+    'Visit Status',
+    'Booking Status',
+    'Status',
+  ],
+  noShow: ['No Show', 'Missed', 'Absent'],
+  cancelled: ['Late Cancel', 'Late Cancelled', 'Late Canceled', 'Canceled'],
 };
 type Field = keyof typeof HEADERS;
 
@@ -39,6 +48,7 @@ function groupedByClass(table: Table<Field>): Row[] {
 
 export const attendanceImporter: Importer<Field, FeedAttendance> = {
   layout: {
+    sheet: 'attendance',
     headers: HEADERS,
     lacks(has) {
       if (!has('memberId') && !has('email') && !has('birthDate'))
@@ -56,6 +66,9 @@ export const attendanceImporter: Importer<Field, FeedAttendance> = {
       ? undefined
       : instantReader(table, ['start', 'date'], calendar);
     const readStatus = wordReader(table, 'status', STATUSES, job.taught);
+    const absenceReaders = (['noShow', 'cancelled'] as const).map((field) =>
+      wordReader(table, field, { absent: YES, attended: NO }, job.taught),
+    );
     const momentReader = (field: Field) => {
       const read = table.has(field)
         ? instantReader(table, [field, 'start', 'date'], calendar)
@@ -69,7 +82,8 @@ export const attendanceImporter: Importer<Field, FeedAttendance> = {
     for (const rows of inBatches(groupedByClass(table))) {
       const visits = readRows(job, rows, (row) => {
         const status = readStatus(row);
-        if (status === 'absent') return undefined;
+        if (status === 'absent' || absenceReaders.some((read) => read(row) === 'absent'))
+          return undefined;
         const startsAt = readStart?.(row);
         if (readStart && !startsAt) throw new RowError('It does not say when the class started.');
         return {
@@ -94,7 +108,7 @@ export const attendanceImporter: Importer<Field, FeedAttendance> = {
       );
 
       yield sift(job, visits, ({ record: { person, startsAt, title, ...visit } }) => {
-        const memberId = person ? matchOf(person).ids[0] : visit.memberId;
+        const memberId = person ? onlyId(matchOf(person)) : visit.memberId;
         if (!memberId)
           throw new RowError('No member has this email and name, or this name and birth date.');
         const classes = startsAt ? startingAt(startsAt, title) : [];

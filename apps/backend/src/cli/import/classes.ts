@@ -2,6 +2,7 @@ import { feedClass, LONGEST_CLASS_SEC, type FeedClass } from '@gym/core/contract
 import { plannedSec } from '@gym/core/rules/classClock';
 
 import { instantReader } from './dates';
+import { classSec, roundSec } from './durations';
 import {
   inBatches,
   readRows,
@@ -12,19 +13,9 @@ import {
   type Job,
 } from './job';
 import { CLASS_ID_HEADERS, matchSessions, START_HEADERS, TITLE_HEADERS } from './sessions';
-import type { Row } from './spreadsheet';
-import { plainWord, type Table } from './table';
-import {
-  checked,
-  idCell,
-  NO,
-  refuseEmpty,
-  RowError,
-  seconds,
-  wholeNumber,
-  wordReader,
-  YES,
-} from './values';
+import type { Row, Table } from './table';
+import { checked, idCell, NO, refuseEmpty, RowError, wholeNumber, wordReader, YES } from './values';
+import { plainWord } from './words';
 
 const DAY_SEC = 86_400;
 
@@ -45,9 +36,10 @@ const HEADERS = {
   ],
   roundMin: ['Round Minutes', 'Round Mins', 'Round Length (min)', 'Round Length (minutes)'],
   restSec: ['Rest Seconds', 'Rest Secs', 'Rest (s)'],
-  capacity: ['Max Capacity', 'Places', 'Spots', 'Class Size'],
+  restMin: ['Rest Minutes', 'Rest Mins'],
+  capacity: ['Max Capacity', 'Total Capacity', 'Places', 'Spots', 'Class Size'],
   instructorId: ['Staff ID', 'Coach ID', 'Trainer ID'],
-  cancelled: ['Canceled'],
+  cancelled: ['Canceled', 'Is Cancelled', 'Is Canceled'],
   status: ['Class Status'],
 };
 type Field = keyof typeof HEADERS;
@@ -64,13 +56,13 @@ type Timing = Pick<FeedClass, 'rounds' | 'roundSec' | 'restSec'>;
 /** A class given only by its length is one long round. */
 function timing(table: Table<Field>, row: Row, untilEndSec: () => number | undefined): Timing {
   const givenRounds = wholeNumber(table, row, 'rounds');
-  const restSec = seconds(table, row, 'restSec', 's');
+  const restSec = roundSec(table, row, 'restSec', 's') ?? roundSec(table, row, 'restMin', 'm');
   const givenRoundSec =
-    seconds(table, row, 'roundSec', 's') ?? seconds(table, row, 'roundMin', 'm');
+    roundSec(table, row, 'roundSec', 's') ?? roundSec(table, row, 'roundMin', 'm');
   if (givenRounds !== undefined && givenRoundSec !== undefined) {
     return { rounds: givenRounds, roundSec: givenRoundSec, restSec };
   }
-  const totalSec = seconds(table, row, 'duration', 'm') ?? untilEndSec();
+  const totalSec = classSec(table, row, 'duration') ?? untilEndSec();
   if (totalSec === undefined)
     throw new RowError('It needs rounds and their length, a duration or an end time.');
   const rounds = givenRounds || 1;
@@ -99,6 +91,7 @@ async function identify(job: Job<Field>, entries: Entry<FeedClass>[]): Promise<E
 
 export const classImporter: Importer<Field, FeedClass> = {
   layout: {
+    sheet: 'classes',
     headers: HEADERS,
     lacks(has) {
       if (!has('start') && !has('date')) return 'a start column';

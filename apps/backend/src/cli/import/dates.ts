@@ -1,69 +1,20 @@
 import { toIso } from '@gym/core/rules/time';
 import { instantsAt } from '@gym/core/rules/wallClock';
-import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
-import { isValid } from 'date-fns/isValid';
-import { parse } from 'date-fns/parse';
 import { parseISO } from 'date-fns/parseISO';
 
-import type { Row } from './spreadsheet';
-import type { Table } from './table';
+import { remembered } from './remembered';
+import {
+  calendarDate,
+  clockTime,
+  DATE_ORDERS,
+  DAY_AND_MONTH,
+  MIDNIGHT,
+  splitStamp,
+  type DateOrder,
+} from './stamps';
+import type { Row, Table } from './table';
 import { refuse, RowError } from './values';
-
-export const DATE_ORDERS = ['dmy', 'mdy'] as const;
-export type DateOrder = (typeof DATE_ORDERS)[number];
-
-const TIME =
-  /(?:^|[ T,]+(?:at )?)(\d{1,2}(?::\d\d(?::\d\d)?(?:\.\d+)?)(?: ?[ap]\.?m\.?)?|\d{1,2}(?:\.\d\d)? ?[ap]\.?m\.?) ?(Z|UTC|GMT|[+-]\d\d(?::?\d\d)?)?$/i;
-const TIME_FORMATS = ['H:mm', 'H:mm:ss', 'h:mma', 'h:mm:ssa', 'ha'];
-const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /i;
-const NUMERIC = /^(\d{1,2}) (\d{1,2}) (\d{2}|\d{4})$/;
-const NAMED_MONTHS = ['d MMMM', 'MMMM d'];
-const EXCEL_DAY_ZERO = new Date(1899, 11, 30);
-
-type Stamp = { date: string; time?: string; offset?: string };
-
-/** Splits a cell into its date, with single spaces between the parts, its time and its offset. */
-function splitStamp(text: string): Stamp {
-  const match = TIME.exec(text);
-  const date = text
-    .slice(0, match?.index)
-    .replace(WEEKDAY, '')
-    .replace(/(\d)(st|nd|rd|th)\b/i, '$1')
-    .replace(/\bsept\b/i, 'Sep')
-    .replace(/[\s/.,\-–]+/g, ' ')
-    .trim();
-  return { date, time: match?.[1], offset: match?.[2] };
-}
-
-function firstParse(text: string, formats: string[], reference: Date): Date | undefined {
-  for (const pattern of formats) {
-    const parsed = parse(text, pattern, reference);
-    if (isValid(parsed)) return parsed;
-  }
-  return undefined;
-}
-
-/** `latestYear` places a two-digit year in the century that ends there. */
-function calendarDate(date: string, order: DateOrder, latestYear: number): string | undefined {
-  if (/^\d{5}$/.test(date)) return format(addDays(EXCEL_DAY_ZERO, Number(date)), 'yyyy-MM-dd');
-  const year = / \d{2}$/.test(date) ? 'yy' : 'yyyy';
-  const dayAndMonth = NUMERIC.test(date) ? [order === 'dmy' ? 'd M' : 'M d'] : NAMED_MONTHS;
-  const formats = /^\d{4}/.test(date)
-    ? ['yyyy M d', 'yyyyMMdd', 'yyyy MMMM d']
-    : dayAndMonth.map((start) => `${start} ${year}`);
-  const parsed = firstParse(date, formats, new Date(latestYear - 49, 0));
-  return parsed && parsed.getFullYear() >= 1000 ? format(parsed, 'yyyy-MM-dd') : undefined;
-}
-
-function clockTime(time: string): string | undefined {
-  const plain = time
-    .replace(/(:\d\d)\.\d+/, '$1')
-    .replace(/(\d)\.(\d)/, '$1:$2')
-    .replace(/[ .]/g, '');
-  const parsed = firstParse(plain, TIME_FORMATS, new Date(2000, 0, 1));
-  return parsed && format(parsed, 'HH:mm:ss');
-}
 
 function gymInstant(date: string, time: string, timezone: string): string {
   const [at, again] = instantsAt(date, time, timezone);
@@ -80,10 +31,10 @@ function columnOrder<F extends string>(table: Table<F>, field: F): DateOrder {
   const seen = new Set<string>();
   for (const row of table.rows) {
     const value = table.cell(row, field);
-    if (seen.has(value) || table.damage(row)) continue;
+    if (seen.has(value) || row.damage) continue;
     seen.add(value);
     const { date } = splitStamp(value);
-    const [, first, second] = NUMERIC.exec(date) ?? [];
+    const [, first, second] = DAY_AND_MONTH.exec(date) ?? [];
     if (Number(first) === Number(second) || first === undefined) continue;
     const [only, other] = DATE_ORDERS.filter((order) => calendarDate(date, order, 2050));
     if (only) examples[other ? 'either' : only] ??= `"${value}" on line ${row.line}`;
@@ -103,18 +54,8 @@ function columnOrder<F extends string>(table: Table<F>, field: F): DateOrder {
   return mdy ? 'mdy' : 'dmy';
 }
 
-function remembered<T>(compute: (key: string) => T): (key: string) => T {
-  const results = new Map<string, T>();
-  return (key) => {
-    if (!results.has(key)) results.set(key, compute(key));
-    return results.get(key) as T;
-  };
-}
-
 export type Calendar = { timezone: string; dateOrder?: DateOrder; today: Date };
 type CellReader = (row: Row) => string | undefined;
-
-const NOT_A_DATE = 'is not a date. Write it like 1996-05-01.';
 
 export function birthDateReader<F extends string>(
   table: Table<F>,
@@ -123,13 +64,16 @@ export function birthDateReader<F extends string>(
 ): CellReader {
   const order = calendar.dateOrder ?? columnOrder(table, field);
   const today = format(calendar.today, 'yyyy-MM-dd');
-  const read = remembered((value) =>
-    calendarDate(splitStamp(value).date, order, calendar.today.getFullYear()),
-  );
+  const read = remembered((value) => {
+    const { date, time } = splitStamp(value);
+    if (date) return calendarDate(date, order, calendar.today.getFullYear());
+    return time && clockTime(time) === MIDNIGHT ? null : undefined;
+  });
   return (row) => {
     const value = table.cell(row, field);
-    if (value === '' || value === '0000-00-00') return undefined;
-    const date = read(value) ?? refuse(table, row, field, NOT_A_DATE);
+    const date = value === '' ? null : read(value);
+    if (date === null) return undefined;
+    if (!date) refuse(table, row, field, 'is not a date. Write it like 1996-05-01.');
     return date > today ? refuse(table, row, field, 'is in the future.') : date;
   };
 }
@@ -172,7 +116,10 @@ export function instantReader<F extends string>(
     );
     const date =
       stamps.find((stamp) => stamp.date)?.date ?? refuse(table, row, first.field, 'has no date.');
-    const timed = stamps.find((stamp) => stamp.time);
+    // Databases print a plain date with the time 00:00.
+    const timed = stamps.find(
+      ({ time }, index) => time && !(time === MIDNIGHT && filled[index]?.field === 'date'),
+    );
     const time = timed?.time ?? usualTime ?? refuse(table, row, first.field, 'has no time of day.');
     return (
       combine(`${date} ${time} ${timed?.offset ?? ''}`) ??

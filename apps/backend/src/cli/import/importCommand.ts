@@ -12,7 +12,7 @@ function report({ accepted, skipped, rejected, warnings }: Tally, dryRun = false
     warn(`Rejected line ${line}: ${cause}`);
   const counts = [
     `${accepted} ${dryRun ? 'would be imported' : 'imported'}`,
-    ...(skipped > 0 ? [`${skipped} skipped (repeated or not attended)`] : []),
+    ...(skipped > 0 ? [`${skipped} skipped (repeats, absences or deleted members)`] : []),
     `${rejected.length} rejected`,
   ];
   say(`${counts.join(', ')}.${dryRun ? ' This was a dry run: nothing changed.' : ''}`);

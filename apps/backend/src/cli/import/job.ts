@@ -1,11 +1,11 @@
 import type { ServerClient } from '@gym/simulator/serverClient';
 
 import type { Calendar } from './dates';
-import type { Row } from './spreadsheet';
-import type { Layout, Table } from './table';
+import type { Layout } from './header';
+import type { Row, Table } from './table';
 import { RowError } from './values';
 
-export const BATCH_ROWS = 1000;
+const BATCH_ROWS = 1000;
 
 export type Entry<T> = { line: number; record: T };
 
@@ -58,8 +58,7 @@ export function readRows<F extends string, T>(
   read: (row: Row) => T | undefined,
 ): Entry<T>[] {
   return sift(job, rows, (row) => {
-    const damage = job.table.damage(row);
-    if (damage) throw new RowError(damage);
+    if (row.damage) throw new RowError(row.damage);
     return read(row);
   });
 }

@@ -13,7 +13,8 @@ import {
   type Importer,
   type Job,
 } from './job';
-import { matchPeople, MEMBER_ID_HEADERS, PERSON_HEADERS, personReader } from './people';
+import { matchPeople, MEMBER_ID_HEADERS, onlyId, PERSON_HEADERS, personReader } from './people';
+import { MIDNIGHT } from './stamps';
 import { checked, idCell, NO, refuseEmpty, RowError, wordReader, YES } from './values';
 
 const HEADERS = {
@@ -43,8 +44,9 @@ async function identify(job: Job<Field>, entries: Entry<Details>[]): Promise<Ent
   const newIds = new Map<string, string>();
 
   const identified = sift(job, entries, ({ record }) => {
-    const { ids, by } = matchOf(record);
-    if (ids[0]) return { member: { ...record, id: ids[0] }, certain: by === 'email' };
+    const match = matchOf(record);
+    const knownId = onlyId(match);
+    if (knownId) return { member: { ...record, id: knownId }, certain: match.by === 'email' };
 
     const name = comparableName(record.name);
     const keys = [record.email, record.birthDate]
@@ -63,8 +65,33 @@ async function identify(job: Job<Field>, entries: Entry<Details>[]): Promise<Ent
     .map(({ line, record }) => ({ line, record: record.member }));
 }
 
+const unpadded = (id: string): string => id.replace(/^0+(?=\d+$)/, '');
+
+/** A spreadsheet turns the id 0042 into 42, which would give that member a second, empty account. */
+async function refuseRepaddedIds(job: Job<Field>, entries: Entry<FeedMember>[]): Promise<void> {
+  const [lowest = []] = inBatches(
+    entries
+      .filter(({ record }) => /^\d+$/.test(record.id))
+      .sort((a, b) => Number(a.record.id) - Number(b.record.id)),
+  );
+  const matchOf = await matchPeople(
+    job,
+    lowest.map(({ record }) => record),
+  );
+  for (const { line, record } of lowest) {
+    const { ids } = matchOf(record);
+    const known = ids.find((id) => unpadded(id) === unpadded(record.id));
+    if (known === undefined || ids.includes(record.id)) continue;
+    throw new Error(
+      `Line ${line} gives the id ${record.id} to the member known as ${known}. ` +
+        'A spreadsheet drops leading zeros: export the ids as they were first imported.',
+    );
+  }
+}
+
 export const memberImporter: Importer<Field, FeedMember> = {
   layout: {
+    sheet: 'members',
     headers: HEADERS,
     lacks(has) {
       if (!has('name') && !has('firstName') && !has('lastName')) return 'a name column';
@@ -79,7 +106,7 @@ export const memberImporter: Importer<Field, FeedMember> = {
     const readPerson = personReader(job);
     const readStatus = wordReader(table, 'status', STATUSES, job.taught);
     const readRole = wordReader(table, 'role', ROLES, job.taught);
-    const readRejoined = instantReader(table, ['rejoinedAt'], job.calendar, '00:00:00');
+    const readRejoined = instantReader(table, ['rejoinedAt'], job.calendar, MIDNIGHT);
 
     const entries = readRows(job, table.rows, (row) => {
       const person = readPerson(row);
@@ -100,6 +127,7 @@ export const memberImporter: Importer<Field, FeedMember> = {
     const members = table.has('id')
       ? (entries as Entry<FeedMember>[])
       : await identify(job, entries);
+    if (table.has('id')) await refuseRepaddedIds(job, members);
     yield* inBatches(withoutRepeats(job, members, 'member'));
   },
 };

@@ -8,7 +8,7 @@ import {
 
 import { birthDateReader } from './dates';
 import { inBatches, type Job } from './job';
-import type { Row } from './spreadsheet';
+import type { Row, Table } from './table';
 import { checked, refuse, RowError } from './values';
 
 export const MEMBER_ID_HEADERS = [
@@ -25,15 +25,44 @@ export const PERSON_HEADERS = {
   name: ['Member Name', 'Client Name', 'Customer Name', 'Full Name', 'Name', 'Member', 'Client'],
   firstName: ['First Name', 'Given Name', 'Forename', 'First'],
   lastName: ['Last Name', 'Surname', 'Family Name', 'Last'],
-  email: ['Email', 'Email Address', 'Member Email', 'Client Email', 'Primary Email'],
-  birthDate: ['Date of Birth', 'DOB', 'Birthday', 'Born'],
+  email: [
+    'Email',
+    'Email Address',
+    'Member Email',
+    'Client Email',
+    'Customer Email',
+    'Primary Email',
+    'Contact Email',
+    'Email 1',
+  ],
+  birthDate: ['Date of Birth', 'DOB', 'Birth Date', 'Birthday', 'Born'],
 };
 type PersonField = keyof typeof PERSON_HEADERS;
+
+// No name has a symbol, a capital like Ž inside a word, or a whole word of accented letters.
+const GARBLED = /[^\p{ASCII}\p{L}\p{M}’“”´]|\p{Ll}[ŠŽŸŒƒ]|\p{L}[ŠŽŸŒ]\p{Ll}|[À-ÿ]{5}/u;
+
+/** Stops at the first, since names that look right may then be wrong too. */
+function refuseGarbledNames<F extends string>(table: Table<F | PersonField>): void {
+  if (!table.assumedEncoding) return;
+  for (const row of table.rows) {
+    const names = (['name', 'firstName', 'lastName'] as const).map((field) =>
+      table.cell(row, field),
+    );
+    const garbled = names.find((name) => GARBLED.test(name));
+    if (!garbled) continue;
+    throw new Error(
+      `As ${table.assumedEncoding}, line ${row.line} has the name "${garbled}". Save the file as CSV UTF-8, ` +
+        'or name its encoding: --encoding macintosh, windows-1250, windows-1251, windows-1252 or cp850.',
+    );
+  }
+}
 
 export function personReader<F extends string>(
   job: Job<F | PersonField>,
 ): (row: Row) => PersonQuery {
   const { table } = job;
+  refuseGarbledNames(table);
   const readBirthDate = birthDateReader(table, 'birthDate', job.calendar);
 
   return (row) => {
@@ -73,11 +102,13 @@ export async function matchPeople<F extends string>(
     const { items } = await job.server(matchMembers, { body: { people: queries } });
     batch.forEach((person, index) => matches.set(keyOf(person), items[index]));
   }
-  return (person) => {
-    const match = matches.get(keyOf(person)) ?? { ids: [], by: 'email' };
-    if (match.ids.length <= 1) return match;
-    throw new RowError(
-      `It could be any of ${match.ids.length} members (${match.ids.join(', ')}). Add an id column.`,
-    );
-  };
+  return (person) => matches.get(keyOf(person)) ?? { ids: [], by: 'email' };
+}
+
+/** The matching member, if there is one. A row that could be two people is rejected. */
+export function onlyId({ ids }: PersonMatch): string | undefined {
+  if (ids.length <= 1) return ids[0];
+  throw new RowError(
+    `It could be any of ${ids.length} members (${ids.join(', ')}). Add an id column.`,
+  );
 }

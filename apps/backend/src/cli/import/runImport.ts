@@ -4,11 +4,12 @@ import type { ServerClient } from '@gym/simulator/serverClient';
 
 import { attendanceImporter } from './attendance';
 import { classImporter } from './classes';
-import type { DateOrder } from './dates';
+import { findHeader, type Layout } from './header';
 import type { Importer, Job } from './job';
 import { memberImporter } from './members';
 import { readingsOf, type FileOptions } from './spreadsheet';
-import { openTable } from './table';
+import type { DateOrder } from './stamps';
+import { openTable, type Table } from './table';
 
 type References = {
   id?: string;
@@ -83,6 +84,17 @@ async function rehearse(
   return { rejected };
 }
 
+/** The file's text can be collected once this returns. */
+async function openFile(
+  file: string,
+  timezone: string,
+  layout: Layout<string>,
+  options: ImportOptions,
+): Promise<Table<string>> {
+  const readings = await readingsOf(file, timezone, options);
+  return openTable(findHeader(readings, layout, options.column ?? []));
+}
+
 export async function runImport(
   server: ServerClient,
   kind: ImportKind,
@@ -91,8 +103,8 @@ export async function runImport(
   watcher: ImportWatcher,
 ): Promise<void> {
   const importer = IMPORTERS[kind] as Importer<string, References>;
-  const table = openTable(await readingsOf(file, options), importer.layout, options.column ?? []);
   const gym = await server(getFeedGym, {});
+  const table = await openFile(file, gym.timezone, importer.layout, options);
   watcher.opened(gym.name, table.description, table.rows.length);
 
   const { tally } = watcher;
@@ -115,7 +127,9 @@ export async function runImport(
     for (const { index, message } of rejected) job.reject(lineOf(index), message);
     for (const { index, message } of warnings)
       tally.warnings.push({ line: lineOf(index), cause: message });
-    tally.accepted += entries.length - rejected.length;
+    const unstored = warnings.filter(({ code }) => code === 'member_deleted').length;
+    tally.skipped += unstored;
+    tally.accepted += entries.length - rejected.length - unstored;
     watcher.advanced();
   }
 }

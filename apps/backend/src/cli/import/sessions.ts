@@ -1,7 +1,8 @@
 import { matchClasses, type ClassMatch } from '@gym/core/contracts/feedLookup';
 
+import { groupBy } from '../../model/collections';
 import { inBatches, type Job } from './job';
-import { plainWord } from './table';
+import { plainWord } from './words';
 
 export const CLASS_ID_HEADERS = ['Class ID', 'Session ID', 'Event ID'];
 export const TITLE_HEADERS = ['Class Name', 'Class Title', 'Title', 'Class', 'Session'];
@@ -26,14 +27,12 @@ export async function matchSessions<F extends string>(
   job: Job<F>,
   starts: string[],
 ): Promise<(startsAt: string, title?: string | null) => ClassMatch[]> {
-  const byStart = new Map<number, ClassMatch[]>();
+  const found: ClassMatch[] = [];
   for (const batch of inBatches([...new Set(starts)])) {
     const { items } = await job.server(matchClasses, { body: { starts: batch } });
-    for (const item of items) {
-      const startMs = Date.parse(item.startsAt);
-      byStart.set(startMs, [...(byStart.get(startMs) ?? []), item]);
-    }
+    found.push(...items);
   }
+  const byStart = groupBy(found, ({ startsAt }) => Date.parse(startsAt));
   return (startsAt, title) =>
     (byStart.get(Date.parse(startsAt)) ?? []).filter(
       (known) => !title || !known.title || plainWord(known.title) === plainWord(title),

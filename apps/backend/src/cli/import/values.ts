@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
-import type { Row } from './spreadsheet';
-import { plainWord, type Table } from './table';
+import type { Row, Table } from './table';
+import { plainWord } from './words';
 
 /** Rejects the row being read, and no other. */
 export class RowError extends Error {}
@@ -30,11 +30,12 @@ export function checked<T>(schema: z.ZodType<T>, record: unknown): T {
 
 export function idCell<F extends string>(table: Table<F>, row: Row, field: F): string | undefined {
   const value = table.cell(row, field);
-  if (/^\d[.,]\d+E\+\d+$/i.test(value)) {
+  if (/^\d([.,]\d+)?E\+\d+$/i.test(value)) {
     refuse(table, row, field, 'was shortened by a spreadsheet. Export the column as text.');
   }
-  // A number format adds the decimals, and the same id comes without them in the next file.
-  return value.replace(/^(\d+)[.,]00?$/, '$1') || undefined;
+  // A number format adds the decimals and commas, and the same id comes without them in the next file.
+  const [, digits] = /^(\d+|\d{1,3}(?:,\d{3})+)(?:[.,]00?)?$/.exec(value) ?? [];
+  return digits?.replaceAll(',', '') ?? (value || undefined);
 }
 
 export function wholeNumber<F extends string>(
@@ -46,30 +47,6 @@ export function wholeNumber<F extends string>(
   if (value === '') return undefined;
   const [, digits] = /^(?:bag ?)?#?(\d+)(?:[.,]00?)?$/i.exec(value) ?? [];
   return digits ? Number(digits) : refuse(table, row, field, 'is not a whole number.');
-}
-
-const UNIT_SEC = { s: 1, m: 60, h: 3600 };
-const AMOUNT =
-  /^(\d+(?:[.,]\d{1,2})?) ?(?:(s)(?:ec(?:ond)?s?)?|(m)(?:in(?:ute)?s?)?|(h)(?:(?:ou)?rs?)?)?\.?$/;
-
-/** "45", "45 min", "0:45" or "0:45:00". A bare number, and the end of "0:45", are in `unit`. */
-export function seconds<F extends string>(
-  table: Table<F>,
-  row: Row,
-  field: F,
-  unit: 's' | 'm',
-): number | undefined {
-  const value = table.cell(row, field).toLowerCase();
-  if (value === '') return undefined;
-  if (/^\d+(:[0-5]\d){1,2}$/.test(value)) {
-    const parts = value.split(':').map(Number);
-    const total = parts.reduce((sum, part) => sum * 60 + part);
-    return parts.length === 3 ? total : total * UNIT_SEC[unit];
-  }
-  const [, amount, ...units] = AMOUNT.exec(value) ?? [];
-  if (!amount) refuse(table, row, field, 'is not a length of time, like 45 min.');
-  const written = units.find(Boolean) as keyof typeof UNIT_SEC | undefined;
-  return Math.round(Number(amount.replace(',', '.')) * UNIT_SEC[written ?? unit]);
 }
 
 /** Reads a column of set words. `taught` holds the operator's own, from `--treat`. */

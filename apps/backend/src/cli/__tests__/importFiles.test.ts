@@ -1,0 +1,145 @@
+import iconv from 'iconv-lite';
+
+import { backendForFile } from '../../__tests__/support/testBackend';
+import { gymToImportInto } from './importing';
+import { workbook } from './workbook';
+
+const backend = backendForFile();
+const like = expect.stringContaining;
+
+describe('encodings', () => {
+  const fileOf = (names: string[], encoding: string) =>
+    iconv.encode(['ID,Name', ...names.map((name, id) => `${id},${name}`)].join('\r\n'), encoding);
+  const namesIn = async (gym: Awaited<ReturnType<typeof gymToImportInto>>) =>
+    (await gym.roster()).map(({ realName }) => realName);
+
+  it.each(['windows-1252', 'utf-8', 'utf-16', 'utf-16le', 'utf-16be'])(
+    'reads a file of one name in %s',
+    async (encoding) => {
+      const gym = await gymToImportInto(backend);
+      for (const name of [
+        'José Núñez',
+        'Niccolò Rossi',
+        'Léa Bœuf',
+        'Siobhán O’Neill',
+        'ŠIMON Ås',
+      ]) {
+        await gym.importFile('members', fileOf([name], encoding));
+        expect(await namesIn(gym)).toEqual([name]);
+      }
+    },
+  );
+
+  it.each(['windows-1252', 'utf-8'])('reads %s whose only accent is far down', async (encoding) => {
+    const gym = await gymToImportInto(backend);
+    const file = `ID,Name,Notes\n1,Al,${'x'.repeat(400_000)}\n2,Zoë Müller,`;
+    await gym.importFile('members', iconv.encode(file, encoding));
+    expect(await namesIn(gym)).toEqual(['Al', 'Zoë Müller']);
+  });
+
+  it.each([
+    ['Europe/Prague', 'windows-1250', 'Jiří Dvořák'],
+    ['Europe/Kyiv', 'windows-1251', 'Юлія Шевченко'],
+    ['Europe/Istanbul', 'windows-1254', 'Ayşe Yılmaz'],
+  ])("reads Excel's CSV from a gym in %s", async (timezone, encoding, name) => {
+    const gym = await gymToImportInto(backend, timezone);
+    await gym.importFile('members', fileOf([name], encoding));
+    expect(await namesIn(gym)).toEqual([name]);
+  });
+
+  it.each([
+    ['macintosh', 'Zoë Müller'],
+    ['cp850', 'José Silva'],
+    ['windows-1250', 'Paweł Nowak'],
+    ['windows-1251', 'Иван Петров'],
+  ])('stores no garbled name from %s, and reads it with --encoding', async (encoding, name) => {
+    const gym = await gymToImportInto(backend);
+    const file = fileOf(['Al', name], encoding);
+    await expect(gym.importFile('members', file)).rejects.toThrow(/line 3.*--encoding/);
+    expect(await namesIn(gym)).toEqual([]);
+    await gym.importFile('members', file, { encoding });
+    expect(await namesIn(gym)).toContain(name);
+  });
+});
+
+it("leaves out a report's titles, totals and footnotes", async () => {
+  const gym = await gymToImportInto(backend);
+  const heading = ['Client Directory', 'Client ID;Client Name;DOB (dd/mm/yyyy)'];
+  const tally = await gym.importFile('members', [
+    'sep=;',
+    ...heading,
+    '="0042";Pat Lee;25/12/1985 00:00',
+    'Page 1 of 2',
+    ...heading,
+    '1,043;Total Smith;0000-00-00',
+    'Total;2 clients;',
+    'Generated on Jan 4, 2027',
+  ]);
+  expect(tally).toMatchObject({ accepted: 2, rejected: [] });
+  expect(await gym.roster()).toMatchObject([
+    { externalId: '0042', birthDate: '1985-12-25' },
+    { externalId: '1043', birthDate: null },
+  ]);
+});
+
+it('stops when a spreadsheet has dropped the leading zeros of known ids', async () => {
+  const gym = await gymToImportInto(backend);
+  const file = (id: string) => ['ID,Name,Email', `${id},Pat Lee,pat@example.com`];
+  await gym.importFile('members', file('0042'));
+  await expect(gym.importFile('members', file('42'))).rejects.toThrow('known as 0042');
+  expect(await gym.roster()).toHaveLength(1);
+});
+
+it('rejects a row whose formula failed', async () => {
+  const gym = await gymToImportInto(backend);
+  const { causes } = await gym.importFile('members', ['ID,Name', '1,#REF!']);
+  expect(causes).toEqual({ 2: like('#REF!') });
+});
+
+describe('workbooks', () => {
+  const people = (name: string) => [
+    ['Member ID', 'Name'],
+    ['1', { formula: 'C2', result: name }],
+  ];
+
+  it.each([
+    ['Windows', false, 46391],
+    ['a Mac', true, 44929],
+  ])('reads dates, times and lengths from %s', async (_maker, mac, day) => {
+    const gym = await gymToImportInto(backend);
+    const rows = [
+      ['Type', 'Date', 'Start Time', 'End Time', 'Duration'],
+      ['bag', { serial: day }, { serial: 0.75 }, '', { serial: 45 / 1440 }],
+      ['bag', { serial: day }, { serial: 23 / 24 }, { serial: 0 }],
+    ];
+    await gym.importFile('classes', workbook({ Sheet1: rows }, { mac }));
+    expect(await gym.schedule()).toMatchObject([
+      { localDate: '2027-01-04', localTime: '18:00', roundSec: 2700 },
+      { localDate: '2027-01-04', localTime: '23:00', roundSec: 3600 },
+    ]);
+  });
+
+  it('asks which sheet is meant, unless one is named for what is imported', async () => {
+    const gym = await gymToImportInto(backend);
+    const file = workbook({ Current: people('Ada'), Former: people('Bo') });
+    await expect(gym.importFile('members', file)).rejects.toThrow('--sheet');
+    await gym.importFile('members', file, { sheet: 'former' });
+    expect(await gym.roster()).toMatchObject([{ realName: 'Bo' }]);
+    await gym.importFile('members', workbook({ Visits: people('Ada'), Members: people('Cy') }));
+    expect(await gym.roster()).toMatchObject([{ realName: 'Cy' }]);
+  });
+
+  it('refuses one that is huge when unzipped, without unzipping it', async () => {
+    const gym = await gymToImportInto(backend);
+    const file = workbook({ Members: people('Ada') });
+    const unzippedSizeField = file.lastIndexOf('PK\x01\x02') + 24;
+    file.writeUInt32LE(2e9, unzippedSizeField);
+    await expect(gym.importFile('members', file)).rejects.toThrow('the limit is 300 MB');
+  });
+
+  it('says so of one that is cut short', async () => {
+    const gym = await gymToImportInto(backend);
+    const file = workbook({ Members: people('Ada') }).subarray(0, 300);
+    await expect(gym.importFile('members', file)).rejects.toThrow('not a readable .xlsx');
+  });
+});

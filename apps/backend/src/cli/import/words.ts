@@ -1,0 +1,20 @@
+const NO_VALUE = /^(-+|–|—|#?n\/a|null|nan|\\N|\(blank\)|(0000-00-00|0001-01-01)([ T][0:.Z]+)?)$/i;
+
+/** "E-mail Address" and "email_address" are one word. */
+export function plainWord(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replaceAll('#', 'no')
+    .replace(/[^\p{L}\p{N}]/gu, '');
+}
+
+/** A cell's value, without stray spaces or the marks that make a spreadsheet keep it as text. */
+export function tidy(cell = ''): string {
+  const text = cell
+    .replace(/[\u200b\ufeff]/g, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+    .replace(/^=?"([^"]*)"$|^'(?=\d)/, '$1');
+  return NO_VALUE.test(text) ? '' : text.normalize('NFC');
+}
