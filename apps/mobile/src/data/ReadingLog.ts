@@ -10,7 +10,11 @@ export const READINGS_PREFIX = 'readings.';
 /** `[second since 1970 in server time, bpm]`. */
 export type Reading = [second: number, bpm: number];
 
-const storedRow = z.array(z.tuple([z.int(), z.int()]));
+/** One hour of one class. A reading stamped by a clock gone wrong is thus in a batch of its own. */
+export type Batch = { key: string; classId: string; fromSec: number; readings: Reading[] };
+const BATCH_SEC = 3600;
+
+const storedRow = z.array(z.tuple([z.int(), z.int()])).min(1);
 
 type Row = { classId: string; bpmBySecond: Map<number, number> };
 
@@ -41,19 +45,24 @@ export class ReadingLog {
     await this.save(key);
   }
 
-  async byClass(): Promise<Map<string, Reading[]>> {
+  /** None once the sign-in is over, so that nothing is sent in the next member's name. */
+  async batches(): Promise<Batch[]> {
     await this.opened;
-    const classes = new Map<string, Reading[]>();
+    if (!this.isCurrent()) return [];
+    const batches = new Map<string, Batch>();
     for (const { classId, bpmBySecond } of this.rows.values()) {
-      const readings = classes.get(classId) ?? [];
-      readings.push(...bpmBySecond);
-      classes.set(classId, readings);
+      const [first = 0] = bpmBySecond.keys();
+      const fromSec = Math.floor(first / BATCH_SEC) * BATCH_SEC;
+      const key = `${classId}.${fromSec}`;
+      const batch = batches.get(key) ?? { key, classId, fromSec, readings: [] };
+      batch.readings.push(...bpmBySecond);
+      batches.set(key, batch);
     }
-    return classes;
+    return [...batches.values()];
   }
 
   /** A second that has been given another value since it was read stays. */
-  async remove(classId: string, readings: Reading[]): Promise<void> {
+  async remove({ classId, readings }: Batch): Promise<void> {
     const changed = new Set<string>();
     for (const [second, bpm] of readings) {
       const key = this.keyOf(classId, second);

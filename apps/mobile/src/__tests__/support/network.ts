@@ -6,6 +6,9 @@ import type { Duplex } from 'node:stream';
 /** `dropRequest` never reaches the backend; `dropReply` does. A number answers with that status. */
 export type Fault = 'dropRequest' | 'dropReply' | number;
 
+/** What a 429 asks for. Longer than any test, so only moving the clock gets past it. */
+export const RETRY_AFTER_SEC = 600;
+
 // A phone has the app installed, so the browser may still load its files when the network is cut.
 const APP_FILES = /^\/($|\?|app\/|_expo\/|assets\/|favicon)/;
 
@@ -27,7 +30,8 @@ export async function startNetwork(backendUrl: string) {
     requests.push(name);
     if (fault === 'dropRequest') return void response.destroy();
     if (typeof fault === 'number') {
-      response.writeHead(fault, { 'content-type': 'application/json' });
+      const wait = fault === 429 && { 'retry-after': RETRY_AFTER_SEC };
+      response.writeHead(fault, { 'content-type': 'application/json', ...wait });
       return void response.end(
         JSON.stringify({ code: 'test_fault', message: 'The server had a fault.', requestId: name }),
       );

@@ -31,6 +31,8 @@ export function useClassRecording(): void {
 
 function record(classes: () => ClassSession[]): () => void {
   let endCheckedMs = serverNow();
+  // The member may be back in a class whose readings were refused.
+  void sendUnsentReadings();
   const stops = [
     monitorLink().hold((bpm) => {
       const nowMs = serverNow();

@@ -61,7 +61,7 @@ export const signIn = {
     message: 'This removes your data from this phone. Your classes stay with your gym.',
     unsentTitle: "Some heart rate hasn't been sent",
     unsentMessage:
-      "Readings from your monitor are still on this phone and couldn't be sent. Signing out erases them. To keep them, get back online first.",
+      "Readings from your monitor are still on this phone and couldn't be sent. Signing out erases them. To keep them, get back online first, or ask your instructor to add you to the class.",
     unsentConfirm: 'Erase and sign out',
     stay: 'Stay signed in',
   },

@@ -1,7 +1,9 @@
+import { DAY_MS } from '@gym/core/rules/time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { backendForFile, openApp, type Phone } from '../../../__tests__/support/app';
+import { aClass, backendForFile, openApp, type Phone } from '../../../__tests__/support/app';
+import { RETRY_AFTER_SEC } from '../../../__tests__/support/network';
 import { storedSignIn, type RemoteMember } from '../../../__tests__/support/remoteBackend';
 import { serverNow } from '../../../api/serverTime';
 import { beginSignIn, endSignIn } from '../../../auth/signIn';
@@ -115,12 +117,13 @@ describe('recording a class', () => {
 });
 
 describe('unsent readings', () => {
-  it.each([500, 429, 'dropReply'] as const)(
+  it.each([500, 400, 404, 'dropReply'] as const)(
     'stay after the fault %s, and go once it clears',
     async (fault) => {
       const { phone, upload } = await withUnsentReading();
       phone.network.fail(upload, fault);
-      expect(await sendUnsentReadings()).toBe(1);
+      await sendUnsentReadings();
+      await expectStored([150]);
       phone.network.restore();
       expect(await sendUnsentReadings()).toBe(0);
       await expectStored([]);
@@ -135,11 +138,72 @@ describe('unsent readings', () => {
     expect(phone.network.requests.filter((request) => request === upload).length).toBeLessThan(20);
   });
 
-  it('are given up when the member no longer attends', async () => {
+  it('wait for as long as a 429 asks', async () => {
+    const { phone, upload } = await withUnsentReading();
+    phone.network.fail(upload, 429);
+    await sendUnsentReadings();
+    phone.network.restore();
+    expect(await sendUnsentReadings()).toBe(1);
+
+    await backend.advance((RETRY_AFTER_SEC + 60) * 1000);
+    await phone.returnToApp();
+    await expectStored([]);
+  });
+
+  it('outlast a mistaken removal and a restart, and count once staff put it right', async () => {
+    const day = await withUnsentReading();
+    const attendee = `/classes/${day.classId}/attendees/${day.member.id}`;
+    await endClass(day);
+    await day.coach.delete(attendee);
+    day.phone.network.restore();
+    await sendUnsentReadings();
+    await backend.advance(6 * DAY_MS);
+    await day.phone.restart();
+    await screen.findByText('Take your first class to see your stats.');
+    await sendUnsentReadings();
+    await expectStored([150]);
+
+    await day.coach.put(attendee, {});
+    await day.phone.returnToApp();
+    await expectWorkout(day.member, { maxHr: 150 });
+    await expectStored([]);
+  });
+
+  it('are not sent again and again while refused, and hold up no others', async () => {
+    const { phone, gym, classId } = await recordingClass();
+    await gym.feed({ classes: [aClass('other', await backend.now())] });
+    const otherId = await gym.classId('other');
+    const now = Math.floor(serverNow() / 1000);
+    for (let ago = 0; ago < 200; ago += 1) await recordReading(otherId, [now - ago, 120]);
+    expect(await sendUnsentReadings()).toBeGreaterThan(0);
+    const tries = () => phone.network.requests.filter((name) => name.includes(otherId)).length;
+    const triesSoFar = tries();
+
+    await recordReading(classId, [now, 161]);
+    await waitFor(async () => expect(await storedBpm()).not.toContain(161));
+    expect(tries()).toBe(triesSoFar);
+    expect(await storedBpm()).toHaveLength(200);
+  });
+
+  it('are not lost to one that a wrong clock stamped', async () => {
+    const day = await withUnsentReading();
+    await recordReading(day.classId, [Math.floor((serverNow() + 5 * DAY_MS) / 1000), 99]);
+    day.phone.network.restore();
+    expect(await sendUnsentReadings()).toBe(0);
+    await endClass(day);
+    await expectWorkout(day.member, { maxHr: 150 });
+  });
+
+  it('are given up once they have been refused for a month', async () => {
     const { phone, gym } = await withUnsentReading();
     await gym.feed({ attendance: [{ classId: 'c1', memberId: 'm1', removed: true }] });
+    await backend.advance(31 * DAY_MS);
     phone.network.restore();
-    expect(await sendUnsentReadings()).toBe(0);
+    await phone.returnToApp();
+    await waitFor(async () => {
+      await sendUnsentReadings();
+      expect(await storedBpm()).toEqual([]);
+    });
   });
 
   it('are still sent when the phone is too full to store them', async () => {
