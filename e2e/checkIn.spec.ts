@@ -77,7 +77,7 @@ test('Acceptance check 6: a no-bag class without a monitor counts in full', asyn
 }) => {
   const { ann } = await classGym(backend, [shadowFlow(), engineRoom()], { reservations: false });
   const { page } = await openPhone({ member: ann });
-  await page.getByRole('button', { name: 'Check in', exact: true }).click();
+  await page.getByRole('button', { name: '1 other class is open' }).click();
   await page.getByRole('radio', { name: 'Shadow Flow' }).click();
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Check in to Shadow Flow' }).click();

@@ -19,11 +19,17 @@ export function isReserved(session: ClassSession): boolean {
   return session.reservation?.status === 'reserved';
 }
 
-/** The one that the member most likely means: the reserved one, else the nearest start. */
+/**
+ * The one that the member most likely means: the reserved one, else the nearest start. Of equals, one
+ * that needs no bag chosen.
+ */
 export function likeliestClass(sessions: ClassSession[], now: number): ClassSession | undefined {
   const distance = (session: ClassSession): number => Math.abs(Date.parse(session.startsAt) - now);
   return [...sessions].sort(
-    (a, b) => Number(isReserved(b)) - Number(isReserved(a)) || distance(a) - distance(b),
+    (a, b) =>
+      Number(isReserved(b)) - Number(isReserved(a)) ||
+      distance(a) - distance(b) ||
+      Number(a.type === 'bag') - Number(b.type === 'bag'),
   )[0];
 }
 

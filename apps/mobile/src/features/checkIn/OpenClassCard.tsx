@@ -1,20 +1,15 @@
 import type { ClassSession } from '@gym/core/contracts/classes';
-import {
-  hasRoomFor,
-  isOpenForCheckIn,
-  isReserved,
-  overlapOnJoining,
-} from '@gym/core/rules/openClasses';
+import { hasRoomFor, isOpenForCheckIn, overlapOnJoining } from '@gym/core/rules/openClasses';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { toastError } from '../../api/errors';
 import { useUndoCheckIn } from '../../data/places';
-import { classTitle, dotted } from '../../i18n/format';
-import { colors, space } from '../../theme';
-import { Button, Card, ClassTile, Column, Tappable, Text, UndoBar } from '../../ui';
+import { classTitle } from '../../i18n/format';
+import { colors, sizes, space, wash } from '../../theme';
+import { Button, Card, ClassTile, Column, Icon, Tappable, Text, UndoBar } from '../../ui';
 import { useIsCramped } from '../schedule/useIsCramped';
 import { useMayTakePlace } from '../schedule/useMayTakePlace';
 import { confirmationWords, openClassWords, placeWords } from './checkInWords';
@@ -40,42 +35,46 @@ export function OpenClassCard({ session, sessions, now }: Props): ReactElement {
     session.type !== 'bag' &&
     session.leftAt === null &&
     hasRoomFor(session) &&
-    (othersOpen === 0 || isReserved(session)) &&
     overlapOnJoining(session, sessions) === null;
   const checkInNow = (): void =>
     void checkIn({ classId }).then(() => setJustJoinedId(classId), toastError);
-  const note = dotted(
-    placeWords(session),
-    !attending && othersOpen > 0 && t('checkIn.moreOpen', { count: othersOpen }),
-  );
+  const place = placeWords(session);
 
   return (
-    <Card variant="washed" style={[styles.card, !isCramped && styles.inline]}>
-      <Tappable onPress={openCheckIn} style={[styles.inline, !isCramped && styles.fill]}>
-        <ClassTile type={session.type} large />
-        <Column gap="none" grow>
-          <Text variant="subtitle">{classTitle(session)}</Text>
-          <Text quiet>{openClassWords(session, now)}</Text>
-          {note !== '' && (
-            <Text variant="caption" color={attending ? colors.text : colors.quiet}>
-              {note}
-            </Text>
-          )}
-        </Column>
-      </Tappable>
-      {attending ? (
-        <Button
-          small
-          label={t(now >= Date.parse(session.runsFrom) ? 'checkIn.resume' : 'checkIn.open')}
-          onPress={() => navigation.navigate('LiveClass', { classId })}
-        />
-      ) : (
-        <Button
-          small
-          label={t('checkIn.action')}
-          busy={busy}
-          onPress={takesOneTap ? checkInNow : openCheckIn}
-        />
+    <Card variant="washed" style={styles.card}>
+      <View style={[styles.main, !isCramped && styles.inline]}>
+        <Tappable onPress={openCheckIn} style={[styles.inline, !isCramped && styles.fill]}>
+          <ClassTile type={session.type} large />
+          <Column gap="none" grow>
+            <Text variant="subtitle">{classTitle(session)}</Text>
+            <Text quiet>{openClassWords(session, now)}</Text>
+            {place !== '' && (
+              <Text variant="caption" quiet={!attending}>
+                {place}
+              </Text>
+            )}
+          </Column>
+        </Tappable>
+        {attending ? (
+          <Button
+            small
+            label={t(now >= Date.parse(session.runsFrom) ? 'checkIn.resume' : 'checkIn.open')}
+            onPress={() => navigation.navigate('LiveClass', { classId })}
+          />
+        ) : (
+          <Button
+            small
+            label={t('checkIn.action')}
+            busy={busy}
+            onPress={takesOneTap ? checkInNow : openCheckIn}
+          />
+        )}
+      </View>
+      {othersOpen > 0 && (
+        <Tappable onPress={openCheckIn} style={[styles.inline, styles.others]}>
+          <Text style={styles.fill}>{t('checkIn.moreOpen', { count: othersOpen })}</Text>
+          <Icon name="chevron-forward" size={18} />
+        </Tappable>
       )}
       <UndoBar
         message={justJoinedId === classId && attending ? confirmationWords(session) : null}
@@ -87,7 +86,14 @@ export function OpenClassCard({ session, sessions, now }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.md },
+  card: { gap: 0, padding: 0 },
+  main: { gap: space.md, padding: space.lg },
+  others: {
+    minHeight: sizes.touch,
+    paddingHorizontal: space.lg,
+    borderTopWidth: 1,
+    borderTopColor: wash(colors.accent),
+  },
   inline: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   fill: { flex: 1 },
 });

@@ -35,10 +35,17 @@ describe('from Home', () => {
     await screen.findByRole('button', { name: 'Resume' });
   });
 
-  test('with two classes open it asks which, preselecting the nearest start', async () => {
-    const { ann, annsView } = await classGym(backend, [shadowFlow(), engineRoom()]);
+  test('with several open, one tap takes the nearest start, and a circuit before a bag class', async () => {
+    const { ann } = await classGym(backend, [shadowFlow(), heavyHitters(), engineRoom()]);
     await openApp(backend, { member: ann });
     await press('Check in');
+    await screen.findByText("You're checked in to Engine Room.");
+  });
+
+  test('the other open classes are a tap away, with the nearest start preselected', async () => {
+    const { ann, annsView } = await classGym(backend, [shadowFlow(), engineRoom()]);
+    await openApp(backend, { member: ann });
+    await press('1 other class is open');
     expect(await screen.findByRole('radio', { name: /Engine Room/ })).toBeChecked();
     await press('No-bag · ends 5:55 pm', 'radio');
     await press('Check in to Shadow Flow');
