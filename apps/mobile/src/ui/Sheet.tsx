@@ -7,12 +7,13 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radius, sizes, space } from '../theme';
 import { IconButton } from './IconButton';
-import { Column, Inline } from './Layout';
+import { Inline } from './Layout';
+import { holdFocus, onBackKey } from './sheetKeys';
 import { Text } from './Text';
 
 type Props = { visible: boolean; title: string; onClose: () => void; children: ReactNode };
@@ -55,8 +56,8 @@ function OpenSheet({ title, onClose, children }: Omit<Props, 'visible'>): ReactE
       style={{ marginHorizontal: Math.max(0, (width - sizes.column) / 2) }}
     >
       <BottomSheetScrollView>
-        <Column
-          gap="md"
+        <View
+          ref={holdFocus}
           role="dialog"
           aria-modal
           aria-label={title}
@@ -69,24 +70,10 @@ function OpenSheet({ title, onClose, children }: Omit<Props, 'visible'>): ReactE
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </Inline>
           {children}
-        </Column>
+        </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
-}
-
-/** Android's back button, or Escape in a browser. Returns how to stop. */
-function onBackKey(close: () => void): () => void {
-  if (Platform.OS === 'web') {
-    const onKey = ({ key }: KeyboardEvent): unknown => key === 'Escape' && close();
-    document.addEventListener('keydown', onKey);
-    return () => document.removeEventListener('keydown', onKey);
-  }
-  const back = BackHandler.addEventListener('hardwareBackPress', () => {
-    close();
-    return true;
-  });
-  return () => back.remove();
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
@@ -128,7 +115,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: colors.quiet,
   },
-  content: { paddingHorizontal: space.lg },
+  content: { gap: space.md, paddingHorizontal: space.lg },
   header: { marginRight: -space.sm },
   title: { flex: 1 },
 });
