@@ -4,16 +4,18 @@ import { postFeed, type Feed } from '@gym/core/contracts/feed';
 import { DAY_MS } from '@gym/core/rules/time';
 
 import { bagRecords } from './bags';
-import { plannedEndMs } from './formats';
+import { plannedEndMs, type PlannedClass } from './formats';
 import type { GymPlan } from './gyms';
-import { historyOf } from './history';
+import { historyOf, turnout } from './history';
 import { programmesOf } from './programmes';
 import { HISTORY_DAYS, memberRecord, rosterOf, type Person } from './roster';
 import { serverClient, type ServerClient } from './serverClient';
 import { timetable } from './timetable';
 
 // Keeps each body well under the feed's 5 MB.
-const CLASSES_A_BATCH = 40;
+const CLASSES_A_BATCH = 30;
+/** Covers the 30-day comparison, the boards and every past fight night. */
+const RECENT_MS = 45 * DAY_MS;
 
 export type GymServer = {
   id: string;
@@ -23,9 +25,11 @@ export type GymServer = {
   backend: ServerClient;
   /** Sends records, all of which must be accepted. */
   send: (body: Feed & CommunityFeed) => Promise<void>;
+  /** Sends the next batch of the old classes that no account to try attended, while any are left. */
+  sendArchive: () => Promise<void>;
 };
 
-/** Registers a gym and sends its roster, bags, programmes and past classes. */
+/** Registers a gym and sends its roster, bags, programmes and every past class that a visitor can see. */
 export async function openGym(
   serverUrl: string,
   adminKey: string,
@@ -52,8 +56,17 @@ export async function openGym(
   const past = timetable(plan, roster, nowMs - HISTORY_DAYS * DAY_MS, nowMs).filter(
     (planned) => plannedEndMs(planned) < nowMs,
   );
-  for (let first = 0; first < past.length; first += CLASSES_A_BATCH) {
-    await send(historyOf(plan, roster, past.slice(first, first + CLASSES_A_BATCH), nowMs));
-  }
-  return { id, plan, roster, backend, send };
+  const isSeen = (planned: PlannedClass): boolean =>
+    nowMs - planned.startsAtMs < RECENT_MS ||
+    turnout(plan, roster, planned, nowMs).some(({ account }) => account);
+  const seen: PlannedClass[] = [];
+  const archive: PlannedClass[] = [];
+  for (const planned of past) (isSeen(planned) ? seen : archive).push(planned);
+
+  const sendBatchOf = async (classes: PlannedClass[]): Promise<void> => {
+    if (classes.length === 0) return;
+    await send(historyOf(plan, roster, classes.splice(0, CLASSES_A_BATCH), nowMs));
+  };
+  while (seen.length > 0) await sendBatchOf(seen);
+  return { id, plan, roster, backend, send, sendArchive: () => sendBatchOf(archive) };
 }

@@ -4,21 +4,21 @@ import { SECOND_MS } from '@gym/core/rules/time';
 
 import { cast, type Doorway } from './actor';
 import { openFloor, type Floor } from './floor';
-import { openGym } from './gymServer';
+import { openGym, type GymServer } from './gymServer';
 import { bringToLife } from './gymLife';
 import { GYMS } from './gyms';
 
 export type SimulatorOptions = Doorway & { adminKey: string; now: () => number };
 
 export type Simulator = {
-  /** Plays the gyms up to the present. */
+  /** Plays the gyms up to the present, and sends a little more of their archives. */
   tick: () => Promise<void>;
 };
 
-/** Resolves once both gyms have their past, their schedule and their open classes. */
+/** Resolves once the accounts to try have their past, and both gyms their schedule and open classes. */
 export async function startSimulator(options: SimulatorOptions): Promise<Simulator> {
   const { serverUrl, adminKey, now } = options;
-  const floors: Floor[] = [];
+  const gyms: { gym: GymServer; floor: Floor }[] = [];
   for (const plan of GYMS) {
     const gym = await openGym(serverUrl, adminKey, plan, now());
     const coach = gym.roster.find(({ staff, account }) => staff && !account);
@@ -27,11 +27,14 @@ export async function startSimulator(options: SimulatorOptions): Promise<Simulat
     const floor = openFloor(gym, coach, as(coach), now());
     await floor.tick(now());
     await bringToLife(gym, coach, as, now());
-    floors.push(floor);
+    gyms.push({ gym, floor });
   }
   return {
     async tick() {
-      for (const floor of floors) await floor.tick(now());
+      for (const { gym, floor } of gyms) {
+        await floor.tick(now());
+        await gym.sendArchive();
+      }
     },
   };
 }

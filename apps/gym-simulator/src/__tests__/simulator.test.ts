@@ -12,6 +12,7 @@ import { timetable } from '../timetable';
 // 3 am in New York, when no gym has a class on its timetable.
 const backend = backendForFile({ now: '2027-01-20T08:00:00Z' });
 let simulator: Simulator;
+let samsYear: { classes: number }[];
 
 function nextCode(email: string) {
   const seen = backend.mail.mailTo(email).length;
@@ -71,8 +72,8 @@ it('tells the same history every time', () => {
 
 it('gives the regular a varied year, a team, chat and rewards, and the newcomer no classes', async () => {
   const sam = await signIn('sam');
-  for (const { classes } of (await sam.read('/balance?range=all')).types)
-    expect(classes).toBeGreaterThan(10);
+  samsYear = (await sam.read('/balance?range=all')).types;
+  for (const { classes } of samsYear) expect(classes).toBeGreaterThan(10);
   expect((await sam.read('/teams')).items.filter((team: any) => team.joined)).toHaveLength(1);
   expect((await sam.read('/rewards')).balance).toBeGreaterThan(0);
   const { items: channels } = await sam.read('/channels');
@@ -99,6 +100,14 @@ it('starts the short class for a visitor, ends it in two minutes, and opens anot
     { classId: id, durationSec: 120, avgHr: null, roomSize: 7 },
   ]);
   expect(await titled(noor, 'Two-Minute Finisher')).toMatchObject({ state: 'scheduled' });
+});
+
+it("has by then sent the rest of the gym's year, which changes nothing of the regular's", async () => {
+  const sam = await signIn('sam');
+  expect((await sam.read('/balance?range=all')).types).toEqual(samsYear);
+  const from = backend.clock.now() - 200 * DAY_MS;
+  const week = `/classes?from=${toIso(from)}&to=${toIso(from + 7 * DAY_MS - 1)}`;
+  expect((await sam.read(week)).items).toHaveLength(GYMS[0].week.length);
 });
 
 it("measures a visitor's strikes on the bag whose tag the browser build reads", async () => {
