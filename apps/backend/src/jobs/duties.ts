@@ -1,3 +1,6 @@
+import { MINUTE_MS } from '@gym/core/rules/time';
+
+import { keepGymFiguresReady } from '../service/progress/gymFigures';
 import { scoreAbandonedClasses } from '../service/scoring/scoreClasses';
 import { dropExpiredRows } from '../service/upkeep';
 import { accountDuties } from './account';
@@ -10,6 +13,7 @@ import { liveDuties } from './live';
 export const DUTIES: Duty[] = [
   ...liveDuties,
   { name: 'score-abandoned-classes', everyMs: 2000, run: scoreAbandonedClasses },
+  { name: 'keep-gym-figures-ready', everyMs: 10 * MINUTE_MS, run: keepGymFiguresReady },
   ...bookingDuties,
   ...accountDuties,
   ...communityDuties,

@@ -47,3 +47,19 @@ export async function findMembersWithChangedWorkouts(
   const memberIds = log.memberIds ?? [];
   return memberIds.every((id) => id !== null) ? memberIds : null;
 }
+
+/** Gyms with at least this many members, and with workouts, the largest first. */
+export function findLargeGyms(
+  db: Db,
+  fewestMembers: number,
+): Promise<{ id: string; timezone: string; members: number }[]> {
+  return selectRows(
+    db,
+    sql`
+      select id, timezone, roster.members from gyms, lateral (
+        select count(*)::int as members from members where gym_id = gyms.id and deleted_at is null
+      ) roster
+      where exists (select from workouts where gym_id = gyms.id) and roster.members >= ${fewestMembers}
+      order by roster.members desc`,
+  );
+}

@@ -64,7 +64,7 @@ export async function describeGyms(ctx: Context): Promise<ResponseOf<typeof list
 }
 
 /** The date on the gym's own calendar. */
-export function todayAt(ctx: Context, gym: GymRow): string {
+export function todayAt(ctx: Context, gym: Pick<GymRow, 'timezone'>): string {
   return gymTime(ctx.clock.now(), gym.timezone).localDate;
 }
 

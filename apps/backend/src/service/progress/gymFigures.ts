@@ -1,22 +1,28 @@
+import { RANGES } from '@gym/core/contracts/common';
 import type { Figures } from '@gym/core/contracts/progress';
 import type { Period } from '@gym/core/rules/calendar';
+import { rangePeriod } from '@gym/core/rules/calendar';
 import { figuresOf } from '@gym/core/rules/tallies';
 import { DAY_MS } from '@gym/core/rules/time';
 import { LRUCache } from 'lru-cache';
 
 import { inSlices, oncePer } from '../../model/collections';
 import {
+  findLargeGyms,
   findMemberIds,
   findMembersWithChangedWorkouts,
   findStreamHead,
 } from '../../repository/gymChanges';
 import { findSumsByMember } from '../../repository/tallies';
 import type { Context } from '../context';
+import { todayAt } from '../gyms';
 
 /** About 40 MB. */
 const MOST_MEMBERS_KEPT = 200_000;
 const UNUSED_KEPT_MS = DAY_MS;
 const MEMBERS_PER_QUERY = 100;
+/** A smaller gym is added up quickly enough when someone asks. */
+const LARGE_GYM_MEMBERS = 500;
 
 /** Each member's figures for one period, exact as of one event in the gym's stream. */
 type Snapshot = { seq: number; byMember: Map<string, Figures> };
@@ -76,4 +82,15 @@ export async function figuresByMember(
   const { byMember } = await update;
   for (const memberId of await findMemberIds(ctx.db, gymId, 'deleted')) byMember.delete(memberId);
   return new Map(byMember);
+}
+
+/** Adds up the large gyms ahead of their members' asking: after a start, and as their days turn. */
+export async function keepGymFiguresReady(ctx: Context): Promise<void> {
+  let room = MOST_MEMBERS_KEPT;
+  for (const gym of await findLargeGyms(ctx.db, LARGE_GYM_MEMBERS)) {
+    room -= gym.members * RANGES.length;
+    if (room < 0) return;
+    const today = todayAt(ctx, gym);
+    for (const range of RANGES) await figuresByMember(ctx, gym.id, rangePeriod(range, today));
+  }
 }

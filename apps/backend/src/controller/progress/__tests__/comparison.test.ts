@@ -106,3 +106,11 @@ test('stops counting a member who deletes their account', async () => {
   expect((await leaver.delete('/me', { nickname })).status).toBe(204);
   expect(await standing()).toMatchObject({ others: 4, percentile: null, median: null });
 });
+
+test('a large gym is added up ahead of time, and still follows its next class', async () => {
+  const { gym, standing } = await gymOfSix();
+  await gym.feed({ members: Array.from({ length: 500 }, (_, index) => aMember(`x${index}`)) });
+  await backend.runDuties();
+  await gym.feed(attended(visit('late', 'x1', 5)));
+  expect(await standing()).toMatchObject({ others: 6, percentile: 67 });
+});
