@@ -1,18 +1,22 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { postCelebration } from '@gym/core/contracts/workouts';
 import { useEffect, useState } from 'react';
 
-/** True only for the first caller on this phone to show this occasion. */
-export function useFirstShowing(occasion: string): boolean {
-  const [firstFor, setFirstFor] = useState<string | null>(null);
+import { call } from '../api/call';
+import { useOnline } from '../api/online';
+
+/** True where this is the account's first sight of the goal that this workout reached, on any phone. */
+export function useCelebration(workoutId: string): boolean {
+  const online = useOnline();
+  const [wonFor, setWonFor] = useState<string | null>(null);
+  const [askedFor, setAskedFor] = useState<string | null>(null);
   useEffect(() => {
-    const key = `celebrated.${occasion}`;
-    const claim = async (): Promise<void> => {
-      if (await AsyncStorage.getItem(key)) return;
-      await AsyncStorage.setItem(key, 'yes');
-      setFirstFor(occasion);
-    };
-    // A phone that cannot remember would celebrate every time, so it does not at all.
-    claim().catch(() => undefined);
-  }, [occasion]);
-  return firstFor === occasion;
+    if (!online || askedFor === workoutId) return;
+    setAskedFor(workoutId);
+    call(postCelebration, { params: { id: workoutId } }).then(
+      ({ celebrate }) => celebrate && setWonFor(workoutId),
+      // The celebration is then left for the next time that the summary is opened.
+      () => undefined,
+    );
+  }, [online, askedFor, workoutId]);
+  return wonFor === workoutId;
 }

@@ -183,3 +183,12 @@ export const markSavedToHealth = endpoint({
   params: idParams,
   body: z.object({ revision: z.int32().min(1) }),
 });
+
+export const postCelebration = endpoint({
+  method: 'POST',
+  path: '/workouts/:id/celebration',
+  summary: 'True once for the account, on the workout that took a month over its goal',
+  access: 'member',
+  params: idParams,
+  response: z.object({ celebrate: z.boolean() }),
+});

@@ -107,7 +107,7 @@ export function milestonesAlong(
     lastMonthMet: '',
     monthsMetRunning: 0,
   };
-  const unearned = new Set(ACHIEVEMENT_CODES);
+  let unearned: readonly AchievementCode[] = ACHIEVEMENT_CODES;
   return workouts.map((workout) => {
     career.classes += 1;
     career.points += workout.powerPts + workout.cardioPts;
@@ -116,8 +116,8 @@ export function milestonesAlong(
     countWeek(career, workout.localDate);
     countGoal(career, workout, goalChanges);
 
-    const achievements = [...unearned].filter((code) => EARNED_WHEN[code](career, workout));
-    achievements.forEach((code) => unearned.delete(code));
+    const achievements = unearned.filter((code) => EARNED_WHEN[code](career, workout));
+    if (achievements.length > 0) unearned = unearned.filter((code) => !achievements.includes(code));
     return { achievements, goal: career.goal };
   });
 }

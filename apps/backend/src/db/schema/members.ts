@@ -45,6 +45,8 @@ export const members = pgTable(
     sex: text('sex').$type<Sex>(),
     restingHr: integer('resting_hr'),
     goalChanges: jsonb('goal_changes').$type<GoalChange[]>().notNull().default([]),
+    /** The latest goal whose reaching was celebrated, as `celebrationMark` writes it. */
+    celebratedGoal: text('celebrated_goal'),
     healthSave: boolean('health_save').notNull().default(false),
     healthReadHr: boolean('health_read_hr').notNull().default(false),
 

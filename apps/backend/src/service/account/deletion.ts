@@ -37,6 +37,7 @@ function tombstoneOf(ctx: Context, member: MemberRow): Omit<MemberRow, Kept> {
     sex: null,
     restingHr: null,
     goalChanges: [],
+    celebratedGoal: null,
     healthSave: false,
     healthReadHr: false,
     deletedAt: ctx.clock.now(),

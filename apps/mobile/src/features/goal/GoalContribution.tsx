@@ -3,7 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import { useFirstShowing } from '../../data/celebrations';
+import { useCelebration } from '../../data/celebrations';
 import { useToday } from '../../data/gym';
 import { devices } from '../../device/devices';
 import { dotted, formatMonth, formatNumber } from '../../i18n/format';
@@ -48,19 +48,16 @@ export function GoalContribution({ workout, onOpenGoal }: Props): ReactElement {
         summary={added}
       />
       <Text quiet>{standing}</Text>
-      {goal.reachedHere && (
-        // Not by workout: a correction may move the crossing to another class.
-        <Celebration occasion={`goal.${goal.month}.${goal.goalMin}`} announcement={title} />
-      )}
+      {goal.reachedHere && <Celebration workoutId={workout.id} announcement={title} />}
     </Card>
   );
 }
 
-type CelebrationProps = { occasion: string; announcement: string };
+type CelebrationProps = { workoutId: string; announcement: string };
 
-function Celebration({ occasion, announcement }: CelebrationProps): ReactElement | null {
+function Celebration({ workoutId, announcement }: CelebrationProps): ReactElement | null {
   const { t } = useTranslation();
-  const first = useFirstShowing(occasion);
+  const first = useCelebration(workoutId);
   useEffect(() => {
     if (!first) return;
     devices().haptics.play('success');

@@ -112,3 +112,22 @@ test.each(['1000-01', '2999-12'])('the far month %s is simply empty', async (mon
   const { member } = await newcomer();
   expect(await member.read(`/goal?month=${month}`)).toMatchObject({ month, activeMin: 0 });
 });
+
+test('a goal is celebrated once for the account, and again only when a higher one is reached', async () => {
+  const { gym, member } = await newcomer();
+  const days = ['04', '05', '06'].map((day) => lasting(`2027-01-${day}T18:00-05:00`, 30));
+  await gym.feed(attended(...days));
+  const [third, second, first] = (await member.read('/workouts')).items;
+  const celebrates = async ({ id }: { id: string }) =>
+    (await member.post(`/workouts/${id}/celebration`)).body.celebrate;
+
+  await member.patch('/me', { monthlyGoalMin: 60 });
+  expect(await celebrates(first)).toBe(false);
+  const phones = await Promise.all([second, second, second].map(celebrates));
+  expect(phones.filter(Boolean)).toHaveLength(1);
+
+  await member.patch('/me', { monthlyGoalMin: 30 });
+  expect(await celebrates(first)).toBe(false);
+  await member.patch('/me', { monthlyGoalMin: 90 });
+  expect(await celebrates(third)).toBe(true);
+});

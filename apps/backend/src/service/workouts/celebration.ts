@@ -1,0 +1,26 @@
+import type { WorkoutDetail } from '@gym/core/contracts/workouts';
+
+import { notFound } from '../../model/refusal';
+import { raiseCelebratedGoal } from '../../repository/celebrations';
+import { findOwnWorkout } from '../../repository/history';
+import type { Viewer } from '../access';
+import type { Context } from '../context';
+import { honoursOf } from './milestones';
+
+/** Sorts by month, then by goal. It names no workout: a correction may move the crossing to another. */
+function celebrationMark({ month, goalMin }: WorkoutDetail['goal']): string {
+  return `${month}-${String(goalMin).padStart(4, '0')}`;
+}
+
+/** Lowering a goal, or looking back at an earlier month, is no occasion. Reaching a raised goal is. */
+export async function claimCelebration(
+  ctx: Context,
+  { member }: Viewer,
+  workoutId: string,
+): Promise<{ celebrate: boolean }> {
+  const listed = await findOwnWorkout(ctx.db, member.id, workoutId);
+  if (!listed) throw notFound('workout');
+  const { goal } = await honoursOf(ctx, member, listed.workout);
+  if (!goal?.reachedHere) return { celebrate: false };
+  return { celebrate: await raiseCelebratedGoal(ctx.db, member.id, celebrationMark(goal)) };
+}
