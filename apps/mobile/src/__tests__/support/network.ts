@@ -30,8 +30,8 @@ export async function startNetwork(backendUrl: string) {
     requests.push(name);
     if (fault === 'dropRequest') return void response.destroy();
     if (typeof fault === 'number') {
-      const wait = fault === 429 && { 'retry-after': RETRY_AFTER_SEC };
-      response.writeHead(fault, { 'content-type': 'application/json', ...wait });
+      if (fault === 429) response.setHeader('retry-after', RETRY_AFTER_SEC);
+      response.writeHead(fault, { 'content-type': 'application/json' });
       return void response.end(
         JSON.stringify({ code: 'test_fault', message: 'The server had a fault.', requestId: name }),
       );
