@@ -173,6 +173,7 @@ CREATE TABLE "members" (
 	"sex" text,
 	"resting_hr" integer,
 	"goal_changes" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"celebrated_goal" text,
 	"health_save" boolean DEFAULT false NOT NULL,
 	"health_read_hr" boolean DEFAULT false NOT NULL,
 	"code_epoch" integer DEFAULT 0 NOT NULL,
