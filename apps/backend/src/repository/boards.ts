@@ -1,7 +1,7 @@
 import type { BoardMetric } from '@gym/core/contracts/compete';
 import type { Period } from '@gym/core/rules/calendar';
 import type { SQL } from 'drizzle-orm';
-import { and, between, eq, lte, or, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import type { Db } from '../db/database';
 import { members } from '../db/schema/members';
@@ -16,45 +16,41 @@ export const POINTS: Record<BoardMetric, SQL<number>> = {
 };
 
 type Board = { gymId: string; period: Period; metric: BoardMetric; today: string };
-export type Standing = NamedMember & { points: number; rank: number; line: number; size: number };
+export type Standing = NamedMember & { points: number; rank: number; size: number };
 
-/** The first `limit` lines of the board, and this member's own wherever it is. */
+/** The first `limit` lines of the board, then this member's own if it is further down. */
 export function findStandings(
   db: Db,
   { gymId, period, metric, today }: Board,
   memberId: string,
   limit: number,
 ): Promise<Standing[]> {
-  const totals = db
-    .select({ memberId: workouts.memberId, points: POINTS[metric].as('points') })
-    .from(workouts)
-    .where(and(eq(workouts.gymId, gymId), between(workouts.localDate, period.first, period.last)))
-    .groupBy(workouts.memberId)
-    .as('totals');
-  const ranked = db
-    .select({
-      memberId: totals.memberId,
-      points: totals.points,
-      rank: sql<number>`(rank() over (order by points desc))::int`.as('rank'),
-      line: sql<number>`(row_number() over (order by points desc, member_id))::int`.as('line'),
-      size: sql<number>`(count(*) over ())::int`.as('size'),
-    })
-    .from(totals)
-    .innerJoin(
-      members,
-      and(eq(members.id, totals.memberId), eq(members.gymId, gymId), oldEnough(today)),
+  // Only the lines shown are sorted and ranked, and only the few children are looked up.
+  const shown = sql`(
+    with totals as materialized (
+      select member_id, ${POINTS[metric]} as points from ${workouts}
+      where gym_id = ${gymId} and local_date between ${period.first} and ${period.last}
+      group by member_id
+      having member_id not in (
+        select id from ${members} where gym_id = ${gymId} and not (${oldEnough(today)})
+      )
+    ), lines as (
+      select *, rank() over (order by points desc)
+      from (select * from totals order by points desc, member_id limit ${limit}) top
+      union
+      select *, 1 + (select count(*) from totals where points > own.points)
+      from totals own where member_id = ${memberId}
     )
-    .as('ranked');
+    select *, (select count(*) from totals) as size from lines
+  ) shown`;
   return db
     .select({
       ...NAME_COLUMNS,
-      points: ranked.points,
-      rank: ranked.rank,
-      line: ranked.line,
-      size: ranked.size,
+      points: sql<number>`shown.points`,
+      rank: sql<number>`shown.rank::int`,
+      size: sql<number>`shown.size::int`,
     })
-    .from(ranked)
-    .innerJoin(members, eq(members.id, ranked.memberId))
-    .where(or(lte(ranked.line, limit), eq(ranked.memberId, memberId)))
-    .orderBy(ranked.line);
+    .from(shown)
+    .innerJoin(members, sql`${members.id} = shown.member_id`)
+    .orderBy(sql`shown.points desc`, members.id);
 }

@@ -1,9 +1,9 @@
 import { toIso } from '@gym/core/rules/time';
 import type { SQL, SQLWrapper } from 'drizzle-orm';
-import { and, asc, desc, eq, gte, isNull, lt, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, gte, lt, sql } from 'drizzle-orm';
 
 import type { Db } from '../db/database';
-import { isAnyOf, writeRows } from '../db/queries';
+import { isAnyOf, selectRows, writeRows } from '../db/queries';
 import { classes } from '../db/schema/classes';
 import type { FightNightRow, TeamMoveRow, TeamRow } from '../db/schema/compete';
 import { fightNights, teamMoves, teams } from '../db/schema/compete';
@@ -52,22 +52,25 @@ export async function findTeamOf(
   return team;
 }
 
-/** Who is in these teams now. */
-export function findTeamMembers(
+/** Who is in these teams now, by team id. */
+export async function findRosters(
   db: Db,
   teamIds: string[],
   now: number,
-): Promise<{ id: string; teamId: string | null }[]> {
-  return db
-    .selectDistinct({ id: teamMoves.memberId, teamId: teamMoves.teamId })
-    .from(teamMoves)
-    .innerJoin(members, and(eq(members.id, teamMoves.memberId), isNull(members.deletedAt)))
-    .where(
-      and(
-        isAnyOf(teamMoves.teamId, teamIds),
-        eq(teamMoves.teamId, teamAt(teamMoves.memberId, toIso(now))),
-      ),
-    );
+): Promise<Map<string, string[]>> {
+  const rows = await selectRows<{ teamId: string; memberIds: string[] }>(
+    db,
+    sql`
+      select team_id as "teamId", json_agg(member_id) as "memberIds" from ${teamMoves}
+      where ${isAnyOf(teamMoves.teamId, teamIds)} and at <= ${toIso(now)}
+        and not exists (
+          select from team_moves later
+          where later.member_id = team_moves.member_id and later.at > team_moves.at and later.at <= ${toIso(now)}
+        )
+        and not exists (select from members where id = team_moves.member_id and deleted_at is not null)
+      group by team_id`,
+  );
+  return new Map(rows.map(({ teamId, memberIds }) => [teamId, memberIds]));
 }
 
 export function saveTeams(db: Db, rows: TeamRow[]): Promise<void> {

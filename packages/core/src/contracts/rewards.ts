@@ -83,7 +83,7 @@ export const listLedger = endpoint({
   access: 'member',
   feature: 'rewards',
   query: z.object({
-    cursor: z.string().max(200).optional(),
+    cursor: z.string().max(200).regex(/^\d+_/).optional(),
     limit: z.coerce.number<number>().int().min(1).max(200).default(20),
   }),
   response: ledgerPage,

@@ -152,7 +152,7 @@ export async function* exportText(ctx: Context, account: Account): AsyncIterable
     workouts: workoutsOf(ctx, member.id, honours),
     personalBests: honours.personalBests,
     achievements: honours.achievements,
-    rewardLedger: await readLedger(ctx.db, member, gym),
+    rewardLedger: await readLedger(ctx.db, account),
     classes: acrossClasses(ctx, classIds, (rows) => rows.map(classRecord)),
   };
   for (const [name, items] of Object.entries(lists)) yield* jsonList(name, items);

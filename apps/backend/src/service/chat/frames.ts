@@ -2,7 +2,7 @@ import type { ChatFrameData, Message } from '@gym/core/contracts/chat';
 
 import { findBlockedEitherWay } from '../../repository/blocks';
 import { findMessage } from '../../repository/messages';
-import { findOpenTeam, findTeamMembers } from '../../repository/teams';
+import { findOpenTeam, findRosters } from '../../repository/teams';
 import type { Viewer } from '../access';
 import type { Context } from '../context';
 import type { ChatEvent } from './messages';
@@ -10,8 +10,7 @@ import { describeMessage } from './messages';
 
 async function teamRoster(ctx: Context, gymId: string, teamId: string): Promise<Set<string>> {
   if (!(await findOpenTeam(ctx.db, gymId, teamId))) return new Set();
-  const rows = await findTeamMembers(ctx.db, [teamId], ctx.clock.now());
-  return new Set(rows.map((row) => row.id));
+  return new Set((await findRosters(ctx.db, [teamId], ctx.clock.now())).get(teamId));
 }
 
 /**

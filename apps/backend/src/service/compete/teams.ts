@@ -2,11 +2,10 @@ import type { Team } from '@gym/core/contracts/compete';
 import { HOUR_MS } from '@gym/core/rules/time';
 
 import { transact } from '../../db/transaction';
-import { groupBy } from '../../model/collections';
 import { notFound } from '../../model/refusal';
 import {
   findOpenTeam,
-  findTeamMembers,
+  findRosters,
   findTeamOf,
   findTeams,
   saveTeamMoves,
@@ -29,16 +28,13 @@ export async function describeTeams(
   { member, gym }: Viewer,
 ): Promise<{ items: Team[] }> {
   const open = (await findTeams(ctx.db, gym.id)).filter((team) => !team.retired);
-  const rosters = groupBy(
-    await findTeamMembers(
-      ctx.db,
-      open.map((team) => team.id),
-      ctx.clock.now(),
-    ),
-    (row) => row.teamId,
+  const rosters = await findRosters(
+    ctx.db,
+    open.map((team) => team.id),
+    ctx.clock.now(),
   );
   const items = open.map(({ id, gymId, name }) => {
-    const memberIds = (rosters.get(id) ?? []).map((row) => row.id);
+    const memberIds = rosters.get(id) ?? [];
     return { id, gymId, name, memberIds, joined: memberIds.includes(member.id) };
   });
   return { items };

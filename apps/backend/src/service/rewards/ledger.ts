@@ -1,14 +1,16 @@
 import type { LedgerEntry, LedgerPage, Receipt, Rewards } from '@gym/core/contracts/rewards';
 import { gymTime } from '@gym/core/rules/gymTime';
+import type { Earning } from '@gym/core/rules/rewardPoints';
 import { earningsOf } from '@gym/core/rules/rewardPoints';
 import { toIso } from '@gym/core/rules/time';
 
 import type { Db } from '../../db/database';
 import type { MemberRow } from '../../db/schema/members';
 import type { RedemptionRow } from '../../db/schema/rewards';
+import type { Account } from '../../repository/account/profiles';
 import { findCareer } from '../../repository/history';
 import { findRedemptionsOf, findRewardItems, findRewardRules } from '../../repository/rewards';
-import type { GymRow, Viewer } from '../access';
+import type { Viewer } from '../access';
 import type { Context } from '../context';
 import { todayAt } from '../gyms';
 
@@ -16,43 +18,52 @@ export function describeReceipt({ id, code, itemName, cost, at }: RedemptionRow)
   return { id, code, itemName, cost, at: toIso(at) };
 }
 
+type Earner = Pick<MemberRow, 'id' | 'gymId' | 'goalChanges'>;
+
+/** A career has thousands of lines, so only those that are shown are written out as entries. */
+type Line = { id: string; at: number; delta: number; source: Earning | RedemptionRow };
+
 /** Every point earned and spent, in no order. */
-export async function readLedger(
-  db: Db,
-  member: Pick<MemberRow, 'id' | 'goalChanges'>,
-  gym: Pick<GymRow, 'id' | 'timezone'>,
-): Promise<LedgerEntry[]> {
-  const userId = member.id;
-  const earnings = earningsOf(
-    await findRewardRules(db, gym.id),
-    await findCareer(db, userId),
-    member.goalChanges,
-  );
-  const earned = earnings.map(({ id, cause, points, workout }): LedgerEntry => ({
-    id,
-    userId,
-    delta: points,
-    reason: cause,
-    at: toIso(workout.startsAt),
-    localDate: workout.localDate,
-    classType: workout.type,
-    receipt: null,
+async function readLines(db: Db, member: Earner): Promise<Line[]> {
+  const rules = await findRewardRules(db, member.gymId);
+  const career = rules.length > 0 ? await findCareer(db, member.id) : [];
+  const earned = earningsOf(rules, career, member.goalChanges).map((source): Line => ({
+    id: source.id,
+    at: source.workout.startsAt,
+    delta: source.points,
+    source,
   }));
-  const spent = (await findRedemptionsOf(db, userId)).map((row): LedgerEntry => ({
-    id: row.id,
-    userId,
-    delta: -row.cost,
-    reason: 'redemption',
-    at: toIso(row.at),
-    localDate: gymTime(row.at, gym.timezone).localDate,
-    classType: null,
-    receipt: describeReceipt(row),
+  const spent = (await findRedemptionsOf(db, member.id)).map((source): Line => ({
+    id: source.id,
+    at: source.at,
+    delta: -source.cost,
+    source,
   }));
-  return [...earned, ...spent];
+  return earned.concat(spent);
 }
 
-export function balanceOf(ledger: LedgerEntry[]): number {
-  return ledger.reduce((sum, entry) => sum + entry.delta, 0);
+function describeLine({ id, at, delta, source }: Line, { member, gym }: Account): LedgerEntry {
+  const entry = { id, userId: member.id, delta, at: toIso(at) };
+  if ('workout' in source) {
+    const { localDate, type } = source.workout;
+    return { ...entry, reason: source.cause, localDate, classType: type, receipt: null };
+  }
+  const { localDate } = gymTime(at, gym.timezone);
+  return {
+    ...entry,
+    reason: 'redemption',
+    localDate,
+    classType: null,
+    receipt: describeReceipt(source),
+  };
+}
+
+export async function readLedger(db: Db, account: Account): Promise<LedgerEntry[]> {
+  return (await readLines(db, account.member)).map((line) => describeLine(line, account));
+}
+
+export async function readBalance(db: Db, member: Earner): Promise<number> {
+  return (await readLines(db, member)).reduce((sum, line) => sum + line.delta, 0);
 }
 
 export async function describeRewards(ctx: Context, { member, gym }: Viewer): Promise<Rewards> {
@@ -61,7 +72,7 @@ export async function describeRewards(ctx: Context, { member, gym }: Viewer): Pr
     versions.slice(-1).map((terms) => ({ ...terms, id })),
   );
   return {
-    balance: balanceOf(await readLedger(ctx.db, member, gym)),
+    balance: await readBalance(ctx.db, member),
     rules: rules
       .filter(({ endsOn }) => endsOn === null || endsOn >= today)
       .sort((a, b) => a.points - b.points),
@@ -69,18 +80,25 @@ export async function describeRewards(ctx: Context, { member, gym }: Viewer): Pr
   };
 }
 
+type Place = Pick<Line, 'at' | 'id'>;
+
+function newestFirst(a: Place, b: Place): number {
+  return b.at - a.at || Number(a.id < b.id) - Number(a.id > b.id);
+}
+
 export async function describeLedger(
   ctx: Context,
-  { member, gym }: Viewer,
+  viewer: Viewer,
   { cursor, limit }: { cursor?: string; limit: number },
 ): Promise<LedgerPage> {
-  const older = (await readLedger(ctx.db, member, gym))
-    .map((entry) => ({ entry, place: `${entry.at}_${entry.id}` }))
-    .filter(({ place }) => cursor === undefined || place < cursor)
-    .sort((a, b) => (a.place < b.place ? 1 : -1));
-  const page = older.slice(0, limit);
+  const [at = Infinity, id = ''] = cursor?.split(/_(.*)/) ?? [];
+  const seen = { at: Number(at), id };
+  const older = (await readLines(ctx.db, viewer.member))
+    .filter((line) => newestFirst(seen, line) < 0)
+    .sort(newestFirst);
+  const last = older.length > limit ? older[limit - 1] : undefined;
   return {
-    items: page.map(({ entry }) => entry),
-    nextCursor: older.length > limit ? (page.at(-1)?.place ?? null) : null,
+    items: older.slice(0, limit).map((line) => describeLine(line, viewer)),
+    nextCursor: last ? `${last.at}_${last.id}` : null,
   };
 }

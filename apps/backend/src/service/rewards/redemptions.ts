@@ -19,7 +19,7 @@ import {
 import type { GymRow, Viewer } from '../access';
 import { announceChange } from '../announcements';
 import type { Context } from '../context';
-import { balanceOf, describeReceipt, readLedger } from './ledger';
+import { describeReceipt, readBalance } from './ledger';
 
 // No vowels, so no words; and nothing that is mistaken for another character when read out.
 const CODE_CHARACTERS = 'CDFHJKMNPRTVWXY34679';
@@ -58,7 +58,7 @@ export function redeem(
         `That reward now costs ${item.cost} points. Choose it again if you still want it.`,
       );
     }
-    if (balanceOf(await readLedger(tx, member, gym)) < item.cost) {
+    if ((await readBalance(tx, member)) < item.cost) {
       throw new Refusal(409, 'not_enough_points', "You don't have enough points for that yet.");
     }
 
