@@ -374,6 +374,7 @@ CREATE INDEX "reports_open" ON "reports" USING btree ("gym_id") WHERE status = '
 CREATE UNIQUE INDEX "classes_by_external_id" ON "classes" USING btree ("gym_id","external_id");--> statement-breakpoint
 CREATE INDEX "classes_by_start" ON "classes" USING btree ("gym_id","starts_at");--> statement-breakpoint
 CREATE INDEX "classes_by_run" ON "classes" USING btree ("gym_id","runs_from");--> statement-breakpoint
+CREATE INDEX "classes_by_instructor" ON "classes" USING btree ("instructor_id") WHERE instructor_id is not null;--> statement-breakpoint
 CREATE INDEX "classes_due" ON "classes" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
 CREATE INDEX "classes_stale" ON "classes" USING btree ("stale_at") WHERE stale_at is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "fight_nights_by_external_id" ON "fight_nights" USING btree ("gym_id","external_id");--> statement-breakpoint

@@ -4,6 +4,7 @@ import { unauthorized } from '../../model/refusal';
 import type { GymRow, Requirement, Viewer } from '../../service/access';
 import { admitAdmin, admitGym, admitMember } from '../../service/access';
 import type { Context } from '../../service/context';
+import { spendOnWrite } from '../../service/writeLimits';
 
 type Caller = { viewer: Viewer } | { gym: GymRow } | null;
 
@@ -34,8 +35,14 @@ async function admit(ctx: Context, request: FastifyRequest): Promise<Caller> {
       return null;
     case 'feed':
       return { gym: await admitGym(ctx, credential) };
-    default:
-      return { viewer: await admitMember(ctx, credential, needs) };
+    default: {
+      const viewer = await admitMember(ctx, credential, needs);
+      const { method, routeOptions } = request;
+      if (method !== 'GET' && method !== 'HEAD') {
+        await spendOnWrite(ctx, viewer.member.id, method, routeOptions.url ?? '');
+      }
+      return { viewer };
+    }
   }
 }
 

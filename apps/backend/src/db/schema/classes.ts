@@ -60,6 +60,9 @@ export const classes = pgTable(
     uniqueIndex('classes_by_external_id').on(table.gymId, table.externalId),
     index('classes_by_start').on(table.gymId, table.startsAt),
     index('classes_by_run').on(table.gymId, table.runsFrom),
+    index('classes_by_instructor')
+      .on(table.instructorId)
+      .where(sql`instructor_id is not null`),
     index('classes_due')
       .on(table.dueAt)
       .where(sql`due_at is not null`),
