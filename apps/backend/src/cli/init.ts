@@ -2,6 +2,8 @@ import { randomBytes } from 'node:crypto';
 import { existsSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { checkSettings } from '../config/settings';
+import { USUAL_SETTINGS_FILE } from './environment';
 import { say } from './terminal';
 
 export type InitOptions = {
@@ -28,18 +30,25 @@ export function init(file: string, options: InitOptions): void {
       `${file} already exists. Edit it instead: new secrets would sign everyone out.`,
     );
   }
+  const given = {
+    SMTP_URL: options.smtpUrl,
+    MAIL_FROM: options.mailFrom,
+    PUBLIC_URL: options.publicUrl,
+    DATABASE_URL: options.databaseUrl,
+  };
+  checkSettings(given);
   const lines = [
     '# Settings of gym-class-tracking. Keep this file private, and back it up.',
     '',
     '# The mail server that sends sign-in codes: smtps://user:password@smtp.example.com',
-    setting('SMTP_URL', options.smtpUrl),
+    setting('SMTP_URL', given.SMTP_URL),
     '# Their sender: Ironside Boxing <hello@example.com>',
-    setting('MAIL_FROM', options.mailFrom),
+    setting('MAIL_FROM', given.MAIL_FROM),
     '# The address that members open: https://app.example.com',
-    setting('PUBLIC_URL', options.publicUrl),
+    setting('PUBLIC_URL', given.PUBLIC_URL),
     '',
     '# PostgreSQL. Without it, the embedded database in DATA_DIR is used.',
-    setting('DATABASE_URL', options.databaseUrl),
+    setting('DATABASE_URL', given.DATABASE_URL),
     setting('DATA_DIR', path.resolve(path.dirname(file), 'data')),
     '',
     setting('HOST', '127.0.0.1'),
@@ -52,7 +61,11 @@ export function init(file: string, options: InitOptions): void {
   ];
   writeFileSync(file, `${lines.join('\n')}\n`, { flag: 'wx', mode: 0o600 });
 
-  const blanks = [!options.smtpUrl && 'SMTP_URL', !options.mailFrom && 'MAIL_FROM'].filter(Boolean);
+  const blanks = (['SMTP_URL', 'MAIL_FROM'] as const).filter((name) => !given[name]);
   const first = blanks.length > 0 ? `Fill in ${blanks.join(' and ')}, then run` : 'Next';
-  say(`Wrote ${path.resolve(file)} with fresh secrets.`, `${first}: gym-class-tracking serve`);
+  const option = file === USUAL_SETTINGS_FILE ? '' : ` --settings ${file}`;
+  say(
+    `Wrote ${path.resolve(file)} with fresh secrets.`,
+    `${first}: gym-class-tracking serve${option}`,
+  );
 }

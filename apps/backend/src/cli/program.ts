@@ -32,7 +32,10 @@ function addGymCommands(program: Command): void {
   gym
     .command('add <name>')
     .description('Add a gym and print its feed key')
-    .requiredOption('--timezone <zone>', "the gym's IANA time zone, like America/New_York")
+    .requiredOption(
+      '--timezone <zone>',
+      "the gym's IANA time zone, like America/New_York; it cannot be changed",
+    )
     .action(addGymCommand);
   gym.command('list').description('List the gyms').action(listGymsCommand);
   gym
@@ -54,7 +57,7 @@ function addImportCommand(program: Command): void {
         Object.keys(IMPORTERS),
       ),
     )
-    .argument('<file>')
+    .argument('<file>', 'a CSV or .xlsx file')
     .option('--dry-run', 'check every row and change nothing')
     .addOption(
       new Option('--date-order <order>', 'whether 03/04 has the day or the month first').choices(
@@ -73,7 +76,7 @@ function addImportCommand(program: Command): void {
     )
     .option('--capacity <places>', 'for classes that state none', count, USUAL_CAPACITY)
     .option('--sheet <name>', 'the worksheet to read')
-    .option('--encoding <name>', 'the text encoding, like windows-1252, if it is misdetected')
+    .option('--encoding <name>', "the text's encoding, like macintosh, if it is not the usual one")
     .addHelpText(
       'after',
       [
@@ -112,6 +115,7 @@ export function buildProgram(): Command {
       `the settings file (default: ${USUAL_SETTINGS_FILE}); the environment overrides it`,
     )
     .configureHelp({ showGlobalOptions: true })
+    .addHelpText('after', '\nTo set up a gym: init, then serve, gym add and import.')
     .showHelpAfterError('(add --help for usage)');
   const settingsFile = (): string | undefined => program.opts().settings;
   program.hook('preAction', (_program, command) => {

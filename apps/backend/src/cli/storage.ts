@@ -13,7 +13,7 @@ import { readLocation } from '../config/settings';
 import { copyDatabase } from '../db/copy';
 import { openInFolder } from '../db/embedded';
 import { openPostgres } from '../db/postgres';
-import { requireKey, serverUrl } from './environment';
+import { withServer } from './environment';
 import { say } from './terminal';
 
 const filesOf = (dataDir: string): string => path.join(dataDir, 'postgres');
@@ -21,7 +21,9 @@ const filesOf = (dataDir: string): string => path.join(dataDir, 'postgres');
 export async function backup(
   file = `gym-backup-${format(new Date(), 'yyyyMMdd-HHmmss')}.tar.gz`,
 ): Promise<void> {
-  const { body } = await askServer(serverUrl(), requireKey('ADMIN_KEY'), downloadBackup);
+  if (fs.statSync(file, { throwIfNoEntry: false })?.isDirectory())
+    throw new Error(`${file} is a folder. Name the file to write.`);
+  const { body } = await withServer('ADMIN_KEY', (url, key) => askServer(url, key, downloadBackup));
   // Under another name until it is whole, so that a failure never replaces a good backup.
   const partial = `${file}.partial`;
   try {

@@ -2,7 +2,23 @@ import { z } from 'zod';
 
 const required = z.string({ error: 'is missing' });
 const secret = required.min(32, 'needs 32 characters or more');
-const commaList = z.string().transform((list) => list.split(',').map((item) => item.trim()));
+const listOf = (item: z.ZodType<string, string>) =>
+  z
+    .string()
+    .transform((list) => list.split(',').flatMap((text) => text.trim() || []))
+    .pipe(z.array(item))
+    .default([]);
+const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http or https address' });
+const proxy = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])],
+  "must list the proxies' addresses or ranges, like 127.0.0.1 or 10.0.0.0/8",
+);
+const mailServer = required
+  .regex(/^smtps?:\/\/./, { error: 'must start with smtp:// or smtps://', abort: true })
+  .refine(
+    (url) => URL.canParse(url) && !/#|\/\/.*[/?].*@/.test(url),
+    'is not an address. Percent-encode the user and password: # is %23, / is %2F, ? is %3F',
+  );
 
 const environment = z.object({
   PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(8080),
@@ -12,14 +28,19 @@ const environment = z.object({
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
     .optional(),
   DATA_DIR: z.string().default('data'),
-  SMTP_URL: required.regex(/^smtps?:\/\/./, 'must start with smtp:// or smtps://'),
+  SMTP_URL: mailServer,
   MAIL_FROM: required.includes('@', 'must hold an email address'),
-  PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be an http or https address' }).optional(),
+  PUBLIC_URL: webAddress.optional(),
   ADMIN_KEY: secret,
   TOKEN_SECRET: secret,
-  TRUST_PROXY: commaList.default([]),
-  CORS_ORIGINS: commaList.default([]),
-  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  TRUST_PROXY: listOf(proxy),
+  CORS_ORIGINS: listOf(webAddress.transform((url) => new URL(url).origin)),
+  LOG_LEVEL: z
+    .enum(
+      ['silent', 'error', 'warn', 'info', 'debug'],
+      'must be silent, error, warn, info or debug',
+    )
+    .default('info'),
 });
 
 const location = environment.pick({ PORT: true, DATABASE_URL: true, DATA_DIR: true });
@@ -33,12 +54,23 @@ function parseSettings<T>(schema: z.ZodType<T>, env: Variables): T {
     Object.fromEntries(Object.entries(env).filter(([, value]) => value)),
   );
   if (parsed.success) return parsed.data;
-  const problems = parsed.error.issues.map((issue) => `  ${issue.path.join('.')} ${issue.message}`);
-  throw new Error(['Cannot start with these settings:', ...problems].join('\n'));
+  const problems = parsed.error.issues.map(
+    (issue) => `  ${String(issue.path[0])} ${issue.message}`,
+  );
+  const noFile = 'TOKEN_SECRET' in z.flattenError(parsed.error).fieldErrors && !env.TOKEN_SECRET;
+  const advice = noFile
+    ? ['Run `init` to write a settings file, or name one with --settings.']
+    : [];
+  throw new Error(['These settings will not do:', ...problems, ...advice].join('\n'));
 }
 
 export function readSettings(env: Variables): Settings {
   return parseSettings(environment, env);
+}
+
+/** Checks those that are given, and asks for no others. */
+export function checkSettings(env: Variables): void {
+  parseSettings(environment.partial(), env);
 }
 
 /** Where the server and its data are, for commands that need no mail server or secrets. */

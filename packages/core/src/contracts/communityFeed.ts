@@ -53,10 +53,14 @@ export const feedRewardItem = z.object({
 export type FeedRewardItem = z.infer<typeof feedRewardItem>;
 
 /** Further sections of `POST /feed`, applied in this order after the others. */
+export const COMMUNITY_RECORDS = {
+  teams: feedTeam,
+  teamMembers: feedTeamMember,
+  fightNights: feedFightNight,
+  rewardRules: feedRewardRule,
+  rewardItems: feedRewardItem,
+} as const;
+
 export type CommunityFeed = {
-  teams?: FeedTeam[];
-  teamMembers?: FeedTeamMember[];
-  fightNights?: FeedFightNight[];
-  rewardRules?: FeedRewardRule[];
-  rewardItems?: FeedRewardItem[];
+  [S in keyof typeof COMMUNITY_RECORDS]?: z.infer<(typeof COMMUNITY_RECORDS)[S]>[];
 };

@@ -41,7 +41,8 @@ export type FeedBag = z.infer<typeof feedBag>;
 export const feedClass = z.object({
   id: externalId,
   type: classType,
-  startsAt: instant,
+  // Well inside `instant`'s years, which the class's start and end must still fit in UTC.
+  startsAt: instant.regex(/^(19[89]|20[0-8])/, 'Use a year from 1980 to 2089.'),
   rounds: z.int().min(1).max(200),
   roundSec: z.int().min(1).max(LONGEST_CLASS_SEC),
   restSec: z.int().min(0).max(3600).nullish(),

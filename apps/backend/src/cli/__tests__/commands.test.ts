@@ -68,6 +68,14 @@ it('adds and lists a gym, and rotates its key', async () => {
   expect((await withOldKey.post('/feed', {})).status).toBe(401);
 });
 
+it.each([
+  [['import', 'members', 'members.csv'], { FEED_KEY: 'old' }, 'does not accept this FEED_KEY'],
+  [['restore', 'absent.tar.gz'], { DATA_DIR: 'new' }, 'absent.tar.gz: there is no such file'],
+  [['init', '--settings', 'other.env', '--mail-from', 'joe'], {}, 'MAIL_FROM must hold an email'],
+])('says what is wrong with %j', async (args, env, cause) => {
+  expect(await run(args, env)).toEqual({ code: 1, output: expect.stringContaining(cause) });
+});
+
 it('imports members who can then sign in, and exits with 1 for a rejected row', async () => {
   fs.writeFileSync(
     folder.file('members.csv'),

@@ -107,7 +107,9 @@ export async function readingsOf(
   timezone: string,
   options: FileOptions,
 ): Promise<Reading[]> {
-  refuseIfHuge((await stat(file)).size, 'The file holds');
+  const stats = await stat(file);
+  if (stats.isDirectory()) throw new Error(`${file} is a folder. Import one file at a time.`);
+  refuseIfHuge(stats.size, 'The file holds');
   const bytes = await readFile(file);
   if (bytes.length === 0) return [];
   const signature = bytes.toString('hex', 0, 4);
