@@ -30,7 +30,9 @@ export async function bundleCommands(outdir) {
   const { build, stop } = await import('esbuild');
   const { dependencies } = readJson('package.json');
   await build({
-    entryPoints: [join(ROOT, 'apps/backend/src/cli/main.ts')],
+    entryPoints: ['main', 'sideThread'].map((name) =>
+      join(ROOT, `apps/backend/src/cli/${name}.ts`),
+    ),
     outdir,
     outExtension: { '.js': '.mjs' },
     bundle: true,

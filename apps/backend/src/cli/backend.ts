@@ -1,32 +1,24 @@
 import type { FastifyInstance } from 'fastify';
 
-import type { Log } from '../config/log';
 import { WEB_BUILD_DIR } from '../config/paths';
-import type { Settings } from '../config/settings';
 import { createHttpServer } from '../controller/http/server';
 import { serveWebApp } from '../controller/http/webApp';
 import { PRODUCT_ROUTES } from '../controller/routes';
 import { statusRoutes } from '../controller/status';
-import type { Database } from '../db/database';
-import { createBus } from '../gateway/bus';
-import type { Mailer } from '../gateway/mailer';
+import { createSideThread } from '../gateway/sideThread';
 import { DUTIES, TIDY_DUTY } from '../jobs/duties';
 import type { Scheduler } from '../jobs/scheduler';
 import { createScheduler } from '../jobs/scheduler';
-import type { Clock } from '../model/clock';
-import { systemClock } from '../model/clock';
-import { createAccessTokens } from '../security/accessTokens';
 import type { Context } from '../service/context';
+import type { ContextParts } from './context';
+import { createContext } from './context';
 
-export type BackendParts = {
-  settings: Settings;
-  database: Database;
-  mailer: Mailer;
-  log: Log;
-  clock?: Clock;
+export type BackendParts = Omit<ContextParts, 'jobs' | 'sideThread'> & {
   scheduler?: Scheduler;
   /** Lets the browser build use its scripted strap and tag. */
   demo?: boolean;
+  /** Needs PostgreSQL and the bundled code. */
+  withSideThread?: boolean;
 };
 
 export type Backend = {
@@ -38,19 +30,10 @@ export type Backend = {
 
 /** Wires the layers together and listens. Stopping also closes the database and the mailer. */
 export async function startBackend(parts: BackendParts): Promise<Backend> {
-  const { settings, database, mailer, log, clock = systemClock, demo = false } = parts;
+  const { settings, database, mailer, log, demo = false } = parts;
   const scheduler = parts.scheduler ?? createScheduler([...DUTIES, TIDY_DUTY]);
-  const ctx: Context = {
-    settings,
-    database,
-    db: database.db,
-    mailer,
-    log,
-    clock,
-    jobs: scheduler,
-    bus: await createBus(database.peers, log),
-    accessTokens: await createAccessTokens(settings.TOKEN_SECRET, clock),
-  };
+  const sideThread = parts.withSideThread ? createSideThread(settings, scheduler, log) : undefined;
+  const ctx = await createContext({ ...parts, jobs: scheduler, sideThread });
 
   const app = await createHttpServer(ctx);
   for (const addRoutes of PRODUCT_ROUTES) await addRoutes(app, ctx);
@@ -60,6 +43,7 @@ export async function startBackend(parts: BackendParts): Promise<Backend> {
   const stop = async (): Promise<void> => {
     await app.close();
     await scheduler.stop();
+    await sideThread?.stop();
     mailer.close();
     await database.close();
   };

@@ -19,7 +19,13 @@ export async function serve(): Promise<void> {
     ? await openPostgres(settings.DATABASE_URL, log)
     : await openInFolder(settings.DATA_DIR);
   const mailer = createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM);
-  const backend = await startBackend({ settings, database, mailer, log });
+  const backend = await startBackend({
+    settings,
+    database,
+    mailer,
+    log,
+    withSideThread: Boolean(settings.DATABASE_URL),
+  });
 
   await untilStopped();
   log.info('stopping');

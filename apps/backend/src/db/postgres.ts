@@ -63,10 +63,10 @@ function openPeerChannel(
   };
 }
 
-export async function openPostgres(url: string, log: Log): Promise<Database> {
+export async function openPostgres(url: string, log: Log, connections = 16): Promise<Database> {
   const pool = new pg.Pool({
     connectionString: url,
-    max: 16,
+    max: connections,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
     onConnect: async (client) => {

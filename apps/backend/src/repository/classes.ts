@@ -97,7 +97,8 @@ export async function markClassesStale(tx: Tx, ids: string[], now: number): Prom
 
 /** Other classes that ran at the same time as one of these and share a member with it. */
 export async function findOverlappingClassIds(db: Db, ids: string[]): Promise<string[]> {
-  // The day's bound keeps this on the index. `offset 0` keeps the planner from joining by member.
+  // The day's bound and the order keep this on the right index, even before the table has statistics.
+  // `offset 0` keeps the planner from joining by member.
   const rows = await selectRows<{ id: string }>(
     db,
     sql`
@@ -106,7 +107,7 @@ export async function findOverlappingClassIds(db: Db, ids: string[]): Promise<st
         select id from classes
         where gym_id = own.gym_id and id <> own.id and runs_to > own.runs_from
           and runs_from < own.runs_to and runs_from > own.runs_from - interval '1 day'
-        offset 0
+        order by runs_from offset 0
       ) other
       where own.id = any(${sql.param(ids)}) and exists (
         select member_id from attendances where class_id = own.id

@@ -5,6 +5,7 @@ import type { Bus } from '../gateway/bus';
 import type { Mailer } from '../gateway/mailer';
 import type { Clock } from '../model/clock';
 import type { JobQueue } from '../model/jobQueue';
+import type { SideThread } from '../model/sideThread';
 import type { AccessTokens } from '../security/accessTokens';
 
 /** All that a service may touch. State kept in memory hangs on it through `oncePer`. */
@@ -15,6 +16,8 @@ export type Context = {
   bus: Bus;
   mailer: Mailer;
   jobs: JobQueue;
+  /** Absent with the embedded database, which one thread owns. */
+  sideThread?: SideThread;
   accessTokens: AccessTokens;
   settings: Settings;
   log: Log;

@@ -13,6 +13,7 @@ import { notFound } from '../../model/refusal';
 import type { Context } from '../../service/context';
 import { answerError } from './errors';
 import { guardRoutes, OPEN_ROUTE } from './guard';
+import { readJsonBodies } from './jsonBodies';
 
 const USUAL_BODY_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
@@ -35,15 +36,6 @@ class UpgradedOnlyToSockets extends IncomingMessage {
 
 function requestIdFrom(header: unknown): string {
   return typeof header === 'string' && /^[\w-]{8,64}$/.test(header) ? header : randomUUID();
-}
-
-function acceptEmptyJson(app: FastifyInstance): void {
-  const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, body, done) => (body === '' ? done(null, undefined) : parseJson(request, body, done)),
-  );
 }
 
 function logRequests(app: FastifyInstance): void {
@@ -87,7 +79,7 @@ export async function createHttpServer(ctx: Context): Promise<FastifyInstance> {
   );
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((request, reply) => answerError(notFound('page'), request, reply));
-  acceptEmptyJson(app);
+  readJsonBodies(app, ctx);
   logRequests(app);
 
   await app.register(helmet, {

@@ -34,14 +34,22 @@ export async function writeCheckpoint(ctx: Context, tx: Tx, scorer: Scorer): Pro
   if (event) await writeEvents(ctx, tx, [{ ...event, shown: { ...event.shown, changed: true } }]);
 }
 
+// A whole room connects at once, and each socket waiting for the lock would hold a connection.
+const openingOf = oncePer((_ctx: Context) => new Map<string, Promise<void>>());
+
 /** A class has no live log until someone watches it, runs it or sends it something. */
 export function openLiveLog(ctx: Context, classId: string): Promise<void> {
-  return transact(ctx.db, async (tx) => {
-    for (const row of await lockClasses(tx, [classId])) {
-      if ((await findCheckpointSeq(tx, row.id, row.liveSeq)) !== undefined) return;
-      await writeCheckpoint(ctx, tx, await loadScorer(ctx, tx, row));
-    }
-  });
+  const opening = openingOf(ctx);
+  const opened =
+    opening.get(classId) ??
+    transact(ctx.db, async (tx) => {
+      for (const row of await lockClasses(tx, [classId])) {
+        if ((await findCheckpointSeq(tx, row.id, row.liveSeq)) !== undefined) return;
+        await writeCheckpoint(ctx, tx, await loadScorer(ctx, tx, row));
+      }
+    }).finally(() => opening.delete(classId));
+  opening.set(classId, opened);
+  return opened;
 }
 
 async function checkpointLogged(ctx: Context, tx: Tx, classIds: string[]): Promise<void> {

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@gym/core/rules/time';
 
 import { oncePer } from '../../model/collections';
+import type { SideThread } from '../../model/sideThread';
 import type { Context } from '../context';
 import type { Outlet } from '../stream/subscribers';
 import type { ClassCursor } from './ClassCursor';
@@ -28,6 +29,11 @@ export function keepFiguresMoving(
     watched.sockets -= 1;
     if (watched.sockets === 0) classes.delete(classId);
   });
+}
+
+/** Where long work goes so as not to delay a class that someone is watching. With none, it stays here. */
+export function sideThreadWhileLive(ctx: Context): SideThread | undefined {
+  return watchedOf(ctx).size > 0 ? ctx.sideThread : undefined;
 }
 
 /** Minutes pass, and readings grow old, in a watched class to which nothing is being sent. */
