@@ -20,13 +20,21 @@ export class RunningHeart {
   private settled = START;
   /** Two older marks about a minute apart, so that a slightly late reading goes back only that far. */
   private fallbacks: [Mark, Mark] = [START, START];
+  private readonly credit: Span[] = [];
 
+  /** `credit` is in order, and includes time still to come. */
   constructor(
     readonly sources: HeartSources,
-    /** In order, and including time still to come. */
-    private readonly credit: readonly Span[],
+    credit: readonly Span[],
     readonly body: Body,
-  ) {}
+  ) {
+    // Rounds that touch are joined, which usually leaves one span to look through each second.
+    for (const { from, to } of credit) {
+      const last = this.credit.at(-1);
+      if (last?.to === from) last.to = to;
+      else this.credit.push({ from, to });
+    }
+  }
 
   add(
     source: keyof HeartSources,

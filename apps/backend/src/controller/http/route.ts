@@ -31,8 +31,6 @@ export function route<E extends Endpoint>(
     url: endpoint.path,
     bodyLimit: endpoint.bodyBytes,
     config: { needs: endpoint },
-    // No browser reads the feed's answers, and these headers cost more than scoring a live batch.
-    ...(endpoint.access === 'feed' && { helmet: false }),
     schema: {
       summary: endpoint.summary,
       tags: [endpoint.access],

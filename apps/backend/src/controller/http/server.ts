@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { IncomingMessage } from 'node:http';
 
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import Fastify, { LogController } from 'fastify';
@@ -14,6 +13,7 @@ import type { Context } from '../../service/context';
 import { answerError } from './errors';
 import { guardRoutes, OPEN_ROUTE } from './guard';
 import { readJsonBodies } from './jsonBodies';
+import { addSecurityHeaders } from './securityHeaders';
 
 const USUAL_BODY_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
@@ -82,11 +82,7 @@ export async function createHttpServer(ctx: Context): Promise<FastifyInstance> {
   readJsonBodies(app, ctx);
   logRequests(app);
 
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      directives: { imgSrc: ["'self'", 'data:', 'blob:'], upgradeInsecureRequests: null },
-    },
-  });
+  addSecurityHeaders(app);
   if (CORS_ORIGINS.length > 0) {
     const methods = ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'];
     await app.register(cors, {

@@ -80,7 +80,7 @@ export class Scorer {
         memberId: member.id,
         heart: new RunningHeart(
           heartSourcesOf(member.deletedAt === null ? (traces.get(member.id) ?? []) : []),
-          creditIn(row, this.stretches, attendee, Infinity).map(({ from, to }) => ({ from, to })),
+          creditIn(row, this.stretches, attendee, Infinity),
           bodyOf({ ...member, age: ageOn(member, row.localDate) }),
         ),
         leavesAt: presenceOf(attendance).to,

@@ -91,7 +91,8 @@ export function bagHoldsIn({ row, members }: Pick<Room, 'row' | 'members'>): Bag
 export type BodyFacts = Pick<WorkoutRow, 'age' | 'restingHr' | 'weightKg' | 'sex'>;
 
 export function bodyOf({ age, restingHr, weightKg, sex }: BodyFacts): Body {
-  return { ...heartProfileFor(age, restingHr), weightKg, sex };
+  // Not a spread, which here gives each body a shape of its own and so slows the per-second loop.
+  return Object.assign(heartProfileFor(age, restingHr), { weightKg, sex });
 }
 
 /** The room with each member's resting rate, weight and sex as their workout was first scored with. */
