@@ -13,6 +13,8 @@ import type { Context } from '../service/context';
 import type { ContextParts } from './context';
 import { createContext } from './context';
 
+const IDLE_SWEEP_MS = 50;
+
 export type BackendParts = Omit<ContextParts, 'jobs' | 'sideThread'> & {
   scheduler?: Scheduler;
   /** Lets the browser build use its scripted strap and tag. */
@@ -41,7 +43,9 @@ export async function startBackend(parts: BackendParts): Promise<Backend> {
   await serveWebApp(app, WEB_BUILD_DIR);
 
   const stop = async (): Promise<void> => {
-    await app.close();
+    // Closing ends only the connections that are idle at that moment, and waits for the others.
+    const sweep = setInterval(() => app.server.closeIdleConnections(), IDLE_SWEEP_MS);
+    await app.close().finally(() => clearInterval(sweep));
     await scheduler.stop();
     await sideThread?.stop();
     mailer.close();

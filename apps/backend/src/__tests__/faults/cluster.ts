@@ -1,8 +1,10 @@
-import { execFileSync } from 'node:child_process';
+import { execFile, execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
+import { promisify } from 'node:util';
 
 import { freePort, scratchFolder } from '../support/commands';
+import { deploy, type Deployment } from '../support/deployment';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 
@@ -21,41 +23,46 @@ function owner() {
   return { uid: idOf('-u'), gid: idOf('-g') };
 }
 
-/** A PostgreSQL server that belongs to one test file, which may crash it. */
-export async function startCluster() {
+/** A PostgreSQL server that belongs to one test, which may crash it. */
+async function startCluster() {
   const folder = scratchFolder();
   const user = owner();
   if (user) fs.chownSync(folder.path, user.uid, user.gid);
   const run = (name: string, ...args: string[]) =>
-    void execFileSync(program(name), ['-D', 'data', ...args], {
-      ...user,
-      cwd: folder.path,
-      stdio: 'pipe',
-    });
+    promisify(execFile)(program(name), ['-D', 'data', ...args], { ...user, cwd: folder.path });
 
   const port = await freePort();
   const options = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories=`;
   const start = () => run('pg_ctl', '-l', 'log', '-o', options, '-w', 'start');
   const crash = () => run('pg_ctl', '-m', 'immediate', '-w', 'stop');
-  run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-sync');
-  start();
+  await run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
+  await start();
 
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
     start,
     crash,
-    remove: () => {
-      if (fs.existsSync(folder.file('data/postmaster.pid'))) crash();
+    remove: async () => {
+      if (fs.existsSync(folder.file('data/postmaster.pid'))) await crash();
       folder.remove();
     },
   };
 }
 
-export type Cluster = Awaited<ReturnType<typeof startCluster>>;
+type Cluster = Awaited<ReturnType<typeof startCluster>>;
 
-export function clusterForFile(): Cluster {
-  const cluster = {} as Cluster;
-  beforeAll(async () => void Object.assign(cluster, await startCluster()));
-  afterAll(() => cluster.remove());
-  return cluster;
+export const DATABASES = ['the embedded database', 'PostgreSQL'] as const;
+
+/** Gives `use` a deployment that shares nothing with any other test, so that they can run together. */
+export async function withSite(
+  database: (typeof DATABASES)[number],
+  use: (site: Deployment, cluster?: Cluster) => Promise<void>,
+) {
+  const cluster = database === 'PostgreSQL' ? await startCluster() : undefined;
+  try {
+    const site = await deploy(cluster?.url);
+    await use(site, cluster).finally(site.remove);
+  } finally {
+    await cluster?.remove();
+  }
 }

@@ -4,17 +4,13 @@ import { DAY_MS, HOUR_MS, toIso } from '@gym/core/rules/time';
 
 import { httpClient } from '../support/client';
 import { eventually } from '../support/commands';
-import { deploy, type Deployment } from '../support/deployment';
+import type { Deployment } from '../support/deployment';
 import { aClass, aMember, steady } from '../support/records';
-import { clusterForFile } from './cluster';
+import { DATABASES, withSite } from './cluster';
 
 const ROUNDS = 20;
 const WRITERS = ['m1', 'm2', 'm3'];
 const FIRST_CLASS_AT = Date.now() - 2000 * DAY_MS;
-
-const cluster = clusterForFile();
-let site: Deployment;
-afterEach(() => site.remove());
 
 /** The nth write is a whole visit, whose heart rate tells it from its neighbours. */
 function visit(memberId: string, n: number) {
@@ -27,7 +23,7 @@ function visit(memberId: string, n: number) {
   return { body, expected: `${memberId} ${classId} ${bpm}` };
 }
 
-async function storedVisits(memberId: string) {
+async function storedVisits(site: Deployment, memberId: string) {
   const member = httpClient(site.url, await site.signIn(memberId));
   const visits: string[] = [];
   for (let cursor: string | null = ''; cursor !== null;) {
@@ -42,36 +38,38 @@ async function storedVisits(memberId: string) {
   return visits;
 }
 
-it.each(['the embedded database', 'PostgreSQL'])(
+it.concurrent.each(DATABASES)(
   `loses nothing acknowledged in ${ROUNDS} rounds of kill -9 under writes, on %s`,
-  async (database) => {
-    site = await deploy(database === 'PostgreSQL' ? cluster.url : undefined);
-    await site.feed({ members: WRITERS.map((id) => aMember(id)) });
-    const acknowledged: string[] = [];
-    let sent = 0;
+  (database) =>
+    withSite(database, async (site) => {
+      await site.feed({ members: WRITERS.map((id) => aMember(id)) });
+      const acknowledged: string[] = [];
+      let sent = 0;
 
-    async function writeUntilKilled(memberId: string) {
-      for (;;) {
-        const { body, expected } = visit(memberId, (sent += 1));
-        await site.feed(body);
-        acknowledged.push(expected);
+      async function writeUntilKilled(memberId: string) {
+        for (;;) {
+          const { body, expected } = visit(memberId, (sent += 1));
+          await site.feed(body);
+          acknowledged.push(expected);
+        }
       }
-    }
 
-    for (let round = 0; round < ROUNDS; round += 1) {
-      const before = acknowledged.length;
-      const writers = Promise.allSettled(WRITERS.map(writeUntilKilled));
-      await eventually(() => expect(acknowledged.length).toBeGreaterThan(before + WRITERS.length));
-      // Each round cuts at another point of a write.
-      await sleep(round * 13);
-      await site.kill();
-      for (const writer of await writers)
-        expect(writer).toMatchObject({ reason: { name: 'TypeError' } });
-      await site.revive();
-    }
+      for (let round = 0; round < ROUNDS; round += 1) {
+        const before = acknowledged.length;
+        const writers = Promise.allSettled(WRITERS.map(writeUntilKilled));
+        await eventually(() =>
+          expect(acknowledged.length).toBeGreaterThan(before + WRITERS.length),
+        );
+        // Each round cuts at another point of a write.
+        await sleep(round * 13);
+        await site.kill();
+        for (const writer of await writers)
+          expect(writer).toMatchObject({ reason: { name: 'TypeError' } });
+        await site.revive();
+      }
 
-    const stored = (await Promise.all(WRITERS.map(storedVisits))).flat();
-    expect(acknowledged.filter((expected) => !stored.includes(expected))).toEqual([]);
-    expect(new Set(stored).size).toBe(stored.length);
-  },
+      const stored = (await Promise.all(WRITERS.map((id) => storedVisits(site, id)))).flat();
+      expect(acknowledged.filter((expected) => !stored.includes(expected))).toEqual([]);
+      expect(new Set(stored).size).toBe(stored.length);
+    }),
 );

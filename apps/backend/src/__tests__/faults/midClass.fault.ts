@@ -2,27 +2,22 @@ import { SECOND_MS, toIso } from '@gym/core/rules/time';
 
 import { bodyOf, httpClient } from '../support/client';
 import { eventually } from '../support/commands';
-import { deploy, type Deployment } from '../support/deployment';
+import type { Deployment } from '../support/deployment';
 import { aClass, aMember } from '../support/records';
-import { clusterForFile } from './cluster';
-import { openSocket } from './sockets';
+import { openSocket, type Frame } from '../support/socketClient';
+import { DATABASES, withSite } from './cluster';
 
-const PLAN = { rounds: 3, roundSec: 10, restSec: 5, capacity: 40 };
-const CLASS_SEC = 40;
+const PLAN = { rounds: 3, roundSec: 8, restSec: 3, capacity: 40 };
+const CLASS_SEC = 30;
 const MEMBERS = Array.from({ length: 30 }, (_, index) => `m${index}`);
 
-const cluster = clusterForFile();
-let site: Deployment;
-afterEach(() => site.remove());
-
 /** A live class in which each member has one reading, so that any lost one shows in a workout. */
-async function startClass() {
+async function startClass(site: Deployment) {
   await site.feed({
     members: [aMember('coach', { role: 'staff' }), ...MEMBERS.map((id) => aMember(id))],
     classes: [aClass('c1', Date.now() + 600 * SECOND_MS, PLAN)],
   });
-  const coachToken = await site.signIn('coach');
-  const coach = httpClient(site.url, coachToken);
+  const coach = httpClient(site.url, await site.signIn('coach'));
   const [{ id }] = (
     await coach.read(
       `/classes?from=${toIso(Date.now())}&to=${toIso(Date.now() + 3600 * SECOND_MS)}`,
@@ -33,6 +28,8 @@ async function startClass() {
     tokens.push(await site.signIn(memberId));
     bodyOf(await httpClient(site.url, tokens.at(-1)).post('/checkins', { classId: id }));
   }
+  const watch = (url: string, since?: number) => openSocket(url, coach, { classId: id, since });
+  const fromStart = await watch(site.url);
   const clock = bodyOf(await coach.post(`/classes/${id}/control`, { command: 'start' }));
   const startedAt = Date.parse(clock.serverTime);
   const acknowledged = new Set<number>();
@@ -51,8 +48,9 @@ async function startClass() {
   }
 
   return {
-    id,
-    coachToken,
+    coach,
+    watch,
+    fromStart,
     /** Ten readings land, and the fault strikes with up to ten more on their way. */
     async interruptWith(fault: () => unknown) {
       for (let index = 0; index < 10; index += 1) await sendReading(index);
@@ -82,68 +80,61 @@ async function startClass() {
   };
 }
 
-const sawTheEnd = (frames: any[]) =>
-  eventually(() =>
-    expect(frames).toContainEqual(
-      expect.objectContaining({ type: 'state', data: expect.objectContaining({ state: 'ended' }) }),
-    ),
-  );
+const isEnd = ({ state }: { state: string }) => state === 'ended';
+const clockFrames = (frames: Frame[]) =>
+  frames.flatMap(({ seq, type }) => (['round', 'state'].includes(type) ? `${seq} ${type}` : []));
 
-it.each(['the embedded database', 'PostgreSQL'])(
+it.concurrent.each(DATABASES)(
   'keeps every acknowledged reading and ends on time after kill -9 in mid-class, on %s',
-  async (database) => {
-    site = await deploy(database === 'PostgreSQL' ? cluster.url : undefined);
-    const live = await startClass();
-    await live.interruptWith(site.kill);
-    await site.revive();
-    await live.carryOn();
-    await live.expectWhole();
-  },
+  (database) =>
+    withSite(database, async (site) => {
+      const live = await startClass(site);
+      await live.interruptWith(site.kill);
+      await site.revive();
+      await live.carryOn();
+      await live.expectWhole();
+    }),
 );
 
-it('rides out PostgreSQL restarting in mid-class, and says meanwhile that it is not ready', async () => {
-  site = await deploy(cluster.url);
-  const other = await site.addInstance();
-  const live = await startClass();
-  await live.interruptWith(cluster.crash);
-  try {
+it.concurrent('rides out PostgreSQL restarting in mid-class, and is not ready meanwhile', () =>
+  withSite('PostgreSQL', async (site, cluster) => {
+    const other = await site.addInstance();
+    const live = await startClass(site);
+    await live.interruptWith(cluster!.crash);
     expect((await site.anonymous.get('/health')).status).toBe(200);
     expect((await site.anonymous.get('/ready')).status).toBe(503);
     // A 401 would sign the member out.
-    expect((await httpClient(site.url, live.coachToken).get('/me')).status).toBeGreaterThanOrEqual(
-      500,
-    );
-  } finally {
-    cluster.start();
-  }
+    expect((await live.coach.get('/workouts')).status).toBeGreaterThanOrEqual(500);
+    await cluster!.start();
 
-  await eventually(async () => bodyOf(await httpClient(other.url).get('/ready')));
-  const watcher = await openSocket(other.url, `?classId=${live.id}`, live.coachToken);
-  await live.carryOn();
-  await live.expectWhole();
-  await sawTheEnd(watcher.frames);
-  expect([site.server().running(), other.running()]).toEqual([true, true]);
-});
+    const watcher = await eventually(() => live.watch(other.url));
+    await live.carryOn();
+    await live.expectWhole();
+    await watcher.next('state', isEnd);
+    expect([site.server().running(), other.running()]).toEqual([true, true]);
+  }),
+);
 
-it('lets the second instance finish the class, and replay it, when the first is killed', async () => {
-  site = await deploy(cluster.url);
-  const survivor = await site.addInstance();
-  const live = await startClass();
-  const before = await openSocket(site.url, `?classId=${live.id}`, live.coachToken);
-  await eventually(() => expect(before.frames).not.toEqual([]));
-  await live.interruptWith(site.kill);
-  await before.closed;
+it.concurrent(
+  'lets a second instance finish the class, and replay it, when the first is killed',
+  () =>
+    withSite('PostgreSQL', async (site) => {
+      const survivor = await site.addInstance();
+      const live = await startClass(site);
+      const before = live.fromStart;
+      const started = await before.next('state', ({ state }) => state === 'live');
+      await live.interruptWith(site.kill);
+      await before.closed;
 
-  await live.carryOn(survivor.url);
-  const after = await openSocket(
-    survivor.url,
-    `?classId=${live.id}&since=${before.frames.at(-1).seq}`,
-    live.coachToken,
-  );
-  await live.expectWhole(survivor.url);
-  await sawTheEnd(after.frames);
-  const frames = [...before.frames, ...after.frames];
-  expect(frames.filter(({ seq }, index) => index > 0 && seq <= frames[index - 1].seq)).toEqual([]);
-  const rounds = frames.filter(({ type, data }) => type === 'round' && data.phase === 'round');
-  expect([...new Set(rounds.map(({ data }) => data.round))]).toEqual([1, 2, 3]);
-});
+      await live.carryOn(survivor.url);
+      const after = await live.watch(survivor.url, before.frames.at(-1)!.seq);
+      await live.expectWhole(survivor.url);
+      const replay = await live.watch(survivor.url, started.seq);
+      await replay.next('state', isEnd);
+
+      const seen = () => [...before.frames, ...after.frames].filter(({ seq }) => seq > started.seq);
+      await eventually(() => expect(clockFrames(seen())).toEqual(clockFrames(replay.frames)));
+      const seqs = seen().map(({ seq }) => seq);
+      expect(seqs).toEqual([...new Set(seqs)].sort((a, b) => a - b));
+    }),
+);

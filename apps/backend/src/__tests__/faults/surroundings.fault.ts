@@ -1,15 +1,17 @@
 import { once } from 'node:events';
+import http from 'node:http';
 import net from 'node:net';
 
 import { CLOSE_CODES } from '@gym/core/contracts/stream';
 
 import { httpClient } from '../support/client';
-import { eventually, freePort, runCommand } from '../support/commands';
+import { freePort, runCommand } from '../support/commands';
 import { deploy, type Deployment } from '../support/deployment';
 import { aMember } from '../support/records';
-import { openSocket } from './sockets';
+import { openBareSocket, openSocket } from '../support/socketClient';
 
 const MEGABYTE = 1024 * 1024;
+const GOING_AWAY = 1001;
 const TOO_BIG = 1009;
 const NOT_UTF8 = 1007;
 const nested = (depth: number) => '['.repeat(depth) + ']'.repeat(depth);
@@ -96,18 +98,36 @@ describe.each(['before', 'after'])('frames %s the auth frame', (when) => {
     ['a deeply nested one', nested(1500), unreadable],
     ['one that is not text', Buffer.from([0xff, 0xfe]), NOT_UTF8],
   ])('%s closes the socket', async (_kind, frame, code) => {
-    const { socket, frames, closed } = await openSocket(
-      site.url,
-      '',
-      when === 'after' ? token : undefined,
-    );
-    if (when === 'after') {
-      socket.send(JSON.stringify({ type: 'ping' }));
-      await eventually(() => expect(frames).not.toEqual([]));
-    }
-    socket.send(frame, { binary: false });
+    const { ws, closed } = await (when === 'after'
+      ? openSocket(site.url, httpClient(site.url, token))
+      : openBareSocket(site.url));
+    ws.send(frame, { binary: false });
     expect(await closed).toBe(code);
   });
+});
+
+it('finishes a request in progress on SIGTERM, and tells sockets to reconnect', async () => {
+  const { closed } = await openSocket(site.url, httpClient(site.url, token));
+  const request = http.request(`${site.url}/feed`, {
+    method: 'POST',
+    // Like a proxy, it keeps its connection open afterwards.
+    agent: new http.Agent({ keepAlive: true }),
+    headers: {
+      authorization: `Bearer ${site.feedKey}`,
+      'content-type': 'application/json',
+      expect: '100-continue',
+    },
+  });
+  await once(request, 'continue');
+  const stopped = site.server().stop('SIGTERM');
+  expect(await closed).toBe(GOING_AWAY);
+
+  request.end(JSON.stringify({ members: [aMember('late')] }));
+  const [response] = await once(request, 'response');
+  expect(response.resume().statusCode).toBe(200);
+  expect((await stopped).code).toBe(0);
+  await site.revive();
+  await site.signIn('late');
 });
 
 describe('the mail server', () => {

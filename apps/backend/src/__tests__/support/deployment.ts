@@ -1,19 +1,17 @@
 import { bodyOf, httpClient } from './client';
 import { scratchFolder, startServer, type RunningServer } from './commands';
-import { createScratchDatabase } from './databases';
 import { startMailSink } from './mailSink';
 import { TEST_ENV } from './testBackend';
 
-/** Real `serve` processes with one gym: on a new database in that PostgreSQL server, or embedded. */
+/** Real `serve` processes with one gym: on that empty PostgreSQL database, or embedded. */
 export async function deploy(postgresUrl?: string) {
   const folder = scratchFolder();
   const mail = await startMailSink();
-  const database = postgresUrl ? await createScratchDatabase(postgresUrl) : undefined;
   const env = {
     ...TEST_ENV,
     SMTP_URL: mail.url,
     DATA_DIR: folder.path,
-    DATABASE_URL: database?.url ?? '',
+    DATABASE_URL: postgresUrl ?? '',
     LOG_LEVEL: 'warn',
   };
 
@@ -60,7 +58,6 @@ export async function deploy(postgresUrl?: string) {
     remove: async () => {
       for (const process of processes) await process.stop('SIGKILL');
       await mail.stop();
-      await database?.drop();
       folder.remove();
     },
   };
