@@ -94,8 +94,8 @@ try {
   const source = packageSource();
   writeFileSync(folder.file('package.json'), '{ "private": true }');
   npm(['install', '--no-audit', '--no-fund', source], { cwd: folder.path });
-  const packages = readdirSync(folder.file('node_modules'));
-  assert.ok(!packages.some((name) => /expo|react/.test(name)), `Installed ${packages}`);
+  const packages = readdirSync(folder.file('node_modules')).filter((name) => name[0] !== '.');
+  assert.deepEqual(packages, ['gym-class-tracking'], 'The package needs no other');
   await checkDemo();
   await checkServe(mail);
   console.log(`${source} installs, and runs demo and serve.`);

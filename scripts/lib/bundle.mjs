@@ -8,9 +8,10 @@ import {
   statSync,
   symlinkSync,
 } from 'node:fs';
-import { join } from 'node:path';
+import { createRequire } from 'node:module';
+import { dirname, join } from 'node:path';
 
-import { lastChangeMs, readJson, ROOT, WEB_BUILD } from './checkout.mjs';
+import { lastChangeMs, ROOT, WEB_BUILD } from './checkout.mjs';
 
 const SOURCES = [
   'apps/backend/src',
@@ -21,14 +22,18 @@ const SOURCES = [
   'scripts/lib',
   'package-lock.json',
 ];
+// PGlite looks for these beside its code.
+const PGLITE_FILES = ['pglite.wasm', 'pglite.data', 'initdb.wasm'];
 const CACHE = join(ROOT, 'node_modules/.cache/commands');
 // A running server loads some of its files late, so an outdated bundle is not removed at once.
 const OUTDATED_KEPT_MS = 24 * 3_600_000;
 
-/** The commands and their migrations, as the package ships them. */
+/**
+ * The commands and their migrations, as the package ships them. They need no other package, since
+ * `npm install --global` of a git URL loses a package's dependencies while it prepares it.
+ */
 export async function bundleCommands(outdir) {
   const { build, stop } = await import('esbuild');
-  const { dependencies } = readJson('package.json');
   await build({
     entryPoints: ['main', 'sideThread'].map((name) =>
       join(ROOT, `apps/backend/src/cli/${name}.ts`),
@@ -43,8 +48,6 @@ export async function bundleCommands(outdir) {
     format: 'esm',
     platform: 'node',
     target: 'node20',
-    // PGlite loads its WebAssembly from beside its own files, so npm installs it as it is.
-    external: Object.keys(dependencies),
     banner: {
       js: [
         '#!/usr/bin/env node',
@@ -56,6 +59,8 @@ export async function bundleCommands(outdir) {
   });
   await stop();
   cpSync(join(ROOT, 'apps/backend/migrations'), join(outdir, 'migrations'), { recursive: true });
+  const pglite = createRequire(join(ROOT, 'apps/backend/')).resolve('@electric-sql/pglite');
+  for (const name of PGLITE_FILES) cpSync(join(dirname(pglite), name), join(outdir, name));
 }
 
 /** The entry of a bundle of the checkout as it is now. It starts sooner and runs leaner than the sources. */
