@@ -1,27 +1,26 @@
 import type { LiveAttendee } from '@gym/core/contracts/live';
-import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ClassStream } from '../../live/classStream';
 import { EmptyState, Skeleton } from '../../ui';
 import { useStore } from '../../utils/store';
+import { InTurns } from './InTurns';
 import { spotsOf, TILE_GAP, tileSize, type Size } from './roomLayout';
 import { FreeBagTile, RoomTile, tileLook } from './RoomTile';
 
 type Props = { stream: ClassStream; bagNumbers: number[] };
 
 export function RoomGrid({ stream, bagNumbers }: Props): ReactElement {
-  const [measured, setMeasured] = useState<Size | null>(null);
-  // Deferred, so that React draws a large room in slices and the timer never stutters.
-  const area = useDeferredValue(measured);
-  const attendees = useDeferredValue(useStore(stream.room));
+  const [area, setArea] = useState<Size | null>(null);
+  const attendees = useStore(stream.room);
   const isComing = ['connecting', 'open'].includes(useStore(stream.status));
   return (
     <View
       testID="room"
       style={styles.area}
-      onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout)}
+      onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}
     >
       {area && attendees ? (
         <Tiles area={area} attendees={attendees} bagNumbers={bagNumbers} />
@@ -57,22 +56,24 @@ const Tiles = memo(function Tiles({ area, attendees, bagNumbers }: TilesProps): 
       showsVerticalScrollIndicator={Platform.OS !== 'web'}
       contentContainerStyle={styles.tiles}
     >
-      {spots.map(({ key, bag, attendee }) =>
-        attendee ? (
-          <RoomTile
-            key={key}
-            bag={bag}
-            look={look}
-            displayName={attendee.displayName}
-            points={(attendee.powerPts ?? 0) + attendee.cardioPts}
-            hr={attendee.hr}
-            zone={attendee.zone}
-            placement={attendee.placement}
-          />
-        ) : (
-          <FreeBagTile key={key} bag={bag} look={look} />
-        ),
-      )}
+      <InTurns
+        items={spots.map(({ key, bag, attendee }) =>
+          attendee ? (
+            <RoomTile
+              key={key}
+              bag={bag}
+              look={look}
+              displayName={attendee.displayName}
+              points={(attendee.powerPts ?? 0) + attendee.cardioPts}
+              hr={attendee.hr}
+              zone={attendee.zone}
+              placement={attendee.placement}
+            />
+          ) : (
+            <FreeBagTile key={key} bag={bag} look={look} />
+          ),
+        )}
+      />
     </ScrollView>
   );
 });
