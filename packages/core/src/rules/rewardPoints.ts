@@ -64,19 +64,20 @@ export function earningsOf(
     return found;
   };
 
-  const earnings = new Map<string, Earning>();
+  const earnings: Earning[] = [];
   for (const rule of rules) {
+    const paid = new Set<string>();
     rule.versions.forEach((version, index) => {
       const { cause, points } = version;
       const until = rule.versions[index + 1]?.since ?? Infinity;
       for (const { key, workout } of occasionsFor(version)) {
-        if (!covers(version, until, workout)) continue;
-        const id = `${rule.id}:${cause}:${key}`;
-        if (!earnings.has(id)) earnings.set(id, { id, cause, points, workout });
+        if (paid.has(key) || !covers(version, until, workout)) continue;
+        paid.add(key);
+        earnings.push({ id: `${rule.id}:${cause}:${key}`, cause, points, workout });
       }
     });
   }
-  return [...earnings.values()];
+  return earnings;
 }
 
 /** The same versions if these terms are already the latest. */
