@@ -34,7 +34,12 @@ test('a summary explains itself and gives a share image, on a small phone too', 
   await page.getByRole('button', { name: 'How this was counted' }).click();
   await expect(page.getByText('A minute is active at 138 bpm or above.')).toBeVisible();
   await expectAccessible(page);
-  await page.getByRole('button', { name: 'Close' }).click();
+  for (const key of ['Tab', 'Tab', 'Shift+Tab']) {
+    await expect(page.getByRole('button', { name: 'Close' })).toBeFocused();
+    await page.keyboard.press(key);
+  }
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('button', { name: 'How this was counted' })).toBeFocused();
   for (const close of [() => page.keyboard.press('Escape'), () => page.mouse.click(160, 8)]) {
     await expect(page.getByRole('dialog')).toHaveCount(0);
     await page.getByRole('button', { name: 'How this was counted' }).click();

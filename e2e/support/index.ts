@@ -110,7 +110,9 @@ export async function expectAccessible(page: Page) {
     document.getAnimations().every(({ playState }) => playState !== 'running'),
   );
   await expect(async () => {
-    const { violations } = await new AxeBuilder({ page }).analyze();
+    // The app has no frames, so axe needs no second page to gather them in.
+    const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+    const { violations } = await axe.analyze();
     const serious = violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .flatMap(({ id, nodes }) =>
