@@ -5,7 +5,6 @@ import {
   serverFrame,
   type ServerFrame,
 } from '@gym/core/contracts/stream';
-import type { z } from 'zod';
 
 import { checkConnection } from '../api/connection';
 import { online } from '../api/online';
@@ -31,8 +30,6 @@ export type SocketOptions = {
   /** Without one, the socket carries the member's own stream. */
   classId?: string;
   onFrame: (frame: ServerFrame) => void;
-  /** Frames without a `seq`, which answer something that this socket sent. */
-  onReply?: (frame: z.infer<typeof anyFrame>) => void;
   onStatus?: (status: SocketStatus) => void;
 };
 
@@ -54,13 +51,6 @@ export class LiveSocket {
       online.subscribe(() => (online.get() ? this.link || this.connect() : this.retryLater())),
     ];
     this.connect();
-  }
-
-  /** False when the socket is not open. Nothing is queued. */
-  send(frame: object): boolean {
-    if (this.status !== 'open' || !this.link) return false;
-    this.link.send(JSON.stringify(frame));
-    return true;
   }
 
   close(): void {
@@ -116,9 +106,7 @@ export class LiveSocket {
       if (this.pingedAtMs === null) return;
       noteServerTime(pong.data.data.serverTime, performance.now() - this.pingedAtMs);
       this.pingedAtMs = null;
-    } else if (frame.seq === undefined) {
-      this.options.onReply?.(frame);
-    } else {
+    } else if (frame.seq !== undefined) {
       this.lastSeq = frame.seq;
       this.options.onFrame({ seq: frame.seq, type: frame.type, data: frame.data });
     }
