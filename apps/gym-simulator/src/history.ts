@@ -83,8 +83,10 @@ function record(
 ): void {
   const { id: classId, format } = planned;
   const from = toIso(planned.startsAtMs);
-  const body = athlete(person, planned);
   const ageMs = nowMs - planned.startsAtMs;
+  // The first summaries that a visitor opens should have a heart-rate chart.
+  const isShowcase = person.account && ageMs < LAST_DAYS_MS;
+  const body = athlete(isShowcase ? { ...person, strapChance: 1 } : person, planned);
   const stepSec = secondsBetweenReadings(person, ageMs);
   const endSec = plannedSec(format);
 
