@@ -96,11 +96,16 @@ export function formatNumber(value: number): string {
   return wholeNumbers.format(value);
 }
 
-const tenths = new Intl.NumberFormat('en', { maximumFractionDigits: 1 });
+const tenths = new Intl.NumberFormat('en', { minimumFractionDigits: 1, maximumFractionDigits: 1 });
+
+/** "412.0". */
+export function formatTenths(value: number): string {
+  return tenths.format(value);
+}
 
 /** "412.5", and "412" when whole. For forces, whose unit may be a large one. */
 export function formatMeasure(value: number): string {
-  return tenths.format(value);
+  return formatTenths(value).replace(/\.0$/, '');
 }
 
 export function classTypeName(type: ClassType): string {

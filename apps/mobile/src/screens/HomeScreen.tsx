@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGym, useToday } from '../data/gym';
-import { useMe } from '../data/me';
 import { useGoal, useWeekAround } from '../data/progress';
 import { refreshEverything } from '../data/refreshing';
 import { HomeClassCard } from '../features/checkIn/HomeClassCard';
@@ -11,8 +10,10 @@ import { GoalCard } from '../features/goal/GoalCard';
 import { GoalEditor } from '../features/goal/GoalEditor';
 import { DataAge } from '../features/query/DataAge';
 import { QueryView } from '../features/query/QueryView';
+import { RunClassRow } from '../features/runClass/RunClassRow';
 import { ThisWeek } from '../features/week/ThisWeek';
 import { LatestClass } from '../features/workouts/LatestClass';
+import { NoWorkoutsYet } from '../features/workouts/NoWorkoutsYet';
 import { formatMonth } from '../i18n/format';
 import { colors } from '../theme';
 import { IconTile, Row, Screen, Section, Skeleton } from '../ui';
@@ -21,7 +22,6 @@ import type { TabProps } from '../utils/routes';
 export function HomeScreen({ navigation }: TabProps<'Home'>): ReactElement {
   const { t } = useTranslation();
   const [editing, setEditing] = useState(false);
-  const me = useMe().data;
   const features = useGym().data?.features;
   const today = useToday();
   const goal = useGoal(monthOf(today));
@@ -36,14 +36,8 @@ export function HomeScreen({ navigation }: TabProps<'Home'>): ReactElement {
     <Screen title={t('common.tabs.Home')} onRefresh={refreshEverything}>
       <DataAge queries={[goal, week]} />
       <HomeClassCard />
-      {me?.role === 'staff' && me.active && (
-        <Row
-          left={<IconTile icon="stopwatch" />}
-          title={t('home.runClass')}
-          detail={t('home.runClassHint')}
-          onPress={() => navigation.navigate('RunClass')}
-        />
-      )}
+      <RunClassRow onPress={() => navigation.navigate('RunClass')} />
+      <NoWorkoutsYet />
       <Section label={t('goal.title', { month: formatMonth(today) })} link={change}>
         <QueryView query={goal} skeleton={<Skeleton height={146} />}>
           {(progress) => (

@@ -35,6 +35,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
 
   return (
     <Screen
+      title={t('common.appName')}
       hideOfflineBanner
       footer={<Button label={t('signIn.sendCode')} busy={request.isPending} onPress={sendCode} />}
     >

@@ -24,4 +24,5 @@ export { FieldError, TextField } from './TextField';
 export { TextLink } from './TextLink';
 export { toast, ToastHost } from './toast';
 export { UndoBar } from './UndoBar';
+export { useIsCramped } from './useIsCramped';
 export { usePullToRefresh } from './usePullToRefresh';

@@ -1,19 +1,17 @@
 import type { ClassType } from '@gym/core/contracts/common';
 import type { Balance, TypeShare } from '@gym/core/contracts/progress';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { t } from '../../i18n';
 import { classTypeName, dotted, formatNumber } from '../../i18n/format';
 import { CLASS_LOOK, colors, radius, sizes, space } from '../../theme';
-import { Column, Icon, Inline, Tappable, Text } from '../../ui';
+import { Column, Icon, Inline, Tappable, Text, useIsCramped } from '../../ui';
 import { Dot } from '../charts/Legend';
 import { classCount } from '../trends/wording';
 import { BalanceRing } from './BalanceRing';
 
 const RING_SIZE = 116;
-/** In a narrower window, measured in text, the ring goes above its rows. */
-const SIDE_BY_SIDE_WIDTH = 350;
 
 type Props = {
   balance: Balance;
@@ -38,8 +36,7 @@ function baselineOf({ range, types, previous }: Balance): [string, TypeShare[]] 
 }
 
 export function BalanceShares({ balance, chosen, onChoose }: Props): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const beside = width / fontScale >= SIDE_BY_SIDE_WIDTH;
+  const beside = !useIsCramped();
   const [before, previous] = baselineOf(balance) ?? [];
   const changes = balance.types.map(
     ({ percent }, index) => percent - (previous?.[index]?.percent ?? percent),

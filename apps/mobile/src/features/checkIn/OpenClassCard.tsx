@@ -9,8 +9,17 @@ import { toastError } from '../../api/errors';
 import { useUndoCheckIn } from '../../data/places';
 import { classTitle } from '../../i18n/format';
 import { colors, sizes, space, wash } from '../../theme';
-import { Button, Card, ClassTile, Column, Icon, Tappable, Text, UndoBar } from '../../ui';
-import { useIsCramped } from '../schedule/useIsCramped';
+import {
+  Button,
+  Card,
+  ClassTile,
+  Column,
+  Icon,
+  Tappable,
+  Text,
+  UndoBar,
+  useIsCramped,
+} from '../../ui';
 import { useMayTakePlace } from '../schedule/useMayTakePlace';
 import { confirmationWords, openClassWords, placeWords } from './checkInWords';
 import { useCheckingIn } from './useCheckingIn';
@@ -70,7 +79,7 @@ export function OpenClassCard({ session, sessions, now }: Props): ReactElement {
           />
         )}
       </View>
-      {othersOpen > 0 && (
+      {!attending && othersOpen > 0 && (
         <Tappable onPress={openCheckIn} style={[styles.inline, styles.others]}>
           <Text style={styles.fill}>{t('checkIn.moreOpen', { count: othersOpen })}</Text>
           <Icon name="chevron-forward" size={18} />

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useGym } from '../../data/gym';
 import { dotted, formatNumber, formatOrdinal } from '../../i18n/format';
 import type { ClassStream } from '../../live/classStream';
-import { colors, space } from '../../theme';
+import { colors } from '../../theme';
 import { Card, Column, Inline, MetricCard, MetricGrid, Skeleton, Text } from '../../ui';
 import { useStore } from '../../utils/store';
 
@@ -86,9 +86,9 @@ function BagRound({ figures }: { figures: Figures }): ReactElement {
   return (
     <Card accessibilityLabel={`${heading}. ${spoken}`}>
       <Text variant="label">{heading}</Text>
-      <Inline spread wrap style={styles.columns}>
+      <Inline wrap>
         {columns.map(({ label, value }) => (
-          <Column key={label} gap="none">
+          <Column key={label} gap="none" style={styles.column}>
             <Text variant="title" style={styles.value}>
               {value}
             </Text>
@@ -103,6 +103,7 @@ function BagRound({ figures }: { figures: Figures }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  columns: { columnGap: space.md },
+  // Even shares, so that no figure shifts as another gains a digit.
+  column: { flexGrow: 1, minWidth: '30%' },
   value: { fontVariant: ['tabular-nums'] },
 });

@@ -5,17 +5,19 @@ import { useTranslation } from 'react-i18next';
 
 import { useClassesToRun } from '../../data/classControl';
 import { useToday } from '../../data/gym';
+import { useMe } from '../../data/me';
 import { useServerNow } from '../../data/useServerNow';
 import { classTitle, dotted, formatDay, formatTime } from '../../i18n/format';
 import { colors } from '../../theme';
 import { Badge, ClassTile, EmptyState, Row, Section } from '../../ui';
 import { QueryView } from '../query/QueryView';
 
-const GROUPS = ['now', 'later', 'past'] as const;
+const GROUPS = ['own', 'now', 'later', 'past'] as const;
 
-function groupOf(session: ClassSession, nowMs: number): (typeof GROUPS)[number] {
+function groupOf(session: ClassSession, nowMs: number, userId?: string): (typeof GROUPS)[number] {
   if (session.state === 'ended') return 'past';
-  return nowMs < Date.parse(session.checkInOpensAt) ? 'later' : 'now';
+  if (nowMs < Date.parse(session.checkInOpensAt)) return 'later';
+  return session.instructorId === userId ? 'own' : 'now';
 }
 
 export function ClassChooser({
@@ -27,6 +29,7 @@ export function ClassChooser({
   const classes = useClassesToRun();
   const nowMs = useServerNow(MINUTE_MS / 2);
   const today = useToday();
+  const userId = useMe().data?.id;
 
   function row(session: ClassSession): ReactElement {
     const { id, type, state, localDate, localTime, instructorNickname } = session;
@@ -66,7 +69,9 @@ export function ClassChooser({
     >
       {(sessions) =>
         GROUPS.map((group) => {
-          const rows = sessions.filter((session) => groupOf(session, nowMs) === group).map(row);
+          const rows = sessions
+            .filter((session) => groupOf(session, nowMs, userId) === group)
+            .map(row);
           return (
             rows.length > 0 && (
               <Section key={group} label={t(`runClass.${group}`)}>

@@ -11,9 +11,8 @@ import {
   formatOrdinal,
   formatTime,
 } from '../../i18n/format';
-import { Badge, Button, ClassTile, Row, toast } from '../../ui';
+import { Badge, Button, ClassTile, Row, toast, useIsCramped } from '../../ui';
 import { instructorWords, ownPlaceWords, roomWords } from './classWords';
-import { useIsCramped } from './useIsCramped';
 import { useReserving } from './useReserving';
 
 function confirmation({ position }: Reservation): string {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatClock, formatMeasure } from '../../i18n/format';
+import { formatClock, formatNumber, formatTenths } from '../../i18n/format';
 import { colors, space } from '../../theme';
 import { Card, Text } from '../../ui';
 
@@ -15,10 +15,14 @@ function columnsOf({ impacts, avgHr }: WorkoutDetail): Figure[] {
   return ['impactScore', 'avgForce', 'impacts', ...(heart ? (['avgHr'] as const) : [])];
 }
 
-function cellText(round: RoundFigures, figure: Figure): string | null {
+function cellText(rounds: RoundFigures[], round: RoundFigures, figure: Figure): string | null {
   const value = round[figure];
   if (value === null) return null;
-  return figure === 'durationSec' ? formatClock(value * 1000) : formatMeasure(value);
+  if (figure === 'durationSec') return formatClock(value * 1000);
+  // A column keeps its decimal points in line.
+  return rounds.some((each) => (each[figure] ?? 0) % 1 !== 0)
+    ? formatTenths(value)
+    : formatNumber(value);
 }
 
 export function RoundTable({ workout }: { workout: WorkoutDetail }): ReactElement | null {
@@ -31,7 +35,9 @@ export function RoundTable({ workout }: { workout: WorkoutDetail }): ReactElemen
       t('summary.rounds.spokenRound', { round: round.round }),
       ...columns
         .filter((figure) => round[figure] !== null)
-        .map((figure) => `${t(`summary.rounds.${figure}`)} ${cellText(round, figure)}`),
+        .map(
+          (figure) => `${t(`summary.rounds.${figure}`)} ${cellText(workout.rounds, round, figure)}`,
+        ),
     ].join(', ');
 
   return (
@@ -62,7 +68,7 @@ export function RoundTable({ workout }: { workout: WorkoutDetail }): ReactElemen
             </Text>
             {columns.map((figure) => (
               <Text key={figure} role="cell" quiet={round[figure] === null} style={styles.cell}>
-                {cellText(round, figure) ?? t('summary.rounds.missing')}
+                {cellText(workout.rounds, round, figure) ?? t('summary.rounds.missing')}
               </Text>
             ))}
           </View>

@@ -17,6 +17,8 @@ import { classCount, rangeName, unitOf, valueInWords } from './wording';
 
 const CHART_HEIGHT = 112;
 const BPM_STEP = 10;
+/** A greater rise mostly says that the member had hardly started, so the figure itself is clearer. */
+const LARGEST_RISE_PERCENT = 300;
 
 export const METRIC_COLORS: Record<TrendMetric, string> = {
   activeMin: colors.done,
@@ -44,9 +46,14 @@ function changeOf(trend: Trend, metric: TrendMetric): { words: string; gain?: bo
   const now = chartedValue(trend.totals, metric);
   if (!trend.previous || trend.range === 'all' || now === null) return null;
   const before = t(`history.before.${trend.range}`);
-  const percent = percentChange(chartedValue(trend.previous, metric), now);
+  const previous = chartedValue(trend.previous, metric);
+  const percent = percentChange(previous, now);
   if (percent === null) return now ? { words: t('history.trend.noneBefore', { before }) } : null;
   if (percent === 0) return { words: t('history.trend.same', { before }) };
+  if (previous && percent > LARGEST_RISE_PERCENT) {
+    const words = t('history.trend.upFrom', { previous: formatNumber(previous), before });
+    return { words, gain: true };
+  }
   const signed = `${percent > 0 ? '+' : '−'}${formatNumber(Math.abs(percent))}`;
   return {
     words: t('history.trend.change', { percent: signed, before }),

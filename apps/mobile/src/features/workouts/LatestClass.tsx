@@ -5,24 +5,20 @@ import { useToday } from '../../data/gym';
 import { useWorkoutHistory } from '../../data/workouts';
 import { Section, Skeleton } from '../../ui';
 import { QueryView } from '../query/QueryView';
-import { NoWorkoutsYet } from './NoWorkoutsYet';
 import { WorkoutRow } from './WorkoutRow';
 
 type Props = { onOpen: (workoutId: string) => void; onViewAll: () => void };
 
-export function LatestClass({ onOpen, onViewAll }: Props): ReactElement {
+export function LatestClass({ onOpen, onViewAll }: Props): ReactElement | null {
   const { t } = useTranslation();
   const history = useWorkoutHistory();
   const today = useToday();
-  const link = history.data?.length
-    ? { label: t('common.viewAll'), onPress: onViewAll }
-    : undefined;
+  if (history.data?.length === 0) return null;
+  const link = history.data && { label: t('common.viewAll'), onPress: onViewAll };
   return (
     <Section label={t('workouts.latest')} link={link}>
       <QueryView query={history} skeleton={<Skeleton />}>
-        {([latest]) =>
-          latest ? <WorkoutRow workout={latest} today={today} onOpen={onOpen} /> : <NoWorkoutsYet />
-        }
+        {([latest]) => latest && <WorkoutRow workout={latest} today={today} onOpen={onOpen} />}
       </QueryView>
     </Section>
   );

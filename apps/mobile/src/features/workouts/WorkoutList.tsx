@@ -68,13 +68,14 @@ export function WorkoutList({ type = null, header, onOpen }: Props): ReactElemen
       }}
       ListHeaderComponent={
         <Column gap="lg">
+          <NoWorkoutsYet />
           {header}
           <LastSync />
         </Column>
       }
       ListEmptyComponent={
         <View style={styles.month}>
-          <QueryView query={history}>{() => <NoneYet type={type} />}</QueryView>
+          <QueryView query={history}>{() => type && <NoneOfType type={type} />}</QueryView>
         </View>
       }
       ListFooterComponent={<Older history={history} onLoad={loadOlder} />}
@@ -88,9 +89,8 @@ export function WorkoutList({ type = null, header, onOpen }: Props): ReactElemen
   );
 }
 
-function NoneYet({ type }: { type: ClassType | null }): ReactElement {
+function NoneOfType({ type }: { type: ClassType }): ReactElement {
   const { t } = useTranslation();
-  if (!type) return <NoWorkoutsYet />;
   return <EmptyState {...CLASS_LOOK[type]} title={t(`workouts.noneOfType.${type}`)} />;
 }
 

@@ -44,7 +44,7 @@ export const checkIn = {
   leave: {
     action: 'Leave class',
     title: 'Leave {{title}}?',
-    message: 'Your time stops now. What you have done so far still counts.',
+    message: 'Your time stops now. What you have done so far counts, and you can rejoin.',
     beforeStart: "It hasn't started, so it won't count. You can check in again.",
     stay: 'Stay',
   },

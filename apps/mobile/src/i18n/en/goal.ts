@@ -11,7 +11,7 @@ export const goal = {
   toGo: '{{minutes}} to go by {{deadline}}.',
   toGoInClasses_one: '{{minutes}} to go: about 1 class by {{deadline}}.',
   toGoInClasses_other: '{{minutes}} to go: about {{count}} classes by {{deadline}}.',
-  deadline: '{{day}} {{month}}',
+  deadline: '{{day}}\u00a0{{month}}',
   justMet: 'Goal reached, to the minute.',
   beyond: 'Goal reached, and {{minutes}} min beyond it.',
   fellShort: 'The month ended {{minutes}} min short.',

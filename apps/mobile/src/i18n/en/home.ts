@@ -9,4 +9,5 @@ export const home = {
   rewardsHint: 'See what your points get you',
   runClass: 'Run class',
   runClassHint: 'Start, pause and skip rounds',
+  ownClass: 'Yours: {{title}}, {{time}}',
 } as const;

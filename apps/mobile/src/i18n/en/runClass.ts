@@ -1,5 +1,6 @@
 export const runClass = {
   title: 'Run class',
+  own: 'Your class',
   now: 'Ready to run',
   later: 'Coming up',
   past: 'Last 7 days',

@@ -25,7 +25,7 @@ export const summary = {
     allMeasured: 'all measured',
     ofRoom: 'of {{count}} in the room',
     kcalEstimate: 'kcal, estimate',
-    inUnit: '{{unit}} a strike',
+    inUnit: '{{unit}} per strike',
     duration: 'Duration',
     rounds_one: '1 round',
     rounds_other: '{{count}} rounds',

@@ -7,7 +7,7 @@ export const workouts = {
     circuit: 'No circuit classes yet',
     nobag: 'No no-bag classes yet',
   },
-  activeMinutes: '{{count}} active min',
+  activeMinutes: '{{count}}\u00a0active\u00a0min',
   best: 'Best',
   lastSync: 'Your gym last sent data {{ago}}.',
   neverSynced: "Your gym hasn't sent any data yet.",

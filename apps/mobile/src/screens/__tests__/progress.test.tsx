@@ -1,9 +1,11 @@
+import { getMe } from '@gym/core/contracts/me';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { attended, type Visit } from '../../../../backend/src/__tests__/support/attended';
 import { aClass, aMember, backendForFile, openApp } from '../../__tests__/support/app';
 import { press } from '../../__tests__/support/signIn';
+import { call } from '../../api/call';
 import { serverNow } from '../../api/serverTime';
 import { navigationRef } from '../../navigation/navigationRef';
 
@@ -30,7 +32,7 @@ describe('Home', () => {
     );
     await openApp(backend, { member });
     expect(await screen.findByRole('button', { name: /^90 of 360/ })).toHaveAccessibleName(
-      '90 of 360 active min · Behind pace · 45 measured · 45 estimated · Even pace 232 · 270 to go: about 6 classes by 31 January.',
+      '90 of 360 active min · Behind pace · 45 measured · 45 estimated · Even pace 232 · 270 to go: about 6 classes by 31\u00a0January.',
     );
     const week = await screen.findByRole('slider', { name: /this week/ });
     expect(week).toHaveAccessibilityValue({ text: 'This week: 6 power points, 45 cardio points' });
@@ -50,6 +52,11 @@ describe('Home', () => {
     });
     expect(await screen.findByRole('button', { name: /Rewards/ })).toBeOnTheScreen();
     expect(await screen.findByRole('button', { name: /Run class/ })).toBeOnTheScreen();
+
+    const own = { title: 'Engine Room', instructorId: 'm1' };
+    await gym.feed({ classes: [aClass('own', '2027-01-20T12:20:00-05:00', own)] });
+    await press(/Yours: Engine Room, 12:20 pm/);
+    expect(await screen.findByText('Your class')).toBeOnTheScreen();
   });
 });
 
@@ -134,7 +141,10 @@ describe('reaching the goal', () => {
 
     await gym.feed(attended(evening(days[0]!, { bpm: 100 })));
     expect(await screen.findByText('January goal reached')).toBeOnTheScreen();
-    await act(async () => {});
+    await waitFor(() =>
+      expect(phone.network.requests).toContain(`POST /workouts/${third.id}/celebration`),
+    );
+    await act(() => call(getMe));
     expect(screen.queryByText('You did it!')).toBeNull();
     expect(cheers()).toHaveLength(1);
   });
@@ -154,12 +164,21 @@ describe('History', () => {
     await openApp(backend, { member });
     await press('History', 'tab');
     await press('Bag: 75%, 3 classes, 135 minutes, up 75 on the 30 days before', 'checkbox');
-    await waitFor(() => expect(screen.queryAllByText('Engine Room')).toHaveLength(0));
-    expect(screen.getAllByText('Heavy Hands')).toHaveLength(3);
+    await waitFor(() => {
+      expect(screen.queryAllByText('Engine Room')).toHaveLength(0);
+      expect(screen.getAllByText('Heavy Hands')).toHaveLength(3);
+    });
 
     await press('Show all');
     expect(await screen.findAllByText('Engine Room')).toHaveLength(2);
-    expect(screen.getByText('+300% on the 30 days before')).toBeOnTheScreen();
+    expect(await screen.findByText('+300% on the 30 days before')).toBeOnTheScreen();
+  });
+
+  test('gives the earlier figure in place of a rise of many hundred percent', async () => {
+    const { member } = await memberWith(...bagWork, evening('2026-12-01', { rounds: 2 }));
+    await openApp(backend, { member });
+    await press('History', 'tab');
+    expect(await screen.findByText('Up from 10 in the 30 days before')).toBeOnTheScreen();
   });
 
   test('labels calories as an estimate, and compares the member with the gym', async () => {

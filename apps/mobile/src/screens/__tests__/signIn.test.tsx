@@ -124,17 +124,15 @@ describe('entering the code', () => {
   });
 
   test('a new code can be asked for after the countdown', async () => {
-    const { email } = await atCodeStep();
+    const { email, phone } = await atCodeStep();
     screen.getByText(/Send again in 0:\d\d/);
+    await phone.leaveApp();
     const realNow = Date.now;
-    const later = [
-      jest.spyOn(performance, 'now').mockImplementation(() => realNow() + 31_000),
-      jest.spyOn(Date, 'now').mockImplementation(() => realNow() + 31_000),
-    ];
+    const later = jest.spyOn(Date, 'now').mockImplementation(() => realNow() + 31_000);
+    await phone.returnToApp();
     await press('Send again');
     await screen.findByText(/Send again in/);
-    later[0]!.mockImplementation(realNow);
-    later[1]!.mockRestore();
+    later.mockRestore();
     expect(await backend.mail.mailTo(email)).toHaveLength(2);
   });
 
