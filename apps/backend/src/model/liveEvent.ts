@@ -23,6 +23,13 @@ export type SeatRow = [
   roundAvgForce?: number | null,
 ];
 
+/** A kept row is changed in place: thousands of rows that each live a second make long collections. */
+export function copyRow(row: SeatRow, kept?: SeatRow): SeatRow {
+  if (kept?.length !== row.length) return [...row];
+  for (let column = 0; column < row.length; column += 1) kept[column] = row[column];
+  return kept;
+}
+
 /** What an event shows. One with `seats` is a checkpoint: it has the clock and every row. */
 export type LiveShown = {
   clock?: ClockFrameData;

@@ -8,6 +8,7 @@ import { classes } from '../db/schema/classes';
 import type { LiveEventRow } from '../db/schema/liveEvents';
 import { liveEvents } from '../db/schema/liveEvents';
 import type { Tx } from '../db/transaction';
+import { oncePer } from '../model/collections';
 import type { LiveEvent, LiveIntake, ShownEvent } from '../model/liveEvent';
 
 function asParameter(events: LiveEvent[]): string {
@@ -65,12 +66,16 @@ export async function appendLiveEvents(tx: Tx, events: LiveEvent[]): Promise<voi
     select id, seq, checkpoint, shown, intake from offered`);
 }
 
-export async function findLiveSeq(db: Db, classId: string): Promise<number> {
-  const [row] = await db
+const liveSeqQuery = oncePer((db: Db) =>
+  db
     .select({ seq: classes.liveSeq })
     .from(classes)
-    .where(eq(classes.id, classId));
-  return row?.seq ?? 0;
+    .where(eq(classes.id, sql.placeholder('classId')))
+    .prepare('live_seq'),
+);
+
+export async function findLiveSeq(db: Db, classId: string): Promise<number> {
+  return (await liveSeqQuery(db).execute({ classId }))[0]?.seq ?? 0;
 }
 
 /** The last checkpoint at or before `seq`. */

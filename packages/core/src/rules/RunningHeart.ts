@@ -12,12 +12,26 @@ type Mark = { upTo: number; safeFrom: number; tally: HeartTally };
 const EVERY_BPM = Array.from({ length: 256 }, (_, bpm) => Uint8Array.of(bpm));
 const START: Mark = { upTo: -Infinity, safeFrom: -Infinity, tally: emptyTally() };
 
+function setMark(mark: Mark, upTo: number, safeFrom: number, tally: HeartTally): Mark {
+  const { zoneSec } = mark.tally;
+  tally.zoneSec.forEach((seconds, zone) => (zoneSec[zone] = seconds));
+  Object.assign(mark.tally, tally).zoneSec = zoneSec;
+  mark.upTo = upTo;
+  mark.safeFrom = safeFrom;
+  return mark;
+}
+
+function copyOf({ upTo, safeFrom, tally }: Mark): Mark {
+  return setMark({ upTo, safeFrom, tally: emptyTally() }, upTo, safeFrom, tally);
+}
+
 /**
  * One member's heart tally as their class goes on: always what the summary's rules give for the readings
  * so far, but at a cost that does not grow with the class. All times are epoch seconds.
  */
 export class RunningHeart {
-  private settled = START;
+  /** Changed in place: thousands of objects that each live a second make long collections. */
+  private readonly settled: Mark = copyOf(START);
   /** Two older marks about a minute apart, so that a slightly late reading goes back only that far. */
   private fallbacks: [Mark, Mark] = [START, START];
   private readonly credit: Span[] = [];
@@ -47,17 +61,16 @@ export class RunningHeart {
     this.goBackTo(wholeSecond(fromMs) + Math.floor(earliest));
   }
 
-  /** Of the credited seconds before `now`. */
+  /** Of the credited seconds before `now`. It holds until the next call. */
   tallyAt(now: number): HeartTally {
     if (now < this.settled.upTo) this.goBackTo(-Infinity);
     // What lies before a reading is settled. So is what lies too far back for any new reading to hold.
     const reading = latestReading(this.sources, now - HOLD_SEC, now);
     const upTo = reading?.second ?? now - HOLD_SEC;
     if (upTo > this.settled.upTo) {
-      const tally = this.extend(this.settled, upTo);
-      this.settled = { upTo, safeFrom: reading ? upTo : now, tally };
+      setMark(this.settled, upTo, reading ? upTo : now, this.extend(this.settled, upTo));
       const newer = this.fallbacks[1];
-      if (upTo - newer.upTo >= HOLD_SEC) this.fallbacks = [newer, this.settled];
+      if (upTo - newer.upTo >= HOLD_SEC) this.fallbacks = [newer, copyOf(this.settled)];
     }
     return this.extend(this.settled, now);
   }
@@ -65,8 +78,9 @@ export class RunningHeart {
   private goBackTo(second: number): void {
     if (second >= this.settled.safeFrom) return;
     const kept = this.fallbacks.filter((mark) => second >= mark.safeFrom);
-    this.settled = kept.at(-1) ?? START;
-    this.fallbacks = [kept[0] ?? START, this.settled];
+    const mark = kept.at(-1) ?? START;
+    setMark(this.settled, mark.upTo, mark.safeFrom, mark.tally);
+    this.fallbacks = [kept[0] ?? START, mark];
   }
 
   private extend(mark: Mark, upTo: number): HeartTally {

@@ -2,6 +2,7 @@ import type { ClockFrameData, LiveFigures } from '@gym/core/contracts/live';
 import { SECOND_MS, toIso } from '@gym/core/rules/time';
 
 import type { LiveShown, SeatRow } from '../../model/liveEvent';
+import { copyRow } from '../../model/liveEvent';
 
 // What an event changed, as bits. Bit N stands for `FRAME_TYPES[N]`.
 export const FRAME_TYPES = ['state', 'round', 'stat', 'placement'] as const;
@@ -110,7 +111,7 @@ export class Board {
     if (!seat) return;
     seat.changes = rowChanges(seat.row, row);
     seat.changedSeq = seq;
-    seat.row = row;
+    seat.row = copyRow(row, seat.row);
   }
 
   private reseat(seq: number, memberIds: string[], rows: SeatRow[]): void {
@@ -118,7 +119,7 @@ export class Board {
     this.seats = rows.map((row) => {
       const memberId = memberIds[row[0]] as string;
       const changes = rowChanges(this.seatOf(memberId)?.row, row) | resized;
-      return { memberId, row, changes, changedSeq: seq };
+      return { memberId, row: copyRow(row), changes, changedSeq: seq };
     });
     this.byMember = new Map(this.seats.map((seat) => [seat.memberId, seat]));
   }

@@ -3,7 +3,7 @@ import type { BagHold } from '@gym/core/rules/bagHolds';
 import type { Stretch } from '@gym/core/rules/classClock';
 import { presenceOf } from '@gym/core/rules/credit';
 import type { HeartFigures } from '@gym/core/rules/heartFigures';
-import { heartFigures } from '@gym/core/rules/heartFigures';
+import { emptyTally, heartFigures } from '@gym/core/rules/heartFigures';
 import { HOLD_SEC, latestReading } from '@gym/core/rules/heartTrace';
 import { placingScore, sharedRanks } from '@gym/core/rules/placement';
 import { RunningHeart } from '@gym/core/rules/RunningHeart';
@@ -18,6 +18,7 @@ import { ageOn, zoneOf } from '@gym/core/rules/zones';
 import type { ClassRow } from '../../db/schema/classes';
 import { groupBy, indexBy } from '../../model/collections';
 import type { LiveEvent, LiveIntake, LiveShown, SeatRow } from '../../model/liveEvent';
+import { copyRow } from '../../model/liveEvent';
 import { heartSourcesOf } from '../recording/recordings';
 import type { Room } from '../scoring/rooms';
 import { bagHoldsIn, bodyOf, creditIn } from '../scoring/rooms';
@@ -32,14 +33,14 @@ type Seat = {
   leavesAt: number;
   holds: BagHold[];
   /** Phones upload one by one, so most of a room's figures stand from one event to the next. */
-  figured: { second: number; figures: HeartFigures } | null;
+  figures: HeartFigures;
+  figuredSecond: number | null;
 };
 
 function heartFiguresAt(seat: Seat, second: number): HeartFigures {
-  if (seat.figured?.second !== second) {
-    seat.figured = { second, figures: heartFigures(seat.heart.tallyAt(second)) };
-  }
-  return seat.figured.figures;
+  if (seat.figuredSecond === second) return seat.figures;
+  seat.figuredSecond = second;
+  return Object.assign(seat.figures, heartFigures(seat.heart.tallyAt(second)));
 }
 
 function sameRow(row: SeatRow, other: SeatRow | undefined): boolean {
@@ -85,7 +86,8 @@ export class Scorer {
         ),
         leavesAt: presenceOf(attendance).to,
         holds: holds.filter((hold) => hold.memberId === member.id).sort((a, b) => b.from - a.from),
-        figured: null,
+        figures: heartFigures(emptyTally()),
+        figuredSecond: null,
       };
     });
     // The same order on every instance, since rows name their seat by its place.
@@ -107,7 +109,7 @@ export class Scorer {
       const seat = this.byMember.get(memberId);
       if (!seat) continue;
       seat.heart.add(source, fromMs, samples);
-      seat.figured = null;
+      seat.figuredSecond = null;
     }
     return strikes.every(([bag, fromMs, hits]) => this.strikes.add(bag, strikesOf(fromMs, hits)));
   }
@@ -160,7 +162,7 @@ export class Scorer {
     const changedRows = rows.filter((row) => !sameRow(row, this.shownRows[row[0]]));
     const due = this.seq - this.checkpointSeq >= CHECKPOINT_EVERY;
     if (!due && !intake && changedRows.length === 0) return null;
-    this.shownRows = rows;
+    for (const row of changedRows) this.shownRows[row[0]] = copyRow(row, this.shownRows[row[0]]);
     this.seq += 1;
     if (due) this.checkpointSeq = this.seq;
     const shown = due ? { clock: this.clock, seats: this.seatIds(), rows } : { rows: changedRows };
