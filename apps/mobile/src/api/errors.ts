@@ -44,7 +44,7 @@ export function errorMessage(error: unknown): string {
 }
 
 /** The backend was not reached, so it may or may not have acted. */
-export function isConnectionError(error: unknown): boolean {
+function isConnectionError(error: unknown): boolean {
   const code = errorCode(error);
   return code === 'offline' || code === 'timeout' || code === 'unreachable';
 }

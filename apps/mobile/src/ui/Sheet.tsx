@@ -5,7 +5,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -27,6 +27,8 @@ function OpenSheet({ title, onClose, children }: Omit<Props, 'visible'>): ReactE
   const { t } = useTranslation();
   const sheet = useRef<BottomSheetModal>(null);
   const shown = useRef(false);
+  // The library draws the content a little after the sheet is presented.
+  const [dialog, setDialog] = useState<View | null>(null);
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
 
@@ -41,6 +43,7 @@ function OpenSheet({ title, onClose, children }: Omit<Props, 'visible'>): ReactE
   }, []);
 
   useEffect(() => onBackKey(onClose), [onClose]);
+  useEffect(() => holdFocus(dialog), [dialog]);
 
   return (
     <BottomSheetModal
@@ -57,7 +60,7 @@ function OpenSheet({ title, onClose, children }: Omit<Props, 'visible'>): ReactE
     >
       <BottomSheetScrollView>
         <View
-          ref={holdFocus}
+          ref={setDialog}
           role="dialog"
           aria-modal
           aria-label={title}

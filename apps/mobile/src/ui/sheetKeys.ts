@@ -10,4 +10,6 @@ export function onBackKey(close: () => void): () => void {
 }
 
 /** A phone has no Tab key to hold in. */
-export const holdFocus: ((dialog: View | null) => (() => void) | undefined) | undefined = undefined;
+export function holdFocus(_dialog: View | null): (() => void) | undefined {
+  return undefined;
+}

@@ -17,7 +17,7 @@ function tabStopsIn(dialog: HTMLElement): HTMLElement[] {
   );
 }
 
-/** A dialog's ref: takes the focus, keeps Tab inside, and gives the focus back on closing. */
+/** Takes the focus and keeps Tab inside. Returns how to stop, which gives the focus back. */
 export function holdFocus(view: View | null): (() => void) | undefined {
   if (!(view instanceof HTMLElement)) return undefined;
   const opener = document.activeElement;
