@@ -143,23 +143,18 @@ export function applyControl(
 }
 
 export function viewClock(plan: ClassPlan, stored: ClassClock | null, now: number): ClockView {
-  const common = { rounds: plan.rounds, serverTime: toIso(now) };
+  const { rounds } = plan;
+  const serverTime = toIso(now);
   const clock = stored && advanceClock(plan, stored, now);
   const state = stateAt(plan, clock, now);
   if (state === 'ended') {
-    return {
-      ...common,
-      state,
-      phase: 'ended',
-      round: clock?.round ?? plan.rounds,
-      phaseMs: 0,
-      remainingMs: 0,
-    };
+    const round = clock?.round ?? rounds;
+    return { rounds, serverTime, state, phase: 'ended', round, phaseMs: 0, remainingMs: 0 };
   }
   if (!clock) {
-    const roundMs = phaseMs(plan, 'round');
-    return { ...common, state, phase: 'waiting', round: 0, phaseMs: roundMs, remainingMs: roundMs };
+    const ms = phaseMs(plan, 'round');
+    return { rounds, serverTime, state, phase: 'waiting', round: 0, phaseMs: ms, remainingMs: ms };
   }
   const { phase, round, remainingMs } = closeStretch(clock, now);
-  return { ...common, state, phase, round, phaseMs: phaseMs(plan, phase), remainingMs };
+  return { rounds, serverTime, state, phase, round, phaseMs: phaseMs(plan, phase), remainingMs };
 }

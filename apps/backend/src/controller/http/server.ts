@@ -7,6 +7,7 @@ import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import Fastify, { LogController } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import type { ZodType } from 'zod';
+import { z } from 'zod';
 
 import { notFound } from '../../model/refusal';
 import type { Context } from '../../service/context';
@@ -71,12 +72,11 @@ export async function createHttpServer(ctx: Context): Promise<FastifyInstance> {
     frameworkErrors: answerError,
   });
   app.setValidatorCompiler(validatorCompiler);
-  // `parse` checks and strips as the provider's `encode` does, in a third of the time.
-  app.setSerializerCompiler<ZodType>(
-    ({ schema }) =>
-      (data) =>
-        JSON.stringify(schema.parse(data)),
-  );
+  // A compiled `parse` checks and strips as the provider's `encode` does, in a fraction of the time.
+  app.setSerializerCompiler<ZodType>(({ schema }) => {
+    let compiled: ZodType | undefined;
+    return (data) => JSON.stringify((compiled ??= z.compile(schema)).parse(data));
+  });
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((request, reply) => answerError(notFound('page'), request, reply));
   readJsonBodies(app, ctx);

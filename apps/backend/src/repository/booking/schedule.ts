@@ -51,32 +51,37 @@ export type OwnClaim = {
 export type SessionRow = { row: ListedClass; own: OwnClaim | undefined };
 
 // Apart from the list, since a member has a claim on few of its classes.
-const ownClaimsQuery = oncePer((db: Db) => {
-  const classIds = sql.placeholder('classIds');
-  return db
+const ownClaimsQuery = (db: Db, name: string, condition: SQL) =>
+  db
     .select({
-      classId: sql<string>`listed.id`,
+      classId: classes.id,
       reservation: reservations,
       bagId: bags.id,
       position: countPlaces(
-        sql`class_id = listed.id and ${IS_WAITING} and ticket <= ${reservations.ticket}`,
+        sql`class_id = ${classes.id} and ${IS_WAITING} and ticket <= ${reservations.ticket}`,
       ),
       attendance: attendances,
       workoutId: sql<string | null>`(select id from ${workouts} where id = ${attendances.id})`,
     })
-    .from(sql`unnest(${classIds}::uuid[]) listed(id)`)
+    .from(classes)
     .leftJoin(
       reservations,
-      sql`${reservations.classId} = listed.id and ${reservations.memberId} = ${memberId}`,
+      sql`${reservations.classId} = ${classes.id} and ${reservations.memberId} = ${memberId}`,
     )
     .leftJoin(
       attendances,
-      sql`${attendances.classId} = listed.id and ${attendances.memberId} = ${memberId}`,
+      sql`${attendances.classId} = ${classes.id} and ${attendances.memberId} = ${memberId}`,
     )
     .leftJoin(bags, and(eq(bags.gymId, gymId), eq(bags.number, reservations.bag)))
-    .where(or(isNotNull(reservations.id), isNotNull(attendances.id)))
-    .prepare('own_claims');
-});
+    .where(
+      and(
+        eq(classes.gymId, gymId),
+        condition,
+        or(isNotNull(reservations.id), isNotNull(attendances.id)),
+      ),
+    )
+    .limit(MOST_CLASSES_LISTED + 1)
+    .prepare(`${name}_claims`);
 
 type SessionQuery = (db: Db, values: Asker & Record<string, string>) => Promise<SessionRow[]>;
 
@@ -96,12 +101,12 @@ function sessionsWhere(name: string, condition: SQL): SessionQuery {
       .limit(MOST_CLASSES_LISTED + 1)
       .prepare(name),
   );
+  const claimsQuery = oncePer((db: Db) => ownClaimsQuery(db, name, condition));
   return async (db, values) => {
-    const rows = await query(db).execute(values);
-    const claims = await ownClaimsQuery(db).execute({
-      ...values,
-      classIds: rows.map((row) => row.id),
-    });
+    const [rows, claims] = await Promise.all([
+      query(db).execute(values),
+      claimsQuery(db).execute(values),
+    ]);
     const own = indexBy(claims, (claim) => claim.classId);
     return rows.map((row) => ({ row, own: own.get(row.id) }));
   };
