@@ -3,16 +3,15 @@ import { Argument, Command, InvalidArgumentError, Option } from 'commander';
 import manifest from '../../package.json';
 import { loadSettingsFile, USUAL_SETTINGS_FILE } from './environment';
 import { addGymCommand, listGymsCommand, rotateKeyCommand } from './gyms';
+import { IMPORTERS } from './import/importers';
 import { DATE_ORDERS } from './import/stamps';
-import { importCommand } from './import/importCommand';
-import { IMPORTERS } from './import/runImport';
 import { init } from './init';
 
 const USUAL_CAPACITY = 30;
 const TALKS_TO_SERVER =
   '\nTalks to the running server at SERVER_URL (by default this machine, on PORT)';
 
-// The server's modules load only for the commands that need them.
+// The server's modules and the file readers load only for the commands that need them.
 const storage = () => import('./storage');
 
 function addPair(text: string, pairs: [string, string][] = []): [string, string][] {
@@ -86,7 +85,9 @@ function addImportCommand(program: Command): void {
         'Exits with 1 if any row was rejected. Running it twice is harmless.',
       ].join('\n'),
     )
-    .action(importCommand);
+    .action(async (kind, file, options) =>
+      (await import('./import/importCommand')).importCommand(kind, file, options),
+    );
 }
 
 function addStorageCommands(program: Command): void {

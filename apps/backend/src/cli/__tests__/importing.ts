@@ -7,7 +7,8 @@ import { scratchFolder } from '../../__tests__/support/commands';
 import type { TestBackend } from '../../__tests__/support/testBackend';
 import { classes } from '../../db/schema/classes';
 import { members } from '../../db/schema/members';
-import { runImport, type ImportKind, type ImportOptions, type Tally } from '../import/runImport';
+import type { ImportKind } from '../import/importers';
+import { runImport, type ImportOptions, type Tally } from '../import/runImport';
 
 export const WORKBOOK = fs.readFileSync(new URL('fixtures/front-desk.xlsx', import.meta.url));
 

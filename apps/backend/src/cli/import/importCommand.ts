@@ -2,7 +2,8 @@ import progress from 'cli-progress';
 
 import { serverWith } from '../environment';
 import { say, warn } from '../terminal';
-import { runImport, type ImportKind, type ImportOptions, type Tally } from './runImport';
+import type { ImportKind } from './importers';
+import { runImport, type ImportOptions, type Tally } from './runImport';
 
 const PROGRESS_LINE_MS = 5000;
 

@@ -1,29 +1,14 @@
-import { postFeed, type FeedAnswer } from '@gym/core/contracts/feed';
-import { findUnknownIds, getFeedGym } from '@gym/core/contracts/feedLookup';
+import { postFeed } from '@gym/core/contracts/feed';
+import { getFeedGym } from '@gym/core/contracts/feedLookup';
 import type { ServerClient } from '@gym/simulator/serverClient';
 
-import { attendanceImporter } from './attendance';
-import { classImporter } from './classes';
 import { findHeader, type Layout } from './header';
+import { IMPORTERS, type ImportKind } from './importers';
 import type { Importer, Job } from './job';
-import { memberImporter } from './members';
+import { rehearse, type References } from './rehearse';
 import { readingsOf, type FileOptions } from './spreadsheet';
 import type { DateOrder } from './stamps';
 import { openTable, type Table } from './table';
-
-type References = {
-  id?: string;
-  memberId?: string;
-  instructorId?: string | null;
-  classId?: string;
-};
-
-export const IMPORTERS = {
-  members: memberImporter,
-  classes: classImporter,
-  attendance: attendanceImporter,
-};
-export type ImportKind = keyof typeof IMPORTERS;
 
 export type ImportOptions = FileOptions & {
   dryRun?: boolean;
@@ -33,7 +18,7 @@ export type ImportOptions = FileOptions & {
   capacity: number;
 };
 
-export type LineNote = { line: number; cause: string };
+type LineNote = { line: number; cause: string };
 export type Tally = {
   accepted: number;
   skipped: number;
@@ -47,42 +32,6 @@ export type ImportWatcher = {
   opened: (gymName: string, description: string, rows: number) => void;
   advanced: () => void;
 };
-
-/** What the feed would reject in well-formed records: the ids that it does not know. */
-async function rehearse(
-  server: ServerClient,
-  section: string,
-  records: References[],
-): Promise<FeedAnswer> {
-  const memberOf = (record: References): string | undefined =>
-    record.memberId ?? record.instructorId ?? undefined;
-  const unknown = await server(findUnknownIds, {
-    body: {
-      memberIds: [...new Set(records.flatMap((record) => memberOf(record) ?? []))],
-      classIds: [...new Set(records.flatMap(({ classId }) => classId ?? []))],
-    },
-  });
-  const rejected = records.flatMap((record, index) => {
-    const classId = unknown.classIds.find((id) => id === record.classId);
-    if (classId)
-      return {
-        section,
-        index,
-        code: 'unknown_class',
-        message: `The gym has sent no class with the id ${classId}.`,
-      };
-    const memberId = unknown.memberIds.find((id) => id === memberOf(record));
-    if (memberId)
-      return {
-        section,
-        index,
-        code: 'unknown_member',
-        message: `The gym has sent no member with the id ${memberId}.`,
-      };
-    return [];
-  });
-  return { rejected };
-}
 
 /** The file's text can be collected once this returns. */
 async function openFile(
