@@ -1,4 +1,5 @@
-import { dropExpiredNotices, MAIL_NOTICES_DUTY, mailDueNotices } from '../service/booking/notices';
+import { MAIL_NOTICES_DUTY, mailDueNotices } from '../service/booking/noticeMails';
+import { dropExpiredNotices } from '../service/booking/notices';
 import { SETTLE_PLACES_DUTY } from '../service/booking/rooms';
 import { settleDuePlaces } from '../service/booking/settling';
 import type { Duty } from './duty';

@@ -177,7 +177,8 @@ describe('blocking', () => {
   it('is listed for, and lifted by, only the member who blocked', async () => {
     const { gym, ann, bob } = await openGym(backend);
     await say(bob, gym.id, 'Hello');
-    expect((await ann.post('/blocks', { userId: ann.id })).status).toBe(400);
+    for (const userId of [ann.id, ann.id.toUpperCase()])
+      expect((await ann.post('/blocks', { userId })).status).toBe(400);
     for (let times = 0; times < 2; times += 1) await ann.post('/blocks', { userId: bob.id });
     expect((await ann.read('/blocks')).items).toEqual([
       { userId: bob.id, displayName: (await bob.read('/me')).nickname },

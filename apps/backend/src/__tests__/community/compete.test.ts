@@ -71,6 +71,20 @@ describe('leaderboards', () => {
     expect((await cat.read('/leaderboards')).me).toMatchObject({ rank: null, points: 0 });
   });
 
+  it('gives a tied member below the last line the rank of the tie', async () => {
+    const { gym, bob, cat } = await openGym(backend);
+    await gym.feed(
+      scoredClass('c1', TUESDAY, { ann: { power: 9 }, bob: { power: 2 }, cat: { power: 2 } }),
+    );
+    for (const member of [bob, cat]) {
+      expect(await member.read('/leaderboards?limit=2')).toMatchObject({
+        items: [{ rank: 1 }, { rank: 2 }],
+        me: { rank: 2 },
+        size: 3,
+      });
+    }
+  });
+
   it('shows a real name only while its owner allows it', async () => {
     const { gym, ann, bob } = await openGym(backend);
     await gym.feed(scoredClass('c1', TUESDAY, { ann: { power: 9 } }));

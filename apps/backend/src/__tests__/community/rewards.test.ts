@@ -119,7 +119,8 @@ describe('redeeming', () => {
 
   it('answers a retry with the first receipt', async () => {
     const { ann, redeem } = await openShop();
-    const requestId = randomUUID();
+    // In capitals, as Swift writes them.
+    const requestId = randomUUID().toUpperCase();
     const [first, second] = await Promise.all([redeem({ requestId }), redeem({ requestId })]);
     expect(bodyOf(second)).toEqual(bodyOf(first));
     expect(await balance(ann)).toBe(10);

@@ -9,27 +9,21 @@ import type { GymRow } from '../../db/schema/gyms';
 import type { NoticeRow } from '../../db/schema/notices';
 import type { Tx } from '../../db/transaction';
 import { afterCommit } from '../../db/transaction';
-import { composeMail } from '../../gateway/mailLayout';
-import type { NoticeMail } from '../../repository/booking/notices';
 import {
-  claimDueMails,
   deleteNoticesExpiredBy,
   findNotice,
   findUnshownNotices,
   insertNotices,
-  markMailed,
   markShown,
 } from '../../repository/booking/notices';
 import type { Viewer } from '../access';
 import { announce } from '../announcements';
 import type { Context } from '../context';
+import { MAIL_NOTICES_DUTY } from './noticeMails';
 import { noticeText } from './wording';
-
-export const MAIL_NOTICES_DUTY = 'mail-notices';
 
 const MAILED: NoticeKind[] = ['promoted', 'class_cancelled'];
 const NEWS_AFTER_CLASS_MS = 7 * DAY_MS;
-const MAILS_AT_ONCE = 10;
 
 /** The notices that settling a room gave rise to. */
 export function draftNotices(room: Room, row: ClassRow, gym: GymRow): NoticeRow[] {
@@ -95,29 +89,6 @@ export async function unshownNotices(ctx: Context, { member }: Viewer): Promise<
 
 export function noteNoticesShown(ctx: Context, { member }: Viewer, ids: string[]): Promise<void> {
   return markShown(ctx.db, member.id, ids);
-}
-
-async function mail(ctx: Context, { id, email, title, body, gymName }: NoticeMail): Promise<void> {
-  try {
-    if (email !== null) {
-      const words = { subject: title, sender: gymName, heading: title, paragraphs: [body] };
-      await ctx.mailer.send(composeMail({ to: email, ...words }));
-    }
-  } catch (error) {
-    // The mail server's own words may quote the address.
-    const { code } = error as { code?: string };
-    return ctx.log.warn({ noticeId: id, reason: code }, 'a notice will be mailed again later');
-  }
-  await markMailed(ctx.db, id);
-}
-
-export async function mailDueNotices(ctx: Context): Promise<void> {
-  const now = ctx.clock.now();
-  for (;;) {
-    const due = await claimDueMails(ctx.db, now, MAILS_AT_ONCE);
-    await Promise.all(due.map((notice) => mail(ctx, notice)));
-    if (due.length < MAILS_AT_ONCE) return;
-  }
 }
 
 export function dropExpiredNotices(ctx: Context): Promise<void> {
