@@ -24,26 +24,28 @@ export function BlockedMembersScreen(): ReactElement {
         }
       >
         {(members) => (
-          <Column>
+          <>
             <Text quiet>{t('chat.blockedList.intro')}</Text>
-            {members.map(({ userId, displayName }) => (
-              <Row
-                key={userId}
-                title={displayName}
-                right={
-                  <Button
-                    small
-                    variant="secondary"
-                    label={t('chat.blockedList.unblock')}
-                    accessibilityLabel={t('chat.blockedList.unblockNamed', { name: displayName })}
-                    busy={unblock.isPending && unblock.variables === userId}
-                    disabled={!online}
-                    onPress={() => unblock.mutate(userId)}
-                  />
-                }
-              />
-            ))}
-          </Column>
+            <Column>
+              {members.map(({ userId, displayName }) => (
+                <Row
+                  key={userId}
+                  title={displayName}
+                  right={
+                    <Button
+                      small
+                      variant="secondary"
+                      label={t('chat.blockedList.unblock')}
+                      accessibilityLabel={t('chat.blockedList.unblockNamed', { name: displayName })}
+                      busy={unblock.isPending && unblock.variables === userId}
+                      disabled={!online}
+                      onPress={() => unblock.mutate(userId)}
+                    />
+                  }
+                />
+              ))}
+            </Column>
+          </>
         )}
       </QueryView>
     </Screen>

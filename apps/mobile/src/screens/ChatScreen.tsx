@@ -37,7 +37,10 @@ export function ChatScreen(): ReactElement {
             {() => (
               <Pills
                 label={t('chat.channel')}
-                options={channels.map(({ id, name }) => ({ value: id, label: name }))}
+                options={channels.map(({ id, kind, name }) => ({
+                  value: id,
+                  label: kind === 'gym' ? t('chat.wholeGym') : name,
+                }))}
                 value={channel?.id ?? ''}
                 onChange={setChosenId}
               />

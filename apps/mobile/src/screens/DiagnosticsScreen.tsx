@@ -37,12 +37,14 @@ export function DiagnosticsScreen(): ReactElement {
       <QueryView query={report}>
         {(facts) => (
           <Card>
-            {facts.map(({ label, value }) => (
-              <Column key={label} gap="none">
-                <Text variant="label">{label}</Text>
-                <Text selectable>{value}</Text>
-              </Column>
-            ))}
+            <Column gap="md">
+              {facts.map(({ label, value }) => (
+                <Column key={label} gap="none">
+                  <Text variant="label">{label}</Text>
+                  <Text selectable>{value}</Text>
+                </Column>
+              ))}
+            </Column>
           </Card>
         )}
       </QueryView>

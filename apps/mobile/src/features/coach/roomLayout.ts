@@ -28,7 +28,7 @@ export type Size = { width: number; height: number };
 
 export const TILE_GAP = space.sm;
 export const SMALLEST_TILE: Size = { width: 108, height: 72 };
-const LARGEST_SCALE = 2.5;
+const LARGEST_SCALE = 4;
 
 /** The largest tiles that show the whole room at once, or else the smallest, which then scroll. */
 export function tileSize(count: number, area: Size, fontScale = 1): Size & { scale: number } {

@@ -26,17 +26,19 @@ export function FightNights({ isShown }: { isShown: boolean }): ReactElement {
       }
     >
       {(nights) => (
-        <Column>
+        <>
           <Text quiet>{t('compete.fightNights.scoring')}</Text>
-          {nights.map((night, index) => (
-            <NightCard
-              key={night.id}
-              night={night}
-              ownTeamId={ownTeamId}
-              isNext={index === 0 && night.status !== 'finished'}
-            />
-          ))}
-        </Column>
+          <Column>
+            {nights.map((night, index) => (
+              <NightCard
+                key={night.id}
+                night={night}
+                ownTeamId={ownTeamId}
+                isNext={index === 0 && night.status !== 'finished'}
+              />
+            ))}
+          </Column>
+        </>
       )}
     </QueryView>
   );

@@ -37,44 +37,46 @@ function TeamList({ teams }: { teams: Team[] }): ReactElement {
   const act = asking?.chosen.joined ? 'leave' : 'switch';
 
   return (
-    <Column>
+    <>
       <Text quiet>{t('compete.teams.intro')}</Text>
-      {teams.map((team) => (
-        <Row
-          key={team.id}
-          title={team.name}
-          detail={dotted(
-            team.joined && t('compete.teams.yours'),
-            t('compete.teams.members', { count: team.memberIds.length }),
-          )}
-          highlighted={team.joined}
-          left={<IconTile icon="people" color={team.joined ? colors.accent : colors.quiet} />}
-          right={
-            <Button
-              small
-              variant={own ? 'secondary' : 'primary'}
-              label={t(team.joined ? 'compete.teams.leave' : 'compete.teams.join')}
-              accessibilityLabel={t(
-                team.joined ? 'compete.teams.leaveNamed' : 'compete.teams.joinNamed',
-                { name: team.name },
-              )}
-              disabled={!online || move.isPending}
-              onPress={() => (own ? setAsking({ chosen: team, own }) : move.mutate(team))}
-            />
-          }
-        />
-      ))}
-      {asking && (
-        <ConfirmDialog
-          visible
-          title={t(`compete.teams.${act}Title`, { name: asking.chosen.name })}
-          message={t('compete.teams.consequence', { name: asking.own.name })}
-          confirmLabel={t(`compete.teams.${act}Confirm`)}
-          busy={move.isPending}
-          onConfirm={() => move.mutate(asking.chosen, { onSettled: () => setAsking(null) })}
-          onCancel={() => setAsking(null)}
-        />
-      )}
-    </Column>
+      <Column>
+        {teams.map((team) => (
+          <Row
+            key={team.id}
+            title={team.name}
+            detail={dotted(
+              team.joined && t('compete.teams.yours'),
+              t('compete.teams.members', { count: team.memberIds.length }),
+            )}
+            highlighted={team.joined}
+            left={<IconTile icon="people" color={team.joined ? colors.accent : colors.quiet} />}
+            right={
+              <Button
+                small
+                variant={own ? 'secondary' : 'primary'}
+                label={t(team.joined ? 'compete.teams.leave' : 'compete.teams.join')}
+                accessibilityLabel={t(
+                  team.joined ? 'compete.teams.leaveNamed' : 'compete.teams.joinNamed',
+                  { name: team.name },
+                )}
+                disabled={!online || move.isPending}
+                onPress={() => (own ? setAsking({ chosen: team, own }) : move.mutate(team))}
+              />
+            }
+          />
+        ))}
+        {asking && (
+          <ConfirmDialog
+            visible
+            title={t(`compete.teams.${act}Title`, { name: asking.chosen.name })}
+            message={t('compete.teams.consequence', { name: asking.own.name })}
+            confirmLabel={t(`compete.teams.${act}Confirm`)}
+            busy={move.isPending}
+            onConfirm={() => move.mutate(asking.chosen, { onSettled: () => setAsking(null) })}
+            onCancel={() => setAsking(null)}
+          />
+        )}
+      </Column>
+    </>
   );
 }

@@ -13,7 +13,7 @@ import { appVersion } from '../../device/appVersion';
 import { devices } from '../../device/devices';
 import { t } from '../../i18n';
 import type { diagnostics } from '../../i18n/en/diagnostics';
-import { dotted } from '../../i18n/format';
+import { dotted, formatAgo, formatNumber } from '../../i18n/format';
 
 export type Fact = { label: string; value: string };
 
@@ -23,6 +23,13 @@ function tryServer(): Promise<string> {
     () => t('diagnostics.answeredIn', { ms: Math.round(performance.now() - started) }),
     errorMessage,
   );
+}
+
+function clockError(): string {
+  const aheadSec = Math.round((Date.now() - serverNow()) / 1000);
+  if (aheadSec === 0) return t('diagnostics.clock.right');
+  const seconds = formatNumber(Math.abs(aheadSec));
+  return t(`diagnostics.clock.${aheadSec > 0 ? 'ahead' : 'behind'}`, { seconds });
 }
 
 /** Its request id finds the line in the server's log. */
@@ -44,10 +51,10 @@ export async function gatherFacts(): Promise<Fact[]> {
     system: Platform.OS === 'web' ? navigator.userAgent : `${Platform.OS} ${Platform.Version}`,
     server: serverAddress(),
     connection: await tryServer(),
-    clock: t('diagnostics.clockOff', { seconds: Math.round((Date.now() - serverNow()) / 1000) }),
+    clock: clockError(),
     userId: currentUserId(),
     gymId: gym?.id,
-    lastSync: gym?.lastSyncAt,
+    lastSync: gym?.lastSyncAt && formatAgo(serverNow() - Date.parse(gym.lastSyncAt)),
     unsentReadings: await countUnsentReadings(),
     healthStore: health.kind === 'none' ? null : t(`health.store.${health.kind}`),
     lastError: lastFailure(),

@@ -1,18 +1,22 @@
 import type { Receipt, RewardItem } from '@gym/core/contracts/rewards';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 
 import { errorMessage } from '../../api/errors';
 import { useOnline } from '../../api/online';
 import { useRedeem } from '../../data/rewards';
-import { dotted, formatNumber } from '../../i18n/format';
+import { t } from '../../i18n';
+import { formatNumber } from '../../i18n/format';
 import { Button, ConfirmDialog, FieldError, Row, Section, Text } from '../../ui';
+
+function detailOf({ cost, description }: RewardItem): string {
+  const price = t('rewards.points', { count: cost, points: formatNumber(cost) });
+  return description ? `${price}\n${description}` : price;
+}
 
 type Props = { items: RewardItem[]; balance: number; onReceipt: (receipt: Receipt) => void };
 
 export function RewardItems({ items, balance, onReceipt }: Props): ReactElement {
-  const { t } = useTranslation();
   const online = useOnline();
   const redeem = useRedeem();
   // One id for as long as the dialog is open, so that trying again cannot spend twice.
@@ -34,10 +38,7 @@ export function RewardItems({ items, balance, onReceipt }: Props): ReactElement 
         <Row
           key={item.id}
           title={item.name}
-          detail={dotted(
-            t('rewards.points', { count: item.cost, points: formatNumber(item.cost) }),
-            item.description,
-          )}
+          detail={detailOf(item)}
           right={
             item.cost > balance ? (
               <Text quiet>{t('rewards.toGo', { points: formatNumber(item.cost - balance) })}</Text>

@@ -39,8 +39,9 @@ export const ScheduleRow = memo(function ScheduleRow({
   const title = classTitle(session);
   const time = formatTime(session.localTime);
   const ownPlace = ownPlaceWords(session);
+  const isUnderWay = session.state === 'live' || session.state === 'paused';
   const lines = [
-    dotted(time, classTypeName(type)),
+    dotted(time, classTypeName(type), isUnderWay && t('schedule.underWay')),
     instructorWords(session),
     standing !== 'cancelled' && (ownPlace || roomWords(session)),
   ];

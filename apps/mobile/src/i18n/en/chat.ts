@@ -1,5 +1,6 @@
 export const chat = {
   channel: 'Channel',
+  wholeGym: 'Whole gym',
   emptyTitle: 'No messages yet',
   emptyMessage: {
     gym: 'Say hello. Everyone at your gym can read this channel.',
@@ -16,7 +17,7 @@ export const chat = {
   lapsed: 'Your membership has lapsed. Renew it at the front desk to chat.',
   report: 'Report',
   reportDetail: "Staff review it. The sender isn't told who reported it.",
-  reportTitle: 'Why are you reporting it?',
+  reportTitle: 'Why report it?',
   reason: { spam: 'Spam', abuse: 'Abuse', other: 'Other' },
   reported: 'Reported. Staff will review it.',
   block: 'Block user',

@@ -17,6 +17,10 @@ export const diagnostics = {
     lastError: 'Last failed request',
   },
   answeredIn: 'Answered in {{ms}} ms',
-  clockOff: "{{seconds}} s from the server's",
+  clock: {
+    right: 'Agrees with the server',
+    ahead: '{{seconds}} s ahead of the server',
+    behind: '{{seconds}} s behind the server',
+  },
   none: 'None',
 } as const;

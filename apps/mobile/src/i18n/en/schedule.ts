@@ -3,6 +3,7 @@ export const schedule = {
   later: 'Show the following week',
   empty: 'No classes coming up',
   emptyHint: 'They appear here as soon as your gym schedules them.',
+  underWay: 'Under way',
   classPage: 'Class',
   with: 'with {{nickname}}',
   rounds_one: '1 round',

@@ -31,7 +31,7 @@ describe('Chat', () => {
     await waitFor(() => expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled());
     await press('Send');
     await waitFor(() => expect(screen.getByLabelText('Message')).toHaveDisplayValue(''));
-    expect(screen.getAllByText('See you at six')).toHaveLength(1);
+    expect(await screen.findAllByText('See you at six')).toHaveLength(1);
     expect((await ann.read(messages)).items).toHaveLength(1);
   });
 

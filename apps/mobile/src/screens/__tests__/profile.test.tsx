@@ -91,7 +91,7 @@ test('lists bests and badges, and opens the class behind a best', async () => {
   await openProfile({}, aBagWorkout('m1', 'c1', '2027-01-18T23:00:00Z'));
   await press(/^Bests and badges/);
   expect(await screen.findByText('First class')).toBeVisible();
-  expect(screen.getAllByText('18 Jan')).toHaveLength(6);
+  await waitFor(() => expect(screen.getAllByText('18 Jan')).toHaveLength(6));
   await press('18 power points');
   expect(await screen.findByText('Heavy Hitters')).toBeVisible();
 });

@@ -64,7 +64,7 @@ test('reserving is off while offline, and the schedule stays readable', async ()
   await press('Schedule', 'tab');
   const button = () => screen.getByRole('button', { name: /^Reserve Engine Room/ });
   await waitFor(() => expect(button()).toBeEnabled());
-  phone.network.cut();
+  await phone.network.cut();
   await phone.returnToApp();
   await waitFor(() => expect(button()).toBeDisabled());
 });
