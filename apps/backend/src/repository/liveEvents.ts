@@ -146,17 +146,6 @@ export async function findIntakes(
   return rows.flatMap((row) => row.intake ?? []);
 }
 
-/** Classes still to end, the furthest behind first. An ended class was folded when it ended. */
-export async function findClassIdsToFold(db: Db, behind: number, limit: number): Promise<string[]> {
-  const rows = await selectRows<{ id: string }>(
-    db,
-    sql`
-      select id from classes where due_at is not null and live_seq - folded_seq >= ${behind}
-      order by live_seq - folded_seq desc limit ${limit}`,
-  );
-  return rows.map((row) => row.id);
-}
-
 /** Classes that have a live log and were over by the cutoff. */
 export async function findLoggedClassIds(db: Db, overBy: number): Promise<string[]> {
   const rows = await selectRows<{ id: string }>(

@@ -51,6 +51,8 @@ function sameRow(row: SeatRow, other: SeatRow | undefined): boolean {
 export class Scorer {
   readonly row: ClassRow;
   seq: number;
+  /** The log's length when this instance last saw to its folding. */
+  foldedSeq: number;
   clock: ClockFrameData;
   /** Our ids of the attendees, by the gym's. */
   readonly memberIds = new Map<string, string>();
@@ -67,6 +69,7 @@ export class Scorer {
     const { row } = room;
     this.row = row;
     this.seq = row.liveSeq;
+    this.foldedSeq = row.liveSeq;
     this.clock = shownClock(row, now);
     this.stretches = runningTime(row, Infinity);
     const holds = bagHoldsIn(room);

@@ -10,15 +10,11 @@ import type { Tx } from '../../db/transaction';
 import { transact } from '../../db/transaction';
 import type { LiveIntake } from '../../model/liveEvent';
 import { findClasses, lockClasses, updateClasses } from '../../repository/classes';
-import {
-  deleteLiveEvents,
-  findClassIdsToFold,
-  findIntakes,
-  findLoggedClassIds,
-} from '../../repository/liveEvents';
+import { deleteLiveEvents, findIntakes, findLoggedClassIds } from '../../repository/liveEvents';
 import { findDeletedMemberIds } from '../../repository/liveMembers';
 import type { Context } from '../context';
 import { storeIntakes } from '../recording/recordings';
+import { scorersOf } from './scorers';
 
 /** Keeps the fold at a class's end short. */
 export const FOLD_EVERY_EVENTS = 256;
@@ -72,9 +68,17 @@ export async function foldLog(tx: Tx, row: ClassRow): Promise<void> {
   if (row.foldedSeq < row.liveSeq) await storeGathered(tx, row, await gatherLog(tx, row));
 }
 
+/** Only a class that is scored in memory has a growing log: loading one folds it. */
 export async function foldLongLogs(ctx: Context): Promise<void> {
-  const ids = await findClassIdsToFold(ctx.db, FOLD_EVERY_EVENTS, FOLDS_PER_RUN);
-  for (const row of ids.length > 0 ? await findClasses(ctx.db, ids) : []) {
+  const due = scorersOf(ctx)
+    .all()
+    .filter(({ seq, foldedSeq }) => seq - foldedSeq >= FOLD_EVERY_EVENTS)
+    .sort((a, b) => b.seq - b.foldedSeq - (a.seq - a.foldedSeq));
+  for (const scorer of due.slice(0, FOLDS_PER_RUN)) {
+    const [row] = await findClasses(ctx.db, [scorer.row.id]);
+    scorer.foldedSeq = scorer.seq;
+    // Another instance may have folded it.
+    if (!row || row.liveSeq - row.foldedSeq < FOLD_EVERY_EVENTS / 2) continue;
     // Read before the lock is taken, since the class's next batch waits for that.
     const gathered = await gatherLog(ctx.db, row);
     await transact(ctx.db, async (tx) => {

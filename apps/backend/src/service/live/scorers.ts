@@ -36,6 +36,10 @@ class Scorers {
     return kept?.scorer;
   }
 
+  all(): Scorer[] {
+    return Array.from(this.byId.values(), (kept) => kept.scorer);
+  }
+
   /** By the gym's own id for the class. */
   named(gymId: string, externalId: string): Scorer | undefined {
     return this.byName.get(nameOf(gymId, externalId))?.scorer;
