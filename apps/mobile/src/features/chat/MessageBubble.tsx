@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
     borderColor: edge(colors.accent),
     backgroundColor: wash(colors.accent, 0.12),
   },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, maxWidth: '100%' },
 });
