@@ -107,7 +107,7 @@ function record(
     classId,
     bag,
     from,
-    hits: person.account || ageMs < LAST_MONTH_MS ? hits : archived(hits),
+    hits: person.account || ageMs < LAST_DAYS_MS ? hits : archived(hits),
   });
 }
 

@@ -37,7 +37,7 @@ function emailOf(name: string): string {
 function invent(gym: GymPlan, name: string, nowMs: number): Person {
   const dice = diceFor(gym.key, name);
   const age = Math.round(dice.around(36, 19));
-  const daysAMember = dice.chance(0.45) ? HISTORY_DAYS : dice.between(20, 180);
+  const daysAMember = dice.chance(0.3) ? HISTORY_DAYS : dice.between(20, 180);
   return {
     id: String(Math.floor(dice.between(100_000, 1_000_000))),
     name,

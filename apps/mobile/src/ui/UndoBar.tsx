@@ -13,9 +13,11 @@ type Props = {
   onUndo: () => void;
   /** Called after five seconds, and after Undo. */
   onDismiss: () => void;
+  /** For a tab with a pinned footer, which together are twice as high. */
+  raised?: boolean;
 };
 
-export function UndoBar({ message, onUndo, onDismiss }: Props): ReactElement | null {
+export function UndoBar({ message, onUndo, onDismiss, raised }: Props): ReactElement | null {
   const { t } = useTranslation();
   if (message === null) return null;
   return (
@@ -27,7 +29,7 @@ export function UndoBar({ message, onUndo, onDismiss }: Props): ReactElement | n
         duration={UNDO_MS}
         onDismiss={onDismiss}
         action={{ label: t('common.undo'), onPress: onUndo, contentStyle: styles.action }}
-        wrapperStyle={styles.wrapper}
+        wrapperStyle={[styles.wrapper, raised && styles.raised]}
         style={styles.bar}
       >
         {message}
@@ -39,6 +41,7 @@ export function UndoBar({ message, onUndo, onDismiss }: Props): ReactElement | n
 const styles = StyleSheet.create({
   // Clear of a tab bar or a pinned footer.
   wrapper: { bottom: sizes.tabBar + space.lg, maxWidth: sizes.column, alignSelf: 'center' },
+  raised: { bottom: 2 * sizes.tabBar + space.sm },
   bar: { marginHorizontal: space.lg, borderRadius: radius.control },
   action: { minHeight: sizes.touch },
 });

@@ -3,7 +3,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import type { RemoteBackend } from './remoteBackend';
 
 export async function press(name: string | RegExp, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
+  await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
 /** Replaces a field's text in one edit, as a paste does. */
