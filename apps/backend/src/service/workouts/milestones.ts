@@ -5,19 +5,21 @@ import { toIso } from '@gym/core/rules/time';
 
 import type { MemberRow } from '../../db/schema/members';
 import { indexBy } from '../../model/collections';
-import type { Position } from '../../repository/history';
-import { findCareer } from '../../repository/history';
 import type { Context } from '../context';
+import { careerOf } from './careers';
 
 export type Honours = { personalBests: PersonalBest[]; achievements: Achievement[] };
 
 /** Every best and achievement in date order, and the month's total at the last workout counted. */
 export async function honoursOf(
   ctx: Context,
-  member: Pick<MemberRow, 'id' | 'goalChanges'>,
-  through?: Position,
+  member: Pick<MemberRow, 'id' | 'gymId' | 'goalChanges'>,
+  through?: { id: string },
 ): Promise<Honours & { goal: WorkoutDetail['goal'] | undefined }> {
-  const career = await findCareer(ctx.db, member.id, { through });
+  const whole = await careerOf(ctx, member);
+  const career = through
+    ? whole.slice(0, whole.findIndex(({ id }) => id === through.id) + 1)
+    : whole;
   const bests = bestsAlong(career);
   const milestones = milestonesAlong(career, member.goalChanges);
   const userId = member.id;

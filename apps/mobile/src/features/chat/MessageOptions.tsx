@@ -77,7 +77,8 @@ export function MessageOptions({ message, onClose }: Props): ReactElement {
         </Sheet>
       )}
       {block.isSuccess && (
-        <UndoBar raised
+        <UndoBar
+          raised
           message={t('chat.blocked', { name: block.variables.displayName })}
           onUndo={() => unblock.mutate(block.variables.userId)}
           onDismiss={block.reset}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useWorkoutHistory } from '../../data/workouts';
-import { Card, Column, IconTile, Inline, Text } from '../../ui';
+import { Card, Column, Text } from '../../ui';
 
 /** Shown to a newcomer alone. It goes above the empty charts, which it explains. */
 export function NoWorkoutsYet(): ReactElement | null {
@@ -10,13 +10,14 @@ export function NoWorkoutsYet(): ReactElement | null {
   if (useWorkoutHistory().data?.length !== 0) return null;
   return (
     <Card variant="dashed">
-      <Inline gap="md">
-        <IconTile icon="flame" />
-        <Column grow gap="none">
-          <Text variant="subtitle">{t('workouts.firstClass')}</Text>
-          <Text quiet>{t('workouts.firstClassHint')}</Text>
-        </Column>
-      </Inline>
+      <Column gap="xs">
+        <Text variant="subtitle" align="center">
+          {t('workouts.firstClass')}
+        </Text>
+        <Text quiet align="center">
+          {t('workouts.firstClassHint')}
+        </Text>
+      </Column>
     </Card>
   );
 }
