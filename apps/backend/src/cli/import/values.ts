@@ -69,7 +69,7 @@ export function wordReader<F extends string, M extends string>(
   return (row) => {
     const value = table.cell(row, field);
     if (value === '') return undefined;
-    const advice = `is not a known word. Say what it means: --treat "${value}=${names.join('|')}".`;
+    const advice = `is not a known word. Say what it means: --treat "${value}=${names.join('|')}", or ignore the column: --column ${field}=`;
     return known.get(plainWord(value)) ?? refuse(table, row, field, advice);
   };
 }
