@@ -27,13 +27,17 @@ export async function createBus(peers: PeerChannel | null, log: Log): Promise<Bu
   const local = new EventEmitter().setMaxListeners(0);
   const unsent: [string, Signal][] = [];
   let sending = false;
+  let sentAt = -Infinity;
 
   function sendAfter(channel: PeerChannel, delayMs: number): void {
     sending = true;
-    setTimeout(() => void sendUnsent(channel), delayMs).unref();
+    const send = (): void => void sendUnsent(channel);
+    if (delayMs > 0) setTimeout(send, delayMs).unref();
+    else setImmediate(send);
   }
 
   async function sendUnsent(channel: PeerChannel): Promise<void> {
+    sentAt = performance.now();
     try {
       do {
         await channel.send(JSON.stringify([instanceId, unsent.splice(0, SIGNALS_PER_TEXT)]));
@@ -61,7 +65,7 @@ export async function createBus(peers: PeerChannel | null, log: Log): Promise<Bu
       local.emit(topic, signal);
       if (!peers) return;
       unsent.push([topic, signal]);
-      if (!sending) sendAfter(peers, GATHER_MS);
+      if (!sending) sendAfter(peers, sentAt + GATHER_MS - performance.now());
     },
     subscribe: (topic, listener) => {
       local.on(topic, listener);

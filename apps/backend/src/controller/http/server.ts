@@ -3,6 +3,8 @@ import { IncomingMessage } from 'node:http';
 
 import cors from '@fastify/cors';
 import swagger from '@fastify/swagger';
+import { postFeed } from '@gym/core/contracts/feed';
+import { sendHeartRate } from '@gym/core/contracts/readings';
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import Fastify, { LogController } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
@@ -18,6 +20,9 @@ import { addSecurityHeaders } from './securityHeaders';
 
 const USUAL_BODY_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
+/** Live classes call these hundreds of times a second, so only a slow or refused call is news. */
+const STREAMED_PATHS: string[] = [postFeed.path, sendHeartRate.path];
+const SLOW_MS = 100;
 
 /**
  * Once sockets are served, Node hands over every request with an `Upgrade` header, body unread. Some HTTP
@@ -52,7 +57,9 @@ function logRequests(app: FastifyInstance): void {
       status: reply.statusCode,
       ms: Math.round(reply.elapsedTime),
     };
-    request.log.info(entry, 'request');
+    const isRoutine =
+      STREAMED_PATHS.includes(entry.route ?? '') && entry.status < 300 && entry.ms < SLOW_MS;
+    request.log[isRoutine ? 'debug' : 'info'](entry, 'request');
     done();
   });
 }

@@ -6,7 +6,7 @@ import { appendLiveEvents, appendLiveEventsIfNext } from '../../repository/liveE
 import type { Context } from '../context';
 
 /** Under load, events wait this long at most to share a commit with other classes'. */
-const GATHER_MS = 15;
+const GATHER_MS = 20;
 /** After a commit that nothing shared. */
 const QUIET_GATHER_MS = 6;
 

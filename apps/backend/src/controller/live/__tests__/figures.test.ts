@@ -143,9 +143,10 @@ describe('live figures', () => {
     for (let batch = 0; batch < FOLD_EVERY_EVENTS; batch += 1) {
       await readings({ ann: [[batch * 5, 155]] });
     }
-    await minutes(30);
+    await backend.advance(SECOND_MS);
     const stored = await backend.ctx.db.select().from(heartTraces);
     expect(stored.filter((trace) => trace.classId === classId)).toHaveLength(1);
+    await minutes(30);
     await readings({ ann: [[1500, 170]] });
     await control('end');
 
