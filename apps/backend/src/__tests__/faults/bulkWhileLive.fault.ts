@@ -8,7 +8,7 @@ import { aClass, aMember } from '../support/records';
 import { openSocket } from '../support/socketClient';
 import { withSite } from './cluster';
 
-const CROWD = Array.from({ length: 300 }, (_, index) => aMember(`m${index}`));
+const CROWD = Array.from({ length: 500 }, (_, index) => aMember(`m${index}`));
 
 async function watchAClass(site: Deployment) {
   await site.feed({

@@ -8,7 +8,7 @@ import { sideThreadWhileLive } from '../../service/live/ticks';
 /** No gym's live classes send this much in a second. */
 const BACKLOG_CHARACTERS = 256 * 1024;
 /** A few hundred records, each of which may rescore a class. */
-const RECORDS_CHARACTERS = 8 * 1024;
+const RECORDS_CHARACTERS = 24 * 1024;
 const RECORD_SECTION = /"(members|classes|attendance)"\s*:/;
 
 /** A guess from the unparsed text. It decides where the work is done, never its result. */
