@@ -1,10 +1,8 @@
 import type { ClassType } from '@gym/core/contracts/common';
 import type { Period } from '@gym/core/rules/calendar';
-import type { Standing } from '@gym/core/rules/personalBests';
-import { NO_BESTS } from '@gym/core/rules/personalBests';
 import { toIso } from '@gym/core/rules/time';
 import type { SQL } from 'drizzle-orm';
-import { and, between, desc, eq, gte, max, sql } from 'drizzle-orm';
+import { and, between, desc, eq, gte, sql } from 'drizzle-orm';
 
 import type { Db } from '../db/database';
 import { selectRows } from '../db/queries';
@@ -17,8 +15,8 @@ export type Position = Pick<WorkoutRow, 'startsAt' | 'id'>;
 
 export type ListedWorkout = { workout: WorkoutRow; externalClassId: string; title: string | null };
 
-function comparedTo(operator: '<' | '<=' | '>=', { startsAt, id }: Position): SQL {
-  return sql`(${workouts.startsAt}, ${workouts.id}) ${sql.raw(operator)} (${toIso(startsAt)}, ${id})`;
+function isBefore({ startsAt, id }: Position): SQL {
+  return sql`(${workouts.startsAt}, ${workouts.id}) < (${toIso(startsAt)}, ${id})`;
 }
 
 function findListed(db: Db, condition: SQL | undefined, limit: number): Promise<ListedWorkout[]> {
@@ -43,7 +41,7 @@ export function findHistoryPage(
     eq(workouts.memberId, memberId),
     ...periods.map(({ first, last }) => between(workouts.localDate, first, last)),
     type && eq(workouts.type, type),
-    before && comparedTo('<', before),
+    before && isBefore(before),
   );
   return findListed(db, condition, limit);
 }
@@ -63,25 +61,6 @@ export function findUnsavedToHealth(
 ): Promise<ListedWorkout[]> {
   const unsaved = sql`${workouts.healthRevision} is distinct from ${workouts.revision}`;
   return findListed(db, and(eq(workouts.memberId, memberId), unsaved), limit);
-}
-
-export async function findStandingBefore(
-  db: Db,
-  memberId: string,
-  position: Position,
-): Promise<Standing> {
-  const [standing] = await db
-    .select({
-      powerPts: max(workouts.powerPts),
-      cardioPts: max(workouts.cardioPts),
-      activeMin: sql<number | null>`max(${workouts.activeMin} - ${workouts.estimatedMin})`,
-      calories: max(workouts.calories),
-      impacts: max(workouts.impacts),
-      avgForce: max(workouts.avgForce),
-    })
-    .from(workouts)
-    .where(and(eq(workouts.memberId, memberId), comparedTo('<', position)));
-  return standing ?? NO_BESTS;
 }
 
 export type CareerRow = Pick<
@@ -104,16 +83,7 @@ export type CareerRow = Pick<
 >;
 
 /** The figures behind bests and achievements, oldest first. Raw SQL, since there can be thousands. */
-export function findCareer(
-  db: Db,
-  memberId: string,
-  { from, through }: { from?: Position; through?: Position } = {},
-): Promise<CareerRow[]> {
-  const condition = and(
-    eq(workouts.memberId, memberId),
-    from && comparedTo('>=', from),
-    through && comparedTo('<=', through),
-  );
+export function findCareer(db: Db, memberId: string): Promise<CareerRow[]> {
   return selectRows<CareerRow>(
     db,
     sql`
@@ -121,7 +91,7 @@ export function findCareer(
         local_time as "localTime", power_pts as "powerPts", cardio_pts as "cardioPts",
         active_min as "activeMin", estimated_min as "estimatedMin", calories, impacts,
         avg_force as "avgForce", placement, room_size as "roomSize", tap_only as "tapOnly"
-      from ${workouts} where ${condition} order by starts_at, id`,
+      from ${workouts} where member_id = ${memberId} order by starts_at, id`,
   );
 }
 

@@ -3,19 +3,7 @@ import { BEST_METRICS } from '../contracts/workouts';
 
 export type BestFigures = Record<BestMetric, number | null> & { estimatedMin: number };
 
-/** The highest value so far of each metric. */
-export type Standing = Record<BestMetric, number | null>;
-
 export type NewBest = { metric: BestMetric; value: number; previous: number | null };
-
-export const NO_BESTS: Standing = {
-  powerPts: null,
-  cardioPts: null,
-  activeMin: null,
-  calories: null,
-  impacts: null,
-  avgForce: null,
-};
 
 function valueOf(workout: BestFigures, metric: BestMetric): number {
   const value = workout[metric] ?? 0;
@@ -23,16 +11,13 @@ function valueOf(workout: BestFigures, metric: BestMetric): number {
 }
 
 /** The bests that each workout set, for workouts in date order. A tie sets none, and nor does 0. */
-export function bestsAlong(
-  workouts: readonly BestFigures[],
-  before: Standing = NO_BESTS,
-): NewBest[][] {
-  const standing = { ...before };
+export function bestsAlong(workouts: readonly BestFigures[]): NewBest[][] {
+  const standing: Partial<Record<BestMetric, number>> = {};
   return workouts.map((workout) => {
     const bests: NewBest[] = [];
     for (const metric of BEST_METRICS) {
       const value = valueOf(workout, metric);
-      const previous = standing[metric] || null;
+      const previous = standing[metric] ?? null;
       if (value <= (previous ?? 0)) continue;
       bests.push({ metric, value, previous });
       standing[metric] = value;

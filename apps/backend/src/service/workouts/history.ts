@@ -6,16 +6,12 @@ import { bestsAlong } from '@gym/core/rules/personalBests';
 import { SECOND_MS, toIso } from '@gym/core/rules/time';
 
 import { notFound, Refusal } from '../../model/refusal';
-import type { ListedWorkout, Position } from '../../repository/history';
-import {
-  findCareer,
-  findHistoryPage,
-  findStandingBefore,
-  setHealthRevision,
-} from '../../repository/history';
+import type { CareerRow, ListedWorkout, Position } from '../../repository/history';
+import { findHistoryPage, setHealthRevision } from '../../repository/history';
 import type { Viewer } from '../access';
 import type { Context } from '../context';
 import { todayAt } from '../gyms';
+import { careerOf } from './careers';
 
 export function describeWorkout(
   { workout, externalClassId, title }: ListedWorkout,
@@ -47,21 +43,9 @@ function positionOf(cursor: string): Position {
   throw new Refusal(400, 'invalid_request', 'cursor: Use the nextCursor of an earlier page.');
 }
 
-/** Which of a page's workouts set a best. A filtered page has others between its rows to count. */
-async function idsWithBests(
-  ctx: Context,
-  memberId: string,
-  page: ListedWorkout[],
-  filtered: boolean,
-): Promise<Set<string>> {
-  const listed = page.map(({ workout }) => workout).reverse();
-  const [from] = listed;
-  if (!from) return new Set();
-  const stretch = filtered
-    ? await findCareer(ctx.db, memberId, { from, through: listed.at(-1) })
-    : listed;
-  const bests = bestsAlong(stretch, await findStandingBefore(ctx.db, memberId, from));
-  return new Set(stretch.filter((_, index) => bests[index]?.length).map(({ id }) => id));
+function idsWithBests(career: readonly CareerRow[]): Set<string> {
+  const bests = bestsAlong(career);
+  return new Set(career.filter((_, index) => bests[index]?.length).map(({ id }) => id));
 }
 
 export async function pageOfWorkouts(
@@ -74,9 +58,12 @@ export async function pageOfWorkouts(
     ...(month ? [monthPeriod(month)] : []),
   ];
   const before = cursor ? positionOf(cursor) : undefined;
-  const found = await findHistoryPage(ctx.db, member.id, { periods, type, before }, limit + 1);
+  const [found, career] = await Promise.all([
+    findHistoryPage(ctx.db, member.id, { periods, type, before }, limit + 1),
+    careerOf(ctx, member),
+  ]);
   const page = found.slice(0, limit);
-  const withBests = await idsWithBests(ctx, member.id, page, type !== undefined);
+  const withBests = idsWithBests(career);
   const last = found.length > limit ? page.at(-1) : undefined;
   return {
     items: page.map((listed) => describeWorkout(listed, withBests.has(listed.workout.id))),
