@@ -1,4 +1,4 @@
-// The side thread's entry: the same feed route as the main thread's, with no listening port.
+// The side thread's entry: the same feed route and duties as the main thread's, with no listening port.
 import { on } from 'node:events';
 import type { MessagePort } from 'node:worker_threads';
 import { parentPort, workerData } from 'node:worker_threads';
@@ -12,7 +12,8 @@ import { createHttpServer } from '../controller/http/server';
 import { openPostgres } from '../db/postgres';
 import { createSmtpMailer } from '../gateway/mailer';
 import type { SideMessage } from '../gateway/sideThread';
-import type { SideAnswer } from '../model/sideThread';
+import { DUTIES } from '../jobs/duties';
+import type { SideAnswer, SideRequest } from '../model/sideThread';
 import { createContext } from './context';
 
 const CONNECTIONS = 4;
@@ -33,13 +34,24 @@ const ctx = await createContext({
 const app = await createHttpServer(ctx);
 feedRoutes(app, ctx);
 
+async function perform(request: SideRequest): Promise<SideAnswer> {
+  if ('payload' in request) {
+    const { method, path } = postFeed;
+    const { statusCode, payload } = await app.inject({ method, url: path, ...request });
+    return { statusCode, payload };
+  }
+  try {
+    await DUTIES.find((duty) => duty.name === request.duty)?.run(ctx);
+    return { statusCode: 204, payload: '' };
+  } catch (err) {
+    log.error({ err, duty: request.duty }, 'duty failed');
+    return { statusCode: 500, payload: '' };
+  }
+}
+
 for await (const [message] of on(parent, 'message') as AsyncIterable<[SideMessage]>) {
   if (!message) break;
-  void app
-    .inject({ method: postFeed.method, url: postFeed.path, ...message.request })
-    .then(({ statusCode, payload }) =>
-      message.port.postMessage({ statusCode, payload } satisfies SideAnswer),
-    );
+  void perform(message.request).then((answer) => message.port.postMessage(answer));
 }
 await app.close();
 mailer.close();

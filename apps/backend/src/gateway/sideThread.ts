@@ -43,7 +43,7 @@ export function createSideThread(settings: Settings, jobs: JobQueue, log: Log): 
     await stopping?.exited;
   }
 
-  async function feed(request: SideRequest): Promise<SideAnswer> {
+  async function run(request: SideRequest): Promise<SideAnswer> {
     clearTimeout(idleTimer);
     const { worker, ports } = (running ??= start());
     const { port1, port2 } = new MessageChannel();
@@ -61,5 +61,5 @@ export function createSideThread(settings: Settings, jobs: JobQueue, log: Log): 
     }
   }
 
-  return { feed, stop };
+  return { run, stop };
 }

@@ -1,10 +1,11 @@
-/** A `POST /feed` with its body still unparsed. */
-export type SideRequest = { headers: Record<string, string>; payload: string };
+/** A `POST /feed` with its body still unparsed, or one run of the named duty. */
+export type SideRequest = { headers: Record<string, string>; payload: string } | { duty: string };
 
+/** As in HTTP. For a duty only the status counts. */
 export type SideAnswer = { statusCode: number; payload: string };
 
 /** A second thread with its own database connections. To this instance it is like any other instance. */
 export type SideThread = {
-  feed: (request: SideRequest) => Promise<SideAnswer>;
+  run: (request: SideRequest) => Promise<SideAnswer>;
   stop: () => Promise<void>;
 };

@@ -75,3 +75,13 @@ it('refuses a broken bulk body from the side thread as it would from the main on
     ]);
     expect(await threadsAtWork(site)).toBe(2);
   }));
+
+it('builds an export on the side thread while a class is watched', () =>
+  withSite('PostgreSQL', async (site) => {
+    const { ann } = await watchAClass(site);
+    await ann.post('/me/export');
+    await eventually(async () => expect((await ann.read('/me/export')).status).toBe('ready'));
+    expect(await threadsAtWork(site)).toBe(2);
+    const file = await fetch((await ann.read('/me/export')).fileUrl);
+    expect(await file.text()).toContain('ann@example.com');
+  }));

@@ -34,7 +34,7 @@ export function readJsonBodies(app: FastifyInstance, ctx: Context): void {
         'content-type': 'application/json',
         'x-request-id': request.id,
       };
-      answeredAside.set(request, side.feed({ headers, payload }));
+      answeredAside.set(request, side.run({ headers, payload }));
       done(null, undefined);
     },
   );

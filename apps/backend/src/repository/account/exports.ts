@@ -33,6 +33,14 @@ export async function findReadyExport(db: Db, id: string, now: number): Promise<
   return job;
 }
 
+function isClaimable(now: number): SQL | undefined {
+  return and(eq(exportJobs.status, 'queued'), lte(exportJobs.claimableAt, now));
+}
+
+export function countClaimableExports(db: Db, now: number): PromiseLike<number> {
+  return db.$count(exportJobs, isClaimable(now));
+}
+
 /** Takes the oldest job that nobody is working on, and keeps others off it until `until`. */
 export async function claimExport(
   db: Db,
@@ -42,7 +50,7 @@ export async function claimExport(
   const next = db
     .select({ id: exportJobs.id })
     .from(exportJobs)
-    .where(and(eq(exportJobs.status, 'queued'), lte(exportJobs.claimableAt, now)))
+    .where(isClaimable(now))
     .orderBy(exportJobs.position)
     .limit(1)
     .for('no key update', { skipLocked: true });

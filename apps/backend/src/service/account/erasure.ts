@@ -81,6 +81,10 @@ async function erase(ctx: Context, member: DeletedMember): Promise<void> {
   });
 }
 
+export async function hasMembersToErase(ctx: Context): Promise<boolean> {
+  return (await findMembersToErase(ctx.db, ctx.clock.now())).length > 0;
+}
+
 export async function eraseDeletedMembers(ctx: Context): Promise<void> {
   for (const { deletedAt, ...member } of await findMembersToErase(ctx.db, ctx.clock.now())) {
     if (deletedAt === null) continue;

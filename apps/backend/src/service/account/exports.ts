@@ -15,6 +15,7 @@ import type { Account } from '../../repository/account/profiles';
 import type { Claim } from '../../repository/account/exports';
 import {
   claimExport,
+  countClaimableExports,
   deleteExpiredExports,
   findExportsOf,
   findPart,
@@ -135,6 +136,10 @@ async function build(ctx: Context, job: ExportJobRow): Promise<void> {
     // It is claimed again when the claim runs out. A job voided by a deletion is no failure.
     if (await renewClaim(ctx, job)) ctx.log.warn({ err }, 'could not build an export');
   }
+}
+
+export async function hasQueuedExports(ctx: Context): Promise<boolean> {
+  return (await countClaimableExports(ctx.db, ctx.clock.now())) > 0;
 }
 
 export async function buildQueuedExports(ctx: Context): Promise<void> {
