@@ -1,7 +1,8 @@
+import { unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 
 import { backendForFile } from '../../__tests__/support/testBackend';
-import { gymToImportInto } from './importing';
+import { gymToImportInto, WORKBOOK } from './importing';
 import { workbook } from './workbook';
 
 const backend = backendForFile();
@@ -90,11 +91,49 @@ it('stops when a spreadsheet has dropped the leading zeros of known ids', async 
   expect(await gym.roster()).toHaveLength(1);
 });
 
-it('rejects a row whose formula failed', async () => {
-  const gym = await gymToImportInto(backend);
-  const { causes } = await gym.importFile('members', ['ID,Name', '1,#REF!']);
-  expect(causes).toEqual({ 2: like('#REF!') });
+describe('a failed formula', () => {
+  const rows = [
+    ['ID', 'Name', 'Email', 'Phone'],
+    ['1', '#REF!', 'al@example.com', ''],
+    [],
+    ['2', 'Bo', '#N/A', ''],
+    ['3', 'Cy', 'n/a', '#N/A'],
+    ['', '', '', '#DIV/0!'],
+    ['#N/A', '#N/A', '', ''],
+  ];
+  const typed = rows.map((row) => row.map((cell) => (cell[0] === '#' ? { error: cell } : cell)));
+
+  it.each([
+    ['CSV', rows.map((row) => row.join())],
+    ['.xlsx', workbook({ Members: typed })],
+  ])('rejects its row in %s, if its column is used', async (_format, file) => {
+    const gym = await gymToImportInto(backend);
+    const { causes } = await gym.importFile('members', file);
+    expect(causes).toEqual({
+      2: like('Name holds #REF!'),
+      4: like('Email holds #N/A'),
+      7: like('ID holds #N/A'),
+    });
+    expect(await gym.roster()).toMatchObject([{ realName: 'Cy' }]);
+  });
 });
+
+it.each(['\r\n', '\r'])(
+  'reads rows ending in %j wherever a chunk of the file ends',
+  async (end) => {
+    const gym = await gymToImportInto(backend);
+    const tail = Buffer.from(['"', '2,"Zoë",', '3,,'].join(end));
+    const head = `\ufeffID,Name,Notes${end}1,Al,"`;
+    for (let cut = 0; cut <= tail.length; cut++) {
+      const start = Buffer.alloc(2 ** 15 - cut, 'x');
+      start.write(head);
+      const file = Buffer.concat([start, tail]);
+      const { causes } = await gym.importFile('members', file, { encoding: 'utf-8' });
+      expect(causes).toEqual({ 4: 'It has no name.' });
+      expect(await gym.roster()).toMatchObject([{ realName: 'Al' }, { realName: 'Zoë' }]);
+    }
+  },
+);
 
 describe('workbooks', () => {
   const people = (name: string) => [
@@ -127,6 +166,24 @@ describe('workbooks', () => {
     expect(await gym.roster()).toMatchObject([{ realName: 'Bo' }]);
     await gym.importFile('members', workbook({ Visits: people('Ada'), Members: people('Cy') }));
     expect(await gym.roster()).toMatchObject([{ realName: 'Cy' }]);
+  });
+
+  it('passes over a chart tab, and a note beside the table', async () => {
+    const gym = await gymToImportInto(backend);
+    const rows = [
+      ['ID', 'Name'],
+      ['1', 'Ada', '', 'call back'],
+    ];
+    const tally = await gym.importFile('members', workbook({ Sheet1: rows }, { chart: true }));
+    expect(tally).toMatchObject({ accepted: 1, rejected: [] });
+  });
+
+  it('reads the same whatever the order of its parts', async () => {
+    const gym = await gymToImportInto(backend);
+    const reversed = zipSync(Object.fromEntries(Object.entries(unzipSync(WORKBOOK)).reverse()));
+    const tally = await gym.importFile('members', Buffer.from(reversed));
+    expect(tally.accepted).toBeGreaterThan(0);
+    expect(tally).toEqual(await gym.importFile('members', WORKBOOK));
   });
 
   it('refuses one that is huge when unzipped, without unzipping it', async () => {

@@ -1,4 +1,4 @@
-import type { Line, Reading } from './spreadsheet';
+import type { Line, Reading } from './reading';
 import { plainWord, tidy } from './words';
 
 const HEADER_SEARCH_ROWS = 50;
@@ -60,15 +60,15 @@ function onOneSheet<F extends string>(usable: Header<F>[], usualName: string): H
 }
 
 /** The header is the row near the top that names the most fields, however the file is read. */
-export function findHeader<F extends string>(
+export async function findHeader<F extends string>(
   readings: Reading[],
   layout: Layout<F>,
   pairs: [string, string][],
-): Header<F> {
+): Promise<Header<F>> {
   const chosen = chosenColumns(layout, pairs);
   const candidates: Header<F>[] = [];
   for (const reading of readings) {
-    reading.scan((top) => {
+    await reading.scan((top) => {
       if (top.cells.some(tidy))
         candidates.push({ reading, top, columns: placeColumns(top, layout, chosen) });
     }, HEADER_SEARCH_ROWS);

@@ -33,7 +33,7 @@ export type ImportWatcher = {
   advanced: () => void;
 };
 
-/** The file's text can be collected once this returns. */
+/** A workbook's bytes can be collected once this returns. */
 async function openFile(
   file: string,
   timezone: string,
@@ -41,7 +41,7 @@ async function openFile(
   options: ImportOptions,
 ): Promise<Table<string>> {
   const readings = await readingsOf(file, timezone, options);
-  return openTable(findHeader(readings, layout, options.column ?? []));
+  return openTable(await findHeader(readings, layout, options.column ?? []));
 }
 
 export async function runImport(

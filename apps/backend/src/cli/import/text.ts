@@ -1,6 +1,17 @@
+import { Readable } from 'node:stream';
+
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
+import Papa from 'papaparse';
 
+import type { Line, Reading } from './reading';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const CHUNK_BYTES = 2 ** 15;
+const BROKEN_CELL_CHARS = 200;
+
+/** Gives the file's bytes from `start`, and none past its end. */
+export type Source = (start: number, length: number) => Buffer;
 const UNICODE = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16le', 'utf-16be'];
 
 // Excel saves plain CSV in its country's code page. A list of names has too few accents for a
@@ -13,14 +24,7 @@ const CODE_PAGES = {
   'windows-1257': /Tallinn|Riga|Vilnius/i,
 };
 
-export type Text = {
-  content: string;
-  encoding: string;
-  /** Neither the file nor the operator said that this is the encoding. */
-  assumed: boolean;
-};
-
-export function readText(bytes: Buffer, timezone: string, chosen?: string): Text {
+export function encodingOf(bytes: Buffer, timezone: string, chosen?: string): string {
   const [codePage = 'windows-1252'] =
     Object.entries(CODE_PAGES).find(([, cities]) => cities.test(timezone)) ?? [];
   const choices = { includeEncodings: [...UNICODE, codePage], noMatchEncoding: codePage };
@@ -30,9 +34,75 @@ export function readText(bytes: Buffer, timezone: string, chosen?: string): Text
   if (!encoding) throw new Error('This file is neither CSV nor .xlsx. Save it as one of those.');
   if (!iconv.encodingExists(encoding))
     throw new Error(`--encoding does not know "${chosen}". Use a name like windows-1252.`);
+  return encoding;
+}
+
+function* decoded(source: Source, encoding: string, chunkBytes: () => number): Iterable<string> {
+  const decoder = iconv.getDecoder(encoding);
+  for (let start = 0; ;) {
+    const bytes = source(start, chunkBytes());
+    if (bytes.length === 0) break;
+    start += bytes.length;
+    yield decoder.write(bytes);
+  }
+  yield decoder.end() ?? '';
+}
+
+/** Replaces the Mac's old line ends. A chunk's last \r waits for what follows it. */
+function* withNewlines(chunks: Iterable<string>): Iterable<string> {
+  let held = '';
+  for (const chunk of chunks) {
+    const text = held + chunk;
+    held = text.endsWith('\r') ? '\r' : '';
+    yield text.replace(/\r(?![\r\n])/g, '\n').slice(0, text.length - held.length);
+  }
+}
+
+function lineEndsIn(text: string): number {
+  let count = 0;
+  for (let at = text.indexOf('\n'); at >= 0; at = text.indexOf('\n', at + 1)) count++;
+  return count;
+}
+
+/** An unclosed quotation mark can put the rest of the file in one cell, so only its start is kept. */
+function brokenLine(line: number, cells: string[]): Line {
   return {
-    content: iconv.decode(bytes, encoding),
-    encoding,
-    assumed: !chosen && !/^utf/i.test(encoding),
+    line,
+    cells: cells.map((cell) => cell.slice(0, BROKEN_CELL_CHARS)),
+    hiddenLines: lineEndsIn(cells.join('').trimEnd()),
   };
+}
+
+export function textReadings(source: Source, encoding: string, chosen: boolean): Reading[] {
+  return DELIMITERS.map((delimiter) => ({
+    label: `${encoding} text`,
+    assumedEncoding: chosen || /^utf/i.test(encoding) ? undefined : encoding,
+    async scan(visit, limit) {
+      let [line, rows, chunksInRow] = [1, 0, 0];
+      // The parser starts an unfinished row again with each chunk, so chunks grow until it ends.
+      const chunks = decoded(source, encoding, () => CHUNK_BYTES * 2 ** chunksInRow++);
+      const text = Readable.from(withNewlines(chunks));
+      await new Promise((complete, reject) => {
+        Papa.parse<string[]>(text, {
+          delimiter,
+          newline: '\n',
+          // The fast mode splits a whole chunk into lines first.
+          fastMode: false,
+          step({ data: cells, errors }, parser) {
+            visit(errors.length > 0 ? brokenLine(line, cells) : { line, cells });
+            line += cells.reduce((sum, cell) => sum + lineEndsIn(cell), 1);
+            chunksInRow = 0;
+            if (++rows !== limit) return;
+            text.destroy();
+            parser.abort();
+          },
+          complete,
+          error(error) {
+            text.destroy();
+            reject(error);
+          },
+        });
+      });
+    },
+  }));
 }

@@ -1,4 +1,10 @@
-const NO_VALUE = /^(-+|–|—|#?n\/a|null|nan|\\N|\(blank\)|(0000-00-00|0001-01-01)([ T][0:.Z]+)?)$/i;
+const NO_VALUE = /^(-+|–|—|n\/a|null|nan|\\N|\(blank\)|(0000-00-00|0001-01-01)([ T][0:.Z]+)?)$/i;
+const FORMULA_ERROR =
+  /^\s*#(N\/[AD]|NV|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC|FIELD|BLOCKED|CONNECT|BUSY|UNKNOWN|ERROR|BEZUG|WERT)!|#+)\s*$/i;
+
+/** What a spreadsheet shows where it has no value to give. */
+export const isFormulaError = (cell = ''): boolean =>
+  cell.includes('#') && FORMULA_ERROR.test(cell);
 
 /** "E-mail Address" and "email_address" are one word. */
 export function plainWord(text: string): string {
@@ -16,5 +22,5 @@ export function tidy(cell = ''): string {
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
     .replace(/^=?"([^"]*)"$|^'(?=\d)/, '$1');
-  return NO_VALUE.test(text) ? '' : text.normalize('NFC');
+  return NO_VALUE.test(text) || isFormulaError(text) ? '' : text.normalize('NFC');
 }
