@@ -1,5 +1,6 @@
 // The side thread's entry: the same feed route and duties as the main thread's, with no listening port.
 import { on } from 'node:events';
+import os from 'node:os';
 import type { MessagePort } from 'node:worker_threads';
 import { parentPort, workerData } from 'node:worker_threads';
 
@@ -17,6 +18,10 @@ import type { SideAnswer, SideRequest } from '../model/sideThread';
 import { createContext } from './context';
 
 const CONNECTIONS = 4;
+
+// Only Linux gives each thread its own priority. Elsewhere this would slow the main one too.
+if (process.platform === 'linux')
+  os.setPriority(Math.max(os.getPriority(), os.constants.priority.PRIORITY_BELOW_NORMAL));
 
 const parent = parentPort as MessagePort;
 const settings = workerData as Settings & { DATABASE_URL: string };

@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { setImmediate as yieldToOthers } from 'node:timers/promises';
-import { createGzip } from 'node:zlib';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { constants, createGzip } from 'node:zlib';
 
 import { id as exportId } from '@gym/core/contracts/common';
 import type { ExportJob } from '@gym/core/contracts/exports';
@@ -40,6 +40,8 @@ const MOST_EXPORTS_A_DAY = 10;
 const MOST_ATTEMPTS = 3;
 /** A worker that has stored nothing for this long is taken to have died. */
 const CLAIM_MS = 2 * MINUTE_MS;
+/** At full speed, a download on a quick link would take the thread from live classes. */
+const PAUSE_BETWEEN_PARTS_MS = 25;
 const PART_BYTES = 128 * 1024;
 
 /** Derived, so that the database alone gives away no link. */
@@ -115,7 +117,11 @@ async function storeFile(ctx: Context, claim: Claim, account: Account): Promise<
     }
     if (gathered.length > 0) await insertPart(ctx.db, claim, part, gathered);
   };
-  await pipeline(exportText(ctx, account), createGzip(), storeParts);
+  await pipeline(
+    exportText(ctx, account),
+    createGzip({ level: constants.Z_BEST_SPEED }),
+    storeParts,
+  );
 }
 
 async function build(ctx: Context, job: ExportJobRow): Promise<void> {
@@ -162,7 +168,7 @@ export async function openExportFile(ctx: Context, token: string): Promise<Reada
       const content = await findPart(ctx.db, claim, part);
       if (!content) return;
       yield content;
-      await yieldToOthers();
+      await sleep(PAUSE_BETWEEN_PARTS_MS);
     }
   }
   return Readable.from(parts(job), { objectMode: false });

@@ -18,7 +18,8 @@ import { scorersOf } from './scorers';
 
 /** Keeps the fold at a class's end short. */
 export const FOLD_EVERY_EVENTS = 256;
-const FOLDS_PER_RUN = 3;
+/** Classes that start together come due together, so they take turns unless a log is this long. */
+const OVERDUE_EVENTS = 2 * FOLD_EVERY_EVENTS;
 const PAGE_EVENTS = 32;
 const LOG_KEPT_MS = DAY_MS;
 
@@ -74,7 +75,9 @@ export async function foldLongLogs(ctx: Context): Promise<void> {
     .all()
     .filter(({ seq, foldedSeq }) => seq - foldedSeq >= FOLD_EVERY_EVENTS)
     .sort((a, b) => b.seq - b.foldedSeq - (a.seq - a.foldedSeq));
-  for (const scorer of due.slice(0, FOLDS_PER_RUN)) {
+  for (const scorer of due.filter(
+    ({ seq, foldedSeq }, place) => place === 0 || seq - foldedSeq >= OVERDUE_EVENTS,
+  )) {
     const [row] = await findClasses(ctx.db, [scorer.row.id]);
     scorer.foldedSeq = scorer.seq;
     // Another instance may have folded it.
