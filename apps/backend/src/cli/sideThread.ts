@@ -1,15 +1,14 @@
-// The side thread's entry: the same feed route and duties as the main thread's, with no listening port.
+// The side thread's entry: the same feed routes and duties as the main thread's, with no listening port.
 import { on } from 'node:events';
 import os from 'node:os';
 import type { MessagePort } from 'node:worker_threads';
 import { parentPort, workerData } from 'node:worker_threads';
 
-import { postFeed } from '@gym/core/contracts/feed';
-
 import { createLog } from '../config/log';
 import type { Settings } from '../config/settings';
 import { feedRoutes } from '../controller/feed';
 import { createHttpServer } from '../controller/http/server';
+import { feedLookupRoutes } from '../controller/operator/feedLookup';
 import { openPostgres } from '../db/postgres';
 import { createSmtpMailer } from '../gateway/mailer';
 import type { SideMessage } from '../gateway/sideThread';
@@ -37,12 +36,11 @@ const ctx = await createContext({
   jobs: { wake: (...wake) => parent.postMessage(wake) },
 });
 const app = await createHttpServer(ctx);
-feedRoutes(app, ctx);
+for (const addRoutes of [feedRoutes, feedLookupRoutes]) await addRoutes(app, ctx);
 
 async function perform(request: SideRequest): Promise<SideAnswer> {
   if ('payload' in request) {
-    const { method, path } = postFeed;
-    const { statusCode, payload } = await app.inject({ method, url: path, ...request });
+    const { statusCode, payload } = await app.inject({ method: 'POST', ...request });
     return { statusCode, payload };
   }
   try {

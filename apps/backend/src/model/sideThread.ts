@@ -1,5 +1,6 @@
-/** A `POST /feed` with its body still unparsed, or one run of the named duty. */
-export type SideRequest = { headers: Record<string, string>; payload: string } | { duty: string };
+/** A POST from a gym's server with its body still unparsed, or one run of the named duty. */
+export type SideRequest =
+  { url: string; headers: Record<string, string>; payload: string } | { duty: string };
 
 /** As in HTTP. For a duty only the status counts. */
 export type SideAnswer = { statusCode: number; payload: string };

@@ -13,7 +13,10 @@ const RECORD_SECTION = /"(members|classes|attendance)"\s*:/;
 
 /** A guess from the unparsed text. It decides where the work is done, never its result. */
 function isBulkFeed(request: FastifyRequest, body: string): boolean {
-  if (body.length < RECORDS_CHARACTERS || request.routeOptions.url !== postFeed.path) return false;
+  if (body.length < RECORDS_CHARACTERS) return false;
+  const { url, config } = request.routeOptions;
+  // The feed's other posts are an import's look-ups.
+  if (url !== postFeed.path) return config.needs?.access === 'feed';
   return body.length > BACKLOG_CHARACTERS || RECORD_SECTION.test(body);
 }
 
@@ -34,7 +37,7 @@ export function readJsonBodies(app: FastifyInstance, ctx: Context): void {
         'content-type': 'application/json',
         'x-request-id': request.id,
       };
-      answeredAside.set(request, side.run({ headers, payload }));
+      answeredAside.set(request, side.run({ url: request.url, headers, payload }));
       done(null, undefined);
     },
   );
