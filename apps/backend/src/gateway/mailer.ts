@@ -1,15 +1,20 @@
 import { once } from 'node:events';
 import type { Socket } from 'node:net';
 import { connect } from 'node:net';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 
+import type { SendMailOptions } from 'nodemailer';
 import { createTransport } from 'nodemailer';
 import MailComposer from 'nodemailer/lib/mail-composer';
 
 export type Mail = { to: string; subject: string; text: string; html: string };
 
+/** `send` resolves once the mail server has accepted the mail. */
+export type Draft = { send: () => Promise<void> };
+
 export type Mailer = {
-  /** Resolves once the mail server has accepted the mail. */
-  send: (mail: Mail) => Promise<void>;
+  /** Encodes the mail while the caller waits for something else. Nothing leaves before `send`. */
+  draft: (mail: Mail) => Draft;
   close: () => void;
 };
 
@@ -45,20 +50,28 @@ export function createSmtpMailer(url: string, from: string): Mailer {
       connectWithoutDelay(server).then((connection) => done(null, { connection }), done);
     },
   });
-  const deliver = async ({ to, ...content }: Mail): Promise<void> => {
+  const encode = async ({ to, ...content }: Mail): Promise<SendMailOptions> => {
+    await nextTurn();
     // Built whole first: streamed, a mail leaves in a dozen packets.
     const message = new MailComposer({ ...content, from, to: { name: '', address: to } }).compile();
-    await transport.sendMail({ envelope: message.getEnvelope(), raw: await message.build() });
+    return { envelope: message.getEnvelope(), raw: await message.build() };
   };
+  // The deadline also covers the wait in the pool's queue, which no socket timeout does.
+  const deliver = (encoded: Promise<SendMailOptions>): Promise<void> =>
+    new Promise((resolve, reject) => {
+      const deadline = setTimeout(() => reject(new Error('No answer')), SEND_TIMEOUT_MS);
+      encoded
+        .then((message) => transport.sendMail(message))
+        .then(() => resolve(), reject)
+        .finally(() => clearTimeout(deadline));
+    });
   return {
-    // The deadline also covers the wait in the pool's queue, which no socket timeout does.
-    send: (mail) =>
-      new Promise((resolve, reject) => {
-        const deadline = setTimeout(() => reject(new Error('No answer')), SEND_TIMEOUT_MS);
-        deliver(mail)
-          .then(resolve, reject)
-          .finally(() => clearTimeout(deadline));
-      }),
+    draft: (mail) => {
+      const encoded = encode(mail);
+      // A draft may never be sent. `send` reports the failure if it is.
+      encoded.catch(() => undefined);
+      return { send: () => deliver(encoded) };
+    },
     close: () => transport.close(),
   };
 }

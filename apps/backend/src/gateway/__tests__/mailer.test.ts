@@ -31,7 +31,7 @@ describe.each(['smtps', 'smtp'])('over %s:// with TLS and a password', (scheme) 
       'a@gym.example',
     );
     try {
-      await mailer.send(MAIL);
+      await mailer.draft(MAIL).send();
       return sessions;
     } finally {
       mailer.close();

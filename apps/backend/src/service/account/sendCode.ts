@@ -35,7 +35,9 @@ export async function sendCode(ctx: Context, email: string, ip: string): Promise
     const hashes = addressees.map((addressee) => codeHash(ctx, addressee, code));
     const sent: SentCode = { sentAt: now, hashes };
     const gymNames = addressees.map(({ gymName }) => gymName);
-    return { next: withCode(ledger, sent), outcome: { sent, gymNames } };
+    // Encoded while the code is being stored.
+    const mail = ctx.mailer.draft(codeMail(email, code, gymNames));
+    return { next: withCode(ledger, sent), outcome: { sent, mail } };
   });
   if (!issued) {
     await spendAllowance(ctx, UNKNOWN_EMAILS, network);
@@ -47,7 +49,7 @@ export async function sendCode(ctx: Context, email: string, ip: string): Promise
   }
 
   try {
-    await ctx.mailer.send(codeMail(email, code, issued.gymNames));
+    await issued.mail.send();
   } catch (err) {
     ctx.log.warn({ err }, 'could not mail a sign-in code');
     await decideOnLedger(ctx, email, find, (ledger) => ({
