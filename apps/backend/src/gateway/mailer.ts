@@ -54,7 +54,8 @@ export function createSmtpMailer(url: string, from: string): Mailer {
     await nextTurn();
     // Built whole first: streamed, a mail leaves in a dozen packets.
     const message = new MailComposer({ ...content, from, to: { name: '', address: to } }).compile();
-    return { envelope: message.getEnvelope(), raw: await message.build() };
+    const raw = await message.build();
+    return { raw, envelope: message.getEnvelope(), messageId: message.messageId() };
   };
   // The deadline also covers the wait in the pool's queue, which no socket timeout does.
   const deliver = (encoded: Promise<SendMailOptions>): Promise<void> =>
