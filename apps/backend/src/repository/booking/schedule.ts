@@ -50,6 +50,13 @@ export type OwnClaim = {
 /** A class as one member sees it. */
 export type SessionRow = { row: ListedClass; own: OwnClaim | undefined };
 
+// One look-up for each class. As a plain join, it may be planned to pair each with the member's whole history.
+function isOwnIn(table: typeof reservations | typeof attendances): SQL {
+  return sql`${table.id} = (
+    select id from ${table} own where own.class_id = ${classes.id} and own.member_id = ${memberId}
+  )`;
+}
+
 // Apart from the list, since a member has a claim on few of its classes.
 const ownClaimsQuery = (db: Db, name: string, condition: SQL) =>
   db
@@ -64,14 +71,8 @@ const ownClaimsQuery = (db: Db, name: string, condition: SQL) =>
       workoutId: sql<string | null>`(select id from ${workouts} where id = ${attendances.id})`,
     })
     .from(classes)
-    .leftJoin(
-      reservations,
-      sql`${reservations.classId} = ${classes.id} and ${reservations.memberId} = ${memberId}`,
-    )
-    .leftJoin(
-      attendances,
-      sql`${attendances.classId} = ${classes.id} and ${attendances.memberId} = ${memberId}`,
-    )
+    .leftJoin(reservations, isOwnIn(reservations))
+    .leftJoin(attendances, isOwnIn(attendances))
     .leftJoin(bags, and(eq(bags.gymId, gymId), eq(bags.number, reservations.bag)))
     .where(
       and(
