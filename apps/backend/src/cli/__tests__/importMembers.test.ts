@@ -93,6 +93,22 @@ describe('files as people save them', () => {
     });
     expect(await gym.roster()).toMatchObject([{ realName: 'Good One' }]);
   });
+
+  const longRows = (delimiter: string) =>
+    Array.from({ length: 500 }, (_, id) => [id + 1, 'Ann', 'x'.repeat(10_000)].join(delimiter));
+
+  it('stops at a quotation mark that would swallow a large file', async () => {
+    const gym = await gymToImportInto(backend);
+    const lines = ['Member ID,Name,Notes', '0,"Open Quote,', ...longRows(',')];
+    await expect(gym.importFile('members', lines)).rejects.toThrow('Line 2 runs on for 4 MB');
+    expect(await gym.roster()).toEqual([]);
+  });
+
+  it('reads a large file whose quotes look unclosed under another delimiter', async () => {
+    const gym = await gymToImportInto(backend);
+    const lines = ['"Member ID";Name;Notes', ...longRows(';')];
+    expect(await gym.importFile('members', lines)).toMatchObject({ accepted: 500, rejected: [] });
+  });
 });
 
 describe('birth dates', () => {

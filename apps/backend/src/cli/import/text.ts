@@ -8,6 +8,8 @@ import type { Line, Reading } from './reading';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const CHUNK_BYTES = 2 ** 15;
+/** Each twice the last, so 4 MB in all. */
+const MOST_CHUNKS_IN_ROW = 7;
 const BROKEN_CELL_CHARS = 200;
 
 /** Gives the file's bytes from `start`, and none past its end. */
@@ -80,7 +82,12 @@ export function textReadings(source: Source, encoding: string, chosen: boolean):
     async scan(visit, limit) {
       let [line, rows, chunksInRow] = [1, 0, 0];
       // The parser starts an unfinished row again with each chunk, so chunks grow until it ends.
-      const chunks = decoded(source, encoding, () => CHUNK_BYTES * 2 ** chunksInRow++);
+      const chunks = decoded(source, encoding, () => {
+        if (chunksInRow < MOST_CHUNKS_IN_ROW) return CHUNK_BYTES * 2 ** chunksInRow++;
+        // Under a wrong delimiter any quoted cell can look unclosed, so a search just stops.
+        if (limit !== undefined) return 0;
+        throw new Error(`Line ${line} runs on for 4 MB. Close its quotation mark.`);
+      });
       const text = Readable.from(withNewlines(chunks));
       await new Promise((complete, reject) => {
         Papa.parse<string[]>(text, {
