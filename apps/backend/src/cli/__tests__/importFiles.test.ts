@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { connect, createServer, type AddressInfo } from 'node:net';
+
 import { unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 
@@ -89,6 +92,26 @@ it('stops when a spreadsheet has dropped the leading zeros of known ids', async 
   await gym.importFile('members', file('0042'));
   await expect(gym.importFile('members', file('42'))).rejects.toThrow('known as 0042');
   expect(await gym.roster()).toHaveLength(1);
+});
+
+it('goes on when a proxy closes the connection', async () => {
+  let cuts = 0;
+  const proxy = createServer((client) => {
+    const upstream = connect(Number(new URL(backend.url).port), '127.0.0.1');
+    upstream.pipe(client).on('close', () => upstream.destroy());
+    client.on('error', () => undefined);
+    client.on('data', (bytes) => {
+      if (String(bytes).startsWith('POST') && cuts++ === 0) return void client.destroy();
+      upstream.write(bytes);
+    });
+    client.unref();
+  });
+  await once(proxy.listen(0, '127.0.0.1'), 'listening');
+  const url = `http://127.0.0.1:${(proxy.address() as AddressInfo).port}`;
+  const gym = await gymToImportInto(backend);
+  await gym.importFile('members', ['ID,Name', '1,Al'], {}, url).finally(() => proxy.close());
+  expect(cuts).toBeGreaterThan(1);
+  expect(await gym.roster()).toMatchObject([{ realName: 'Al' }]);
 });
 
 describe('a failed formula', () => {
@@ -184,6 +207,13 @@ describe('workbooks', () => {
     const tally = await gym.importFile('members', Buffer.from(reversed));
     expect(tally.accepted).toBeGreaterThan(0);
     expect(tally).toEqual(await gym.importFile('members', WORKBOOK));
+  });
+
+  it('reads a large one that was saved uncompressed', async () => {
+    const gym = await gymToImportInto(backend);
+    const rows = Array.from({ length: 200 }, (_, id) => [`${id + 1}`, 'Zoë', 'x'.repeat(10_000)]);
+    const file = workbook({ Members: [['ID', 'Name', 'Notes'], ...rows] });
+    expect(await gym.importFile('members', file)).toMatchObject({ accepted: 200, rejected: [] });
   });
 
   it('refuses one that is huge when unzipped, without unzipping it', async () => {

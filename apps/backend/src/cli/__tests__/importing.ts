@@ -21,13 +21,14 @@ export async function gymToImportInto(backend: TestBackend, timezone = 'America/
     kind: ImportKind,
     content: string[] | Buffer,
     options: Partial<ImportOptions> = {},
+    serverUrl = backend.url,
   ) {
     const folder = scratchFolder();
     fs.writeFileSync(folder.file('export'), Array.isArray(content) ? content.join('\n') : content);
     const tally: Tally = { accepted: 0, skipped: 0, rejected: [], warnings: [] };
     const watcher = { tally, opened: () => {}, advanced: () => {} };
     await runImport(
-      serverClient(backend.url, gym.feedKey),
+      serverClient(serverUrl, gym.feedKey),
       kind,
       folder.file('export'),
       { capacity: 30, ...options },

@@ -1,6 +1,6 @@
 import { postFeed } from '@gym/core/contracts/feed';
 import { getFeedGym } from '@gym/core/contracts/feedLookup';
-import type { ServerClient } from '@gym/simulator/serverClient';
+import { ServerError, type ServerClient } from '@gym/simulator/serverClient';
 
 import { findHeader, type Layout } from './header';
 import { IMPORTERS, type ImportKind } from './importers';
@@ -44,14 +44,24 @@ async function openFile(
   return openTable(await findHeader(readings, layout, options.column ?? []));
 }
 
+/** A proxy may close the connection while a long file is read. Every request is harmless to repeat. */
+function askingTwice(server: ServerClient): ServerClient {
+  return (route, request) =>
+    server(route, request).catch((error: unknown) => {
+      if (error instanceof ServerError && error.status === 0) return server(route, request);
+      throw error;
+    });
+}
+
 export async function runImport(
-  server: ServerClient,
+  client: ServerClient,
   kind: ImportKind,
   file: string,
   options: ImportOptions,
   watcher: ImportWatcher,
 ): Promise<void> {
   const importer = IMPORTERS[kind] as Importer<string, References>;
+  const server = askingTwice(client);
   const gym = await server(getFeedGym, {});
   const table = await openFile(file, gym.timezone, importer.layout, options);
   watcher.opened(gym.name, table.description, table.rows.length);

@@ -1,10 +1,13 @@
-import { unzipSync } from 'fflate';
+import { sumOf } from '@gym/core/rules/tallies';
+import type { UnzipFileInfo } from 'fflate';
+import { unzipSync, zipSync } from 'fflate';
 import { readXlsx, streamXlsxRows } from 'hucre/xlsx';
 
 import { refuseIfHuge, type Line, type Reading } from './reading';
 
 /** The library's answer for a tab that holds only a chart. */
 const NO_CELLS = /missing worksheet file/;
+const SMALL_PART_BYTES = 2 ** 20;
 
 /** Excel's dates have no zone. The library gives their wall-clock reading as UTC. */
 function cellText(cell: unknown): string {
@@ -17,18 +20,24 @@ function unreadable({ message }: Error): never {
   throw new Error(`This is not a readable .xlsx workbook (${message}). Save it as .xlsx or CSV.`);
 }
 
-async function unzippedBytes(workbook: Buffer): Promise<number> {
-  let total = 0;
+async function partsOf(workbook: Uint8Array): Promise<UnzipFileInfo[]> {
+  const parts: UnzipFileInfo[] = [];
   unzipSync(workbook, {
-    filter({ originalSize }) {
-      total += originalSize;
+    filter(part) {
+      parts.push(part);
       return false;
     },
   });
-  return total;
+  return parts;
 }
 
-async function sheetNames(workbook: Buffer): Promise<string[]> {
+/** Many exporters leave a workbook uncompressed. The library reads such a sheet whole, in quadratic time. */
+async function compressed(workbook: Uint8Array, parts: UnzipFileInfo[]): Promise<Uint8Array> {
+  const isStreamed = parts.every((part) => part.compression !== 0 || part.size < SMALL_PART_BYTES);
+  return isStreamed ? workbook : zipSync(unzipSync(workbook), { level: 1 });
+}
+
+async function sheetNames(workbook: Uint8Array): Promise<string[]> {
   const names: string[] = [];
   await readXlsx(workbook, {
     sheets({ name }) {
@@ -39,7 +48,11 @@ async function sheetNames(workbook: Buffer): Promise<string[]> {
   return names;
 }
 
-async function* linesOf(workbook: Buffer, sheet: string, maxRows?: number): AsyncIterable<Line> {
+async function* linesOf(
+  workbook: Uint8Array,
+  sheet: string,
+  maxRows?: number,
+): AsyncIterable<Line> {
   try {
     for await (const { index, values } of streamXlsxRows(workbook, { sheet, maxRows })) {
       const width = values.findLastIndex((value) => value !== null) + 1;
@@ -50,8 +63,13 @@ async function* linesOf(workbook: Buffer, sheet: string, maxRows?: number): Asyn
   }
 }
 
-export async function workbookReadings(bytes: Buffer, chosenSheet?: string): Promise<Reading[]> {
-  refuseIfHuge(await unzippedBytes(bytes).catch(unreadable), 'Unzipped, the workbook holds');
+export async function workbookReadings(saved: Buffer, chosenSheet?: string): Promise<Reading[]> {
+  const parts = await partsOf(saved).catch(unreadable);
+  refuseIfHuge(
+    sumOf(parts, (part) => part.originalSize),
+    'Unzipped, the workbook holds',
+  );
+  const bytes = await compressed(saved, parts).catch(unreadable);
   const sheets = await sheetNames(bytes).catch(unreadable);
   const wanted = sheets.filter(
     (sheet) => sheet.toLowerCase() === (chosenSheet ?? sheet).toLowerCase(),
