@@ -86,7 +86,7 @@ describe('bodies', () => {
       '/feed',
       `{"members": [{"id": "m3", "name": ${nested(1_000_000)}}]}`,
     );
-    expect(status === 400 || (status === 200 && (body as any).rejected.length === 1)).toBe(true);
+    expect(status === 400 || (status === 200 && body.rejected.length === 1)).toBe(true);
   });
 });
 

@@ -75,9 +75,10 @@ export async function foldLongLogs(ctx: Context): Promise<void> {
     .all()
     .filter(({ seq, foldedSeq }) => seq - foldedSeq >= FOLD_EVERY_EVENTS)
     .sort((a, b) => b.seq - b.foldedSeq - (a.seq - a.foldedSeq));
-  for (const scorer of due.filter(
+  const foldedNow = due.filter(
     ({ seq, foldedSeq }, place) => place === 0 || seq - foldedSeq >= OVERDUE_EVENTS,
-  )) {
+  );
+  for (const scorer of foldedNow) {
     const [row] = await findClasses(ctx.db, [scorer.row.id]);
     scorer.foldedSeq = scorer.seq;
     // Another instance may have folded it.

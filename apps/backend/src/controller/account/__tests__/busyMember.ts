@@ -109,5 +109,5 @@ export async function exportOf(backend: TestBackend, member: TestMember) {
 
 export async function download(url: string) {
   const answer = await fetch(url);
-  return answer.ok ? ((await answer.json()) as any) : answer.status;
+  return answer.ok ? answer.json() : answer.status;
 }

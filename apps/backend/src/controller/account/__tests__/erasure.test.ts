@@ -7,7 +7,7 @@ import { bookingGym, minutes, START } from '../../booking/__tests__/bookingGym';
 
 const backend = backendForFile();
 const query = async (text: string, ...values: unknown[]) =>
-  (await backend.ctx.database.executeSql(text, values)).rows as any[];
+  (await backend.ctx.database.executeSql(text, values)).rows;
 
 /** A bag class ten minutes in. Zelda has bag 7, and figures that nobody else's can be taken for. */
 async function runningClass() {

@@ -12,7 +12,7 @@ import { signInSteps } from './signInSteps';
 const backend = backendForFile();
 
 const query = async (text: string, values?: unknown[]) =>
-  (await backend.ctx.database.executeSql(text, values)).rows as any[];
+  (await backend.ctx.database.executeSql(text, values)).rows;
 
 type Fate = { section: string | null; erasure: Holding['erasure'] };
 
